@@ -1,0 +1,50 @@
+import type { EntityName } from "../record/entityDefinition";
+import type {
+  AnyFields,
+  FieldsOf,
+  NewFieldsOf,
+} from "../record/entityRegistry";
+
+export type Write = {
+  /** Creating a record that exists does nothing, so two devices never make twins. */
+  action: "create" | "update";
+  entity: EntityName;
+  id: string;
+  fields: AnyFields;
+  /** The revision of the note's body or the timer that this write started from. */
+  from?: string | null;
+};
+
+/** One user action, applied all or nothing. */
+export type Change = {
+  id: string;
+  /** Zero for what the app generates, so that any user's edit beats it. */
+  editedAt: number;
+  writes: Write[];
+};
+
+/** An update with what its change says about it. */
+export type Update<Fields = AnyFields> = {
+  fields: Fields;
+  from: string | null;
+  changeId: string;
+  editedAt: number;
+  personId: string;
+};
+
+export function create<E extends EntityName>(
+  entity: E,
+  id: string,
+  fields: NewFieldsOf<E>,
+): Write {
+  return { action: "create", entity, id, fields };
+}
+
+export function update<E extends EntityName>(
+  entity: E,
+  id: string,
+  fields: Partial<FieldsOf<E>>,
+  revision?: { from: string | null },
+): Write {
+  return { action: "update", entity, id, fields, ...revision };
+}

@@ -1,0 +1,10 @@
+import { clearDeletedMeetings } from "../meeting/clearDeletedMeetings";
+import type { WorkingSet } from "./workingSet";
+
+/**
+ * Adds what follows from the edits so far. It is never sent: a device runs it
+ * after each action, the server after each push, and the server's result stands.
+ */
+export async function settle(records: WorkingSet): Promise<void> {
+  await clearDeletedMeetings(records);
+}

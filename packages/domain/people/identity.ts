@@ -1,0 +1,18 @@
+import type { RecordReader } from "../record/recordReader";
+import type { Person } from "./personSchema";
+
+/** Equal for two people records that stand for the same human. */
+export function identityOf(person: Person): string {
+  return person.userId ?? person.email ?? person.id;
+}
+
+/** This person and all others linked to the same user: everyone who is "me". */
+export async function readOwnPersonIds(
+  reader: RecordReader,
+  personId: string,
+): Promise<string[]> {
+  const userId = (await reader.get("person", personId))?.userId;
+  if (!userId) return [personId];
+  const people = await reader.list("peopleOfUser", { key: userId });
+  return people.map((person) => person.id);
+}

@@ -1,0 +1,76 @@
+import type { EntityName } from "./entityDefinition";
+import type { FieldsOf, RecordOf } from "./entityRegistry";
+
+type IndexOn<E extends EntityName> = {
+  entity: E;
+  /** Groups records by this field; a list field puts a record in several groups. */
+  by?: keyof FieldsOf<E>;
+  /** Orders a group by this whole number or ASCII text, then by id. */
+  sort?: keyof FieldsOf<E>;
+  /** Holds only records whose fields have one of these values. */
+  where?: { [Field in keyof FieldsOf<E>]?: readonly FieldsOf<E>[Field][] };
+};
+
+/** Every way in which records are looked up, on a device and on the server. */
+export const recordIndexes = {
+  people: { entity: "person" },
+  peopleOfUser: { entity: "person", by: "userId" },
+  peopleWithEmail: { entity: "person", by: "email" },
+
+  series: { entity: "series" },
+  inviteesOfSeries: { entity: "seriesInvitee", by: "seriesId" },
+  topicsOfSeries: { entity: "seriesTopic", by: "seriesId", sort: "order" },
+
+  kpisOfSeries: { entity: "kpi", by: "seriesId", sort: "order" },
+  valuesOfKpi: { entity: "kpiValue", by: "kpiId" },
+  valuesOfMeeting: { entity: "kpiValue", by: "meetingId" },
+
+  meetingsWithStatus: {
+    entity: "meeting",
+    by: "status",
+    sort: "startAt",
+    where: { deleted: [false] },
+  },
+  meetingsOfSeries: { entity: "meeting", by: "seriesId", sort: "startAt" },
+
+  participantsOfMeeting: {
+    entity: "participant",
+    by: "meetingId",
+    sort: "order",
+  },
+  topicsOfMeeting: { entity: "agendaTopic", by: "meetingId", sort: "order" },
+  notesOfMeeting: { entity: "noteBlock", by: "meetingId", sort: "createdAt" },
+  attachmentsOfMeeting: {
+    entity: "attachment",
+    by: "meetingId",
+    sort: "createdAt",
+  },
+
+  itemsOfMeeting: { entity: "actionItem", by: "meetingIds", sort: "createdAt" },
+  openItemsOfOwner: {
+    entity: "actionItem",
+    by: "ownerId",
+    sort: "dueDate",
+    where: { status: ["open"], removed: [false] },
+  },
+  openItemsOfSeries: {
+    entity: "actionItem",
+    by: "seriesId",
+    where: { status: ["open"], removed: [false] },
+  },
+} as const satisfies Record<
+  string,
+  { [E in EntityName]: IndexOn<E> }[EntityName]
+>;
+
+export type IndexName = keyof typeof recordIndexes;
+export type IndexedRecord<I extends IndexName> = RecordOf<
+  (typeof recordIndexes)[I]["entity"]
+>;
+
+export type AnyIndex = {
+  entity: EntityName;
+  by?: string;
+  sort?: string;
+  where?: Record<string, readonly unknown[]>;
+};

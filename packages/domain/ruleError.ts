@@ -1,0 +1,44 @@
+/** Each code has its sentence in the `rules` texts. Schemas use codes as their messages. */
+export const ruleCodes = [
+  "invalidValue",
+  "notAllowed",
+  "recordGone",
+  "meetingDeleted",
+  "titleRequired",
+  "titleTooLong",
+  "nameRequired",
+  "nameTooLong",
+  "noteRequired",
+  "noteTooLong",
+  "emailInvalid",
+  "endBeforeStart",
+  "topicMinutesRange",
+  "tooManyTopics",
+  "tooManyParticipants",
+  "tooManyKpis",
+  "dueDateRequired",
+  "ownerRequired",
+  "attachmentTooLarge",
+] as const;
+
+export type RuleCode = (typeof ruleCodes)[number];
+
+export function isRuleCode(text: string | undefined): text is RuleCode {
+  return ruleCodes.some((code) => code === text);
+}
+
+/** The options of a schema check that fails with this code. */
+export function failsWith(code: RuleCode): { error: RuleCode } {
+  return { error: code };
+}
+
+/** An action that the product's rules forbid. Nothing was changed. */
+export class RuleError extends Error {
+  readonly code: RuleCode;
+
+  constructor(code: RuleCode) {
+    super(code);
+    this.name = "RuleError";
+    this.code = code;
+  }
+}
