@@ -1,0 +1,5 @@
+import type { AppUpdates } from "@minutewell/ports/appUpdates";
+
+export function createAppUpdates(): AppUpdates | null {
+  return null;
+}

@@ -1,0 +1,66 @@
+import type {
+  RecordStore,
+  RecordStores,
+  StoreRange,
+  StoreRow,
+} from "@minutewell/ports/recordStore";
+import { OrderedMap } from "js-sdsl";
+
+type SortedRows = OrderedMap<string, StoreRow>;
+
+function valuesIn(rows: SortedRows, range: StoreRange): unknown[] {
+  const { above, below, descending, limit = Infinity } = range;
+  const values: unknown[] = [];
+  const next = (key: string): ReturnType<SortedRows["end"]> =>
+    descending ? rows.reverseUpperBound(key) : rows.upperBound(key);
+
+  let place = next(descending ? below : above);
+  while (place.isAccessible() && values.length < limit) {
+    const { 0: key, 1: row } = place.pointer;
+    if (key <= above || key >= below) break;
+    values.push(row.value);
+    place = next(key);
+  }
+  return values;
+}
+
+function createMemoryRecordStore(): RecordStore {
+  const byKey: SortedRows = new OrderedMap();
+  const byIndexKey: SortedRows = new OrderedMap();
+
+  function remove(key: string): void {
+    const row = byKey.getElementByKey(key);
+    if (!row) return;
+    byKey.eraseElementByKey(key);
+    for (const indexKey of row.indexKeys) {
+      byIndexKey.eraseElementByKey(indexKey);
+    }
+  }
+
+  return {
+    get: async (keys) => keys.map((key) => byKey.getElementByKey(key)?.value),
+    range: async (range) => valuesIn(byIndexKey, range),
+    scan: async (range) => valuesIn(byKey, range),
+    async write(puts, deletes = []) {
+      for (const key of deletes) remove(key);
+      for (const row of puts) {
+        remove(row.key);
+        byKey.setElement(row.key, row);
+        for (const key of row.indexKeys) byIndexKey.setElement(key, row);
+      }
+    },
+    close: async () => {},
+  };
+}
+
+export function createMemoryRecordStores(): RecordStores {
+  const stores = new Map<string, RecordStore>();
+  return {
+    async open(name) {
+      const store = stores.get(name) ?? createMemoryRecordStore();
+      stores.set(name, store);
+      return store;
+    },
+    destroy: async (name) => void stores.delete(name),
+  };
+}

@@ -1,0 +1,42 @@
+import { create } from "@minutewell/domain/change/change";
+import { createTabs } from "@minutewell/mobile/src/adapters/tabs";
+import { openReplica } from "@minutewell/sync/replica/replica";
+import { v7 } from "uuid";
+
+import { createMemoryKeyValues } from "../memory/memoryKeyValues";
+import { createMemoryRecordStores } from "../memory/memoryRecordStores";
+
+export function createTestClock(start = "2027-02-08T09:00:00Z") {
+  let now = Date.parse(start);
+  return {
+    now: () => now,
+    set(time: string) {
+      now = Date.parse(time);
+    },
+    advance(milliseconds: number) {
+      now += milliseconds;
+    },
+  };
+}
+
+/** The ports that a replica needs, all in memory. */
+export function createTestPorts(start?: string) {
+  return {
+    clock: createTestClock(start),
+    ids: { next: () => v7() },
+    keyValues: createMemoryKeyValues(),
+    recordStores: createMemoryRecordStores(),
+    tabs: createTabs(),
+  };
+}
+
+/** A local user's device, for running commands in tests. */
+export async function openTestDevice(start?: string) {
+  const ports = createTestPorts(start);
+  const personId = ports.ids.next();
+  const replica = await openReplica(ports, { storeName: "local", personId });
+  await replica.edit((editor) =>
+    editor.change([create("person", personId, { name: "Ana Ruiz" })]),
+  );
+  return { ...ports, ...replica, personId };
+}

@@ -1,0 +1,4 @@
+export type Ids = {
+  /** A UUID that sorts after the ones before it. */
+  next(): string;
+};

@@ -1,0 +1,69 @@
+import type { RecordEdit } from "@minutewell/domain/change/workingSet";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+import {
+  type AnyRecord,
+  type RecordOf,
+  recordKey,
+} from "@minutewell/domain/record/entityRegistry";
+import {
+  indexKeysOf,
+  keyRangeOf,
+  prefixRange,
+} from "@minutewell/domain/record/indexKeys";
+import type { RecordSource } from "@minutewell/domain/record/recordReader";
+import type { RecordStore, StoreRow } from "@minutewell/ports/recordStore";
+
+const SLICE_SIZE = 500;
+
+export function createStoreSource(store: RecordStore): RecordSource {
+  return {
+    getMany: (entity, ids) =>
+      store.get(ids.map((id) => recordKey(entity, id))) as Promise<
+        (AnyRecord | undefined)[]
+      >,
+    list: (index, query) =>
+      store.range({
+        ...keyRangeOf(index, query),
+        descending: query.descending,
+        limit: query.limit,
+      }) as Promise<AnyRecord[]>,
+  };
+}
+
+export function rowOf(entity: EntityName, record: AnyRecord): StoreRow {
+  return {
+    key: recordKey(entity, record.id),
+    value: record,
+    indexKeys: indexKeysOf(entity, record),
+  };
+}
+
+export function saveEdits(
+  store: RecordStore,
+  edits: readonly RecordEdit[],
+): Promise<void> {
+  const puts: StoreRow[] = [];
+  const deletes: string[] = [];
+  for (const { entity, id, after } of edits) {
+    if (after) puts.push(rowOf(entity, after));
+    else deletes.push(recordKey(entity, id));
+  }
+  return store.write(puts, deletes);
+}
+
+/** Visits every record of an entity, a slice at a time. */
+export async function walkEntity<E extends EntityName>(
+  store: RecordStore,
+  entity: E,
+  visit: (records: RecordOf<E>[]) => Promise<void>,
+): Promise<void> {
+  const range = prefixRange(recordKey(entity, ""));
+  for (;;) {
+    const slice = await store.scan({ ...range, limit: SLICE_SIZE });
+    const records = slice as RecordOf<E>[];
+    const last = records.at(-1);
+    if (!last) return;
+    await visit(records);
+    range.above = recordKey(entity, last.id);
+  }
+}
