@@ -5,6 +5,7 @@ export const limits = {
   topicMinutes: 240,
   topicsPerMeeting: 200,
   participantsPerMeeting: 500,
+  repeatCount: 999,
   kpisPerSeries: 100,
   attachmentBytes: 25 * 1024 * 1024,
   changesPerPush: 1_000,

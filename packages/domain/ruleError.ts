@@ -12,6 +12,8 @@ export const ruleCodes = [
   "noteTooLong",
   "emailInvalid",
   "endBeforeStart",
+  "repeatEndsTooSoon",
+  "repeatCountRange",
   "topicMinutesRange",
   "tooManyTopics",
   "tooManyParticipants",

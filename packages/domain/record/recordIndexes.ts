@@ -32,6 +32,19 @@ export const recordIndexes = {
     where: { deleted: [false] },
   },
   meetingsOfSeries: { entity: "meeting", by: "seriesId", sort: "startAt" },
+  slotsOfSeries: { entity: "meeting", by: "seriesId", sort: "slot" },
+  unendedMeetingsOfSeries: {
+    entity: "meeting",
+    by: "seriesId",
+    sort: "startAt",
+    where: { status: ["scheduled", "live"], deleted: [false] },
+  },
+  heldMeetingsOfSeries: {
+    entity: "meeting",
+    by: "seriesId",
+    sort: "startAt",
+    where: { status: ["live", "ended"], deleted: [false] },
+  },
 
   participantsOfMeeting: {
     entity: "participant",

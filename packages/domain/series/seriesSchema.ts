@@ -4,7 +4,30 @@ import { topicMinutesSchema } from "../agenda/agendaTopicSchema";
 import { meetingSources } from "../meeting/meetingSchema";
 import { derivedId } from "../record/derivedId";
 import { defineEntity, type Stored } from "../record/entityDefinition";
-import { countSchema, idSchema, titleSchema } from "../record/fieldSchemas";
+import {
+  calendarDateSchema,
+  countSchema,
+  idSchema,
+  instantSchema,
+  titleSchema,
+} from "../record/fieldSchemas";
+
+const progressSchema = z.object({
+  /** Rises whenever the rule's dates change. */
+  revision: instantSchema,
+  through: calendarDateSchema,
+});
+
+type Progress = z.output<typeof progressSchema> | null;
+
+// What a device generated from an outdated rule is no progress under the new one.
+function furthest(current: Progress, incoming: Progress): Progress {
+  if (!current || !incoming) return current ?? incoming;
+  if (current.revision !== incoming.revision) {
+    return incoming.revision > current.revision ? incoming : current;
+  }
+  return incoming.through > current.through ? incoming : current;
+}
 
 export const seriesEntity = defineEntity({
   fields: z.object({
@@ -20,10 +43,23 @@ export const seriesEntity = defineEntity({
     firstStart: z.iso.datetime({ local: true, precision: -1 }).nullable(),
     timeZone: z.string().regex(/^[\w/+-]{1,64}$/),
     lengthMinutes: countSchema.min(1),
+    /** The last renaming holds for meetings that start from here on. */
+    titleFrom: instantSchema,
+    /** The last change of rule or time holds from this slot on. */
+    scheduleFrom: calendarDateSchema.nullable(),
+    /** How far occurrences exist, those that this device may not see included. */
+    generated: progressSchema.nullable(),
   }),
-  defaults: { recurrenceRule: null, firstStart: null },
+  defaults: {
+    recurrenceRule: null,
+    firstStart: null,
+    titleFrom: 0,
+    scheduleFrom: null,
+    generated: null,
+  },
   references: { creatorId: "person" },
   fixed: ["creatorId", "source"],
+  merge: { generated: furthest },
 });
 
 export const seriesInviteeEntity = defineEntity({
@@ -32,8 +68,10 @@ export const seriesInviteeEntity = defineEntity({
     personId: idSchema,
     order: countSchema,
     removed: z.boolean(),
+    /** The last edit holds for meetings that start from here on. */
+    appliesFrom: instantSchema,
   }),
-  defaults: { removed: false },
+  defaults: { removed: false, appliesFrom: 0 },
   references: { seriesId: "series", personId: "person" },
   partOf: "series",
   fixed: ["seriesId", "personId"],
@@ -46,14 +84,18 @@ export const seriesTopicEntity = defineEntity({
     title: titleSchema,
     plannedMinutes: topicMinutesSchema,
     removed: z.boolean(),
+    /** The last edit holds for meetings that start from here on. */
+    appliesFrom: instantSchema,
   }),
-  defaults: { removed: false },
+  defaults: { removed: false, appliesFrom: 0 },
   references: { seriesId: "series" },
   partOf: "series",
   fixed: ["seriesId"],
 });
 
 export type Series = Stored<typeof seriesEntity>;
+export type SeriesInvitee = Stored<typeof seriesInviteeEntity>;
+export type SeriesTopic = Stored<typeof seriesTopicEntity>;
 
 export function seriesInviteeId(seriesId: string, personId: string): string {
   return derivedId("seriesInvitee", seriesId, personId);
