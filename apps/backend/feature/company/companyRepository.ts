@@ -1,0 +1,36 @@
+import type { Queries } from "@minutewell/drizzle/connection";
+import { companies } from "@minutewell/drizzle/schema/accountSchema";
+import { eq } from "drizzle-orm";
+
+export type Company = typeof companies.$inferSelect;
+
+export type CompanyRepository = {
+  find(id: string): Promise<Company | undefined>;
+  /** Like `find`, and makes other changes to the membership wait for this transaction. */
+  lock(id: string): Promise<Company | undefined>;
+  /** Oldest first. */
+  list(): Promise<Company[]>;
+  insert(company: Company): Promise<void>;
+  update(id: string, fields: Partial<Company>): Promise<void>;
+  delete(id: string): Promise<void>;
+};
+
+export function createCompanyRepository(db: Queries): CompanyRepository {
+  const select = (id: string) =>
+    db.select().from(companies).where(eq(companies.id, id));
+
+  return {
+    find: async (id) => (await select(id))[0],
+    lock: async (id) => (await select(id).for("no key update"))[0],
+    list: async () => db.select().from(companies).orderBy(companies.id),
+    async insert(company) {
+      await db.insert(companies).values(company);
+    },
+    async update(id, fields) {
+      await db.update(companies).set(fields).where(eq(companies.id, id));
+    },
+    async delete(id) {
+      await db.delete(companies).where(eq(companies.id, id));
+    },
+  };
+}

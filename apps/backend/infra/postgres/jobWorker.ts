@@ -1,0 +1,68 @@
+import { userInfo } from "node:os";
+
+import {
+  parseCronItems,
+  type Runner,
+  run,
+  type SharedOptions,
+  type Task,
+  type TaskList,
+  Logger as WorkerLogger,
+} from "graphile-worker";
+import type { Logger } from "pino";
+
+import type { JobHandler } from "../../port/jobs";
+
+export function workerOptions(
+  databaseUrl: string,
+  logger: Logger,
+): SharedOptions {
+  // Unlike psql and postgres.js, the worker's driver does not ask the system who is running it.
+  const url = new URL(databaseUrl);
+  url.username ||= process.env.PGUSER ?? userInfo().username;
+  return {
+    connectionString: url.href,
+    logger: new WorkerLogger(
+      () => (level, message) =>
+        level === "error" ? logger.warn(message) : logger.debug(message),
+    ),
+  };
+}
+
+function toTask(handler: JobHandler, logger: Logger): Task {
+  return async (payload, { job }) => {
+    try {
+      await handler.run(payload, { isLast: job.attempts >= job.max_attempts });
+    } catch (err) {
+      logger.error({ err, job: handler.name }, "job failed");
+      // The worker stores and prints the message, which could hold a query's values.
+      throw new Error("see the server's log");
+    }
+  };
+}
+
+export function workerTasks(handlers: JobHandler[], logger: Logger): TaskList {
+  return Object.fromEntries(
+    handlers.map((handler) => [handler.name, toTask(handler, logger)]),
+  );
+}
+
+export function startJobWorker(
+  databaseUrl: string,
+  handlers: JobHandler[],
+  logger: Logger,
+): Promise<Runner> {
+  return run({
+    ...workerOptions(databaseUrl, logger),
+    concurrency: 8,
+    // Tasks query through the server's pool; this one only hands out jobs.
+    maxPoolSize: 3,
+    noHandleSignals: true,
+    taskList: workerTasks(handlers, logger),
+    parsedCronItems: parseCronItems(
+      handlers.flatMap(({ name, cron }) =>
+        cron ? { task: name, match: cron, options: { jobKey: name } } : [],
+      ),
+    ),
+  });
+}

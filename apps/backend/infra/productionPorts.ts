@@ -1,0 +1,25 @@
+import { v7 } from "uuid";
+
+import type { Config } from "../config";
+import type { BackendPorts } from "../port/backendPorts";
+import { createMasterKeyVault } from "./crypto/masterKeyVault";
+import { randomSecrets } from "./crypto/randomSecrets";
+import { createLogger } from "./logger";
+import { createPostgresDatabase } from "./postgres/postgresDatabase";
+import { createSmtpMailer } from "./smtpMailer";
+
+/** The real adapters. None connects to anything until it is used. */
+export function createProductionPorts(config: Config): BackendPorts {
+  return {
+    clock: { now: Date.now },
+    database: createPostgresDatabase(
+      config.DATABASE_URL,
+      config.DATABASE_POOL_SIZE,
+    ),
+    ids: { next: () => v7() },
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    secrets: randomSecrets,
+    vault: createMasterKeyVault(config.MASTER_KEY),
+  };
+}

@@ -1,0 +1,15 @@
+import type { MiddlewareHandler } from "hono";
+
+import type { PublicContext } from "../http/requestContext";
+
+/** Believes only the hops that the operator's own proxies added to X-Forwarded-For. */
+export function identifyClient(
+  trustedProxies: number,
+): MiddlewareHandler<PublicContext> {
+  return (c, next) => {
+    const peer = c.env?.incoming?.socket.remoteAddress ?? "";
+    const hops = [...(c.req.header("X-Forwarded-For")?.split(",") ?? []), peer];
+    c.set("clientAddress", hops.at(-1 - trustedProxies)?.trim() ?? peer);
+    return next();
+  };
+}

@@ -1,0 +1,19 @@
+import type { Clock } from "@minutewell/ports/clock";
+import type { Ids } from "@minutewell/ports/ids";
+import type { Logger } from "pino";
+
+import type { Database } from "./database";
+import type { Mailer } from "./mailer";
+import type { Secrets } from "./secrets";
+import type { Vault } from "./vault";
+
+/** All that the backend needs from outside itself. */
+export type BackendPorts = {
+  clock: Clock;
+  database: Database;
+  ids: Ids;
+  logger: Logger;
+  mailer: Mailer;
+  secrets: Secrets;
+  vault: Vault;
+};

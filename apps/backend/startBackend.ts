@@ -1,0 +1,62 @@
+import { once } from "node:events";
+import { createServer, type Server } from "node:http";
+
+import { getRequestListener } from "@hono/node-server";
+import { SECOND } from "@minutewell/domain/time/duration";
+
+import { type Backend, createBackend } from "./backend";
+import type { Config } from "./config";
+import { startJobWorker } from "./infra/postgres/jobWorker";
+import { migrateDatabase } from "./infra/postgres/migrateDatabase";
+import type { BackendPorts } from "./port/backendPorts";
+
+const SHUTDOWN_GRACE = 8 * SECOND;
+
+export type RunningBackend = Backend & {
+  /** Lets requests and jobs under way finish, then closes everything. */
+  stop(): Promise<void>;
+};
+
+async function drain(server: Server): Promise<void> {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(
+    () => server.closeAllConnections(),
+    SHUTDOWN_GRACE,
+  );
+  await once(server.close(), "close");
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Migrates the database, then runs jobs and answers requests. */
+export async function startBackend(
+  ports: BackendPorts,
+  config: Config,
+  server: Server = createServer(),
+): Promise<RunningBackend> {
+  const { database, logger } = ports;
+  await migrateDatabase(config.DATABASE_URL, logger);
+  const backend = createBackend(ports, config);
+  const worker = await startJobWorker(
+    config.DATABASE_URL,
+    backend.jobs,
+    logger,
+  );
+
+  // Longer than proxies keep idle connections, or they would reuse one as it closes.
+  server.keepAliveTimeout = 125 * SECOND;
+  server.on("request", getRequestListener(backend.app.fetch));
+  if (!server.listening) {
+    await once(server.listen(config.PORT, config.HOST), "listening");
+  }
+  logger.info({ address: server.address() }, "listening");
+
+  return {
+    ...backend,
+    async stop() {
+      await Promise.all([drain(server), backend.close(), worker.stop()]);
+      await database.close();
+      logger.info("stopped");
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { EventEmitter } from "node:events";
+
+import type { Database, Repositories } from "@minutewell/backend/port/database";
+
+import {
+  createMemoryCompanies,
+  createMemorySessions,
+  createMemoryUsers,
+} from "./memoryAccounts";
+import { createMemoryJobs } from "./memoryJobs";
+import type { MemoryStore, MemoryTables } from "./memoryTables";
+
+export function createMemoryDatabase(tables: MemoryTables): Database {
+  const channels = new EventEmitter();
+
+  function createRepositories(store: MemoryStore): Repositories {
+    return {
+      companies: createMemoryCompanies(store),
+      jobs: createMemoryJobs(store),
+      sessions: createMemorySessions(store),
+      signals: {
+        send: async (channel, payload) =>
+          store.afterCommit(() => channels.emit(channel, payload)),
+      },
+      users: createMemoryUsers(store),
+    };
+  }
+
+  return {
+    ...createRepositories(tables),
+    transaction: (work) =>
+      tables.transaction((store) => work(createRepositories(store))),
+    async listen(channel, onSignal, onListening) {
+      channels.on(channel, onSignal);
+      onListening?.();
+      return { unlisten: async () => void channels.off(channel, onSignal) };
+    },
+    async ping() {},
+    close: async () => void channels.removeAllListeners(),
+  };
+}

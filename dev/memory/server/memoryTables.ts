@@ -1,0 +1,78 @@
+/** Rows are never changed in place, so that a transaction can put the old ones back. */
+export type MemoryTable<Row> = {
+  get(key: string): Row | undefined;
+  /** In order of insertion. */
+  where(matches?: (row: Row) => boolean): Row[];
+  set(key: string, row: Row): void;
+  update(key: string, fields: Partial<Row>): void;
+  delete(key: string): void;
+};
+
+/** What an in-memory repository is built on: the database, or one transaction on it. */
+export type MemoryStore = {
+  table<Row>(name: string): MemoryTable<Row>;
+  afterCommit(effect: () => void): void;
+};
+
+export type MemoryTables = MemoryStore & {
+  /** Transactions run one at a time. */
+  transaction<Result>(
+    work: (store: MemoryStore) => Promise<Result>,
+  ): Promise<Result>;
+};
+
+export function createMemoryTables(): MemoryTables {
+  const tables = new Map<string, Map<string, unknown>>();
+  let lastTransaction: Promise<unknown> = Promise.resolve();
+
+  function open<Row>(name: string, undo?: (() => void)[]): MemoryTable<Row> {
+    const rows = (tables.get(name) ?? new Map()) as Map<string, Row>;
+    tables.set(name, rows);
+
+    function put(key: string, row: Row | undefined): void {
+      if (row === undefined) rows.delete(key);
+      else rows.set(key, row);
+    }
+    function write(key: string, row: Row | undefined): void {
+      const before = rows.get(key);
+      undo?.push(() => put(key, before));
+      put(key, row);
+    }
+    return {
+      get: (key) => rows.get(key),
+      where: (matches = () => true) => [...rows.values()].filter(matches),
+      set: write,
+      update(key, fields) {
+        const row = rows.get(key);
+        if (row) write(key, { ...row, ...fields });
+      },
+      delete: (key) => write(key, undefined),
+    };
+  }
+
+  async function run<Result>(
+    work: (store: MemoryStore) => Promise<Result>,
+  ): Promise<Result> {
+    const undo: (() => void)[] = [];
+    const effects: (() => void)[] = [];
+    const result = await work({
+      table: (name) => open(name, undo),
+      afterCommit: (effect) => effects.push(effect),
+    }).catch((error: unknown) => {
+      for (const step of undo.reverse()) step();
+      throw error;
+    });
+    for (const effect of effects) effect();
+    return result;
+  }
+
+  return {
+    table: (name) => open(name),
+    afterCommit: (effect) => effect(),
+    transaction(work) {
+      const result = lastTransaction.then(() => run(work));
+      lastTransaction = result.catch(() => {});
+      return result;
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { PgDatabase } from "drizzle-orm/pg-core";
+import {
+  drizzle,
+  type PostgresJsQueryResultHKT,
+} from "drizzle-orm/postgres-js";
+import postgres, { type Sql } from "postgres";
+
+/** The pool, or one transaction on it. */
+export type Queries = PgDatabase<PostgresJsQueryResultHKT>;
+
+export function connect(
+  databaseUrl: string,
+  poolSize: number,
+): Queries & { $client: Sql } {
+  const client = postgres(databaseUrl, {
+    max: poolSize,
+    connect_timeout: 10,
+    onnotice: () => {},
+  });
+  return drizzle(client, { casing: "snake_case" });
+}
