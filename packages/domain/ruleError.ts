@@ -2,6 +2,7 @@
 export const ruleCodes = [
   "invalidValue",
   "notAllowed",
+  "readOnly",
   "recordGone",
   "meetingDeleted",
   "titleRequired",

@@ -68,6 +68,8 @@ export type RecordMeta = {
   updatedAt: number;
   /** When each field was last edited. A field still as created has no entry. */
   editTimes: Record<string, number>;
+  /** Private to this device: no upload takes it along. */
+  deviceOnly?: true;
 };
 
 export type Stored<Definition extends { fields: z.ZodObject }> = RecordMeta &
