@@ -5,6 +5,7 @@ import {
   recordKey,
 } from "../record/entityRegistry";
 import { RuleError } from "../ruleError";
+import { alignFollowing } from "../series/alignOccurrences";
 import type { Change, Write } from "./change";
 import { mergeUpdate } from "./mergeUpdate";
 import type { WorkingSet } from "./workingSet";
@@ -61,6 +62,8 @@ export async function applyChange(
   for (const [entity, record] of staged.values()) {
     await records.putAny(entity, record);
   }
+  // Not left to `settle`: the next change may hold from another occurrence on.
+  await alignFollowing(records, change);
   return "applied";
 }
 

@@ -1,0 +1,44 @@
+import type { ActionItem } from "../actionItem/actionItemSchema";
+import type { Meeting } from "../meeting/meetingSchema";
+import type { RecordReader } from "../record/recordReader";
+import { isNextToCome, isOver } from "./nextToCome";
+import { isLater } from "./timeline";
+
+/** `origin` is missing where this user may not see the meeting that the item began in. */
+export type CarriedItem = { item: ActionItem; origin: Meeting | undefined };
+
+/** The items that came to a meeting from earlier ones, or will come when it starts. */
+export async function readCarriedItems(
+  reader: RecordReader,
+  meeting: Meeting,
+  now: number,
+): Promise<CarriedItem[]> {
+  const { id, seriesId, status } = meeting;
+  if (!seriesId) return [];
+  const items = (await reader.list("itemsOfMeeting", { key: id })).filter(
+    (item) =>
+      !item.removed &&
+      item.originMeetingId !== id &&
+      (status === "ended" || item.meetingId === id),
+  );
+  if (status === "scheduled" && (await isNextToCome(reader, meeting, now))) {
+    const open = await reader.list("openItemsOfSeries", { key: seriesId });
+    const places = await reader.getMany(
+      "meeting",
+      open.map(({ meetingId }) => meetingId),
+    );
+    for (const item of open) {
+      const place = places.get(item.meetingId);
+      if (place && isOver(place, now) && isLater(meeting, place))
+        items.push(item);
+    }
+  }
+
+  const origins = await reader.getMany(
+    "meeting",
+    items.map(({ originMeetingId }) => originMeetingId),
+  );
+  return items
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .map((item) => ({ item, origin: origins.get(item.originMeetingId) }));
+}

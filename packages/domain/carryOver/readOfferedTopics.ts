@@ -1,0 +1,32 @@
+import type { AgendaTopic } from "../agenda/agendaTopicSchema";
+import type { Meeting } from "../meeting/meetingSchema";
+import type { RecordReader } from "../record/recordReader";
+import { readPreviousEnded } from "../series/neighbours";
+import { isNextToCome } from "./nextToCome";
+
+/** What the previous meeting parked or never reached, and this agenda lacks. */
+export async function readOfferedTopics(
+  reader: RecordReader,
+  meeting: Meeting,
+  now: number,
+): Promise<AgendaTopic[]> {
+  const isNext =
+    meeting.status === "live" || (await isNextToCome(reader, meeting, now));
+  const previous = isNext ? await readPreviousEnded(reader, meeting) : null;
+  if (!previous) return [];
+
+  const earlier = await reader.list("topicsOfMeeting", { key: previous.id });
+  const agenda = await reader.list("topicsOfMeeting", { key: meeting.id });
+  const planned = new Set(
+    agenda.flatMap(({ removed, title, seriesTopicId }) =>
+      removed ? [] : [title, seriesTopicId ?? title],
+    ),
+  );
+  return earlier.filter(
+    ({ id, removed, parked, actualSeconds, title, seriesTopicId }) =>
+      !removed &&
+      (parked || (actualSeconds === 0 && previous.timer?.topicId !== id)) &&
+      !planned.has(title) &&
+      !planned.has(seriesTopicId ?? title),
+  );
+}

@@ -1,0 +1,71 @@
+import type { WorkingSet } from "../change/workingSet";
+import type { Meeting } from "../meeting/meetingSchema";
+import type { RecordReader } from "../record/recordReader";
+import { inherit } from "./inherit";
+import { hasRule, isWaiting, timesOn } from "./occurrence";
+import { datesOf } from "./recurrence";
+import type { Series } from "./seriesSchema";
+
+/**
+ * After a change of schedule, each of the rule's days keeps one occurrence, at
+ * the new time. Any other goes, unless someone has prepared something for it.
+ */
+export async function alignSchedule(
+  records: WorkingSet,
+  series: Series,
+  fromSlot = "",
+): Promise<void> {
+  if (!hasRule(series) || !series.scheduleFrom) return;
+  const from = fromSlot > series.scheduleFrom ? fromSlot : series.scheduleFrom;
+  const meetings = await records.list("slotsOfSeries", {
+    key: series.id,
+    from,
+  });
+  const through = meetings.at(-1)?.slot;
+  if (!through) return;
+  const free = new Set(datesOf(series, { from, through }));
+
+  for (const meeting of meetings.sort((a, b) => claimOf(b) - claimOf(a))) {
+    const { id, slot } = meeting;
+    if (!slot || meeting.deleted) continue;
+    const keepsSlot = free.delete(slot);
+    if (!isWaiting(meeting)) continue;
+    if (keepsSlot) {
+      await inherit(
+        records,
+        "meeting",
+        id,
+        timesOn(series, slot),
+        series.editTimes.firstStart,
+      );
+    } else {
+      const deleted = !(await holdsOwnContent(records, id));
+      await records.put("meeting", { ...meeting, slot: null, deleted });
+    }
+  }
+}
+
+// A day goes to the meeting held on it, or else to the one last put there.
+function claimOf({ status, editTimes }: Meeting): number {
+  return status === "scheduled"
+    ? (editTimes.slot ?? 0)
+    : Number.MAX_SAFE_INTEGER;
+}
+
+async function holdsOwnContent(
+  reader: RecordReader,
+  key: string,
+): Promise<boolean> {
+  const topics = await reader.list("topicsOfMeeting", { key });
+  const items = await reader.list("itemsOfMeeting", { key });
+  const attachments = await reader.list("attachmentsOfMeeting", { key });
+  return (
+    attachments.some(({ deleted }) => !deleted) ||
+    [
+      ...topics.filter(({ seriesTopicId }) => !seriesTopicId),
+      ...items.filter(({ originMeetingId }) => originMeetingId === key),
+      ...(await reader.list("notesOfMeeting", { key })),
+      ...(await reader.list("valuesOfMeeting", { key })),
+    ].some(({ removed }) => !removed)
+  );
+}

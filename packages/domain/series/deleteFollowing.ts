@@ -1,0 +1,45 @@
+import { update, type Write } from "../change/change";
+import type { Editor } from "../change/editor";
+import type { Meeting } from "../meeting/meetingSchema";
+import { readOwnPersonIds } from "../people/identity";
+import { RuleError } from "../ruleError";
+import { addDays } from "../time/calendarDate";
+import { hasRule, placeOf, readWaiting } from "./occurrence";
+import { datesOf, joinRule, ruleParts, untilEndOf } from "./recurrence";
+import type { Series } from "./seriesSchema";
+import { requireOwnSeries } from "./standing";
+
+/** Deletes a meeting and the later ones that have not begun. The series keeps its past and its KPIs. */
+export async function deleteFollowing(
+  editor: Editor,
+  meetingId: string,
+): Promise<void> {
+  const meeting = await editor.require("meeting", meetingId);
+  const series = await requireOwnSeries(editor, meeting);
+  const ownIds = await readOwnPersonIds(editor, editor.personId);
+  if (!ownIds.includes(meeting.creatorId)) throw new RuleError("notAllowed");
+
+  const later = await readWaiting(editor, series.id, meeting.startAt + 1);
+  await editor.change([
+    ...endBefore(series, meeting),
+    ...[meeting, ...later].map(({ id }) =>
+      update("meeting", id, { deleted: true }),
+    ),
+  ]);
+}
+
+function endBefore(series: Series, meeting: Meeting): Write[] {
+  const slot = placeOf(meeting, series);
+  if (
+    !hasRule(series) ||
+    datesOf(series, { from: slot, limit: 1 }).length === 0
+  ) {
+    return [];
+  }
+  const recurrenceRule = joinRule({
+    ...ruleParts(series.recurrenceRule),
+    COUNT: undefined,
+    UNTIL: untilEndOf(addDays(slot, -1), series.timeZone),
+  });
+  return [update("series", series.id, { recurrenceRule, scheduleFrom: slot })];
+}

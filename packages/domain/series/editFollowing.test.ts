@@ -1,0 +1,148 @@
+import { expect, test } from "vitest";
+
+import { update } from "../change/change";
+import { participantId } from "../people/participantSchema";
+import { deleteFollowing } from "./deleteFollowing";
+import { repeatEvery } from "./repeat";
+import {
+  ana,
+  at,
+  ben,
+  cleo,
+  goOffline,
+  invitation,
+  openTestSeries,
+} from "./testing/testSeries";
+
+test("a new day and time move the later meetings with their agendas and items", async () => {
+  const series = await openTestSeries();
+  const [first, second, third] = [
+    await series.on("02-01"),
+    await series.on("02-08"),
+    await series.on("02-15"),
+  ];
+  await series.addItem(first, "Send quote");
+  await series.hold(first);
+  await series.addTopic(third, "Budget");
+
+  await series.changeFollowing(second, [
+    update("meeting", second, at("2027-02-09T14:00")),
+  ]);
+
+  expect(await series.starts()).toEqual([
+    "02-01T10:00",
+    "02-09T14:00",
+    "02-16T14:00",
+    "02-23T14:00",
+    "03-02T14:00",
+  ]);
+  expect(await series.carried(await series.on("02-09"))).toEqual([
+    "Send quote",
+  ]);
+  expect(await series.agenda(await series.on("02-16"))).toEqual(["Budget"]);
+});
+
+test("a rule can be changed and changed back", async () => {
+  const series = await openTestSeries(repeatEvery("weekdays"));
+  const before = await series.starts();
+  const first = await series.on("02-01");
+
+  for (let round = 0; round < 2; round++) {
+    await series.changeFollowing(first, [], repeatEvery("monthly"));
+    expect(await series.starts()).toEqual(["02-01T10:00", "03-01T10:00"]);
+    await series.changeFollowing(first, [], repeatEvery("weekdays"));
+    expect(await series.starts()).toEqual(before);
+  }
+});
+
+test("postponing by a week leaves one meeting on that day, and a cancelled week cancelled", async () => {
+  const series = await openTestSeries();
+  const first = await series.on("02-01");
+  await series.remove(await series.on("02-22"));
+  await series.changeFollowing(first, [
+    update("meeting", first, at("2027-02-08T10:00")),
+  ]);
+
+  expect(await series.starts()).toEqual([
+    "02-08T10:00",
+    "02-15T10:00",
+    "03-01T10:00",
+  ]);
+  expect(await series.on("02-08")).toBe(first);
+});
+
+test("invitees change from the chosen meeting on, also when both edits reach the server together", async () => {
+  const server = await openTestSeries();
+  const device = goOffline(server);
+  const [second, fifth] = [await device.on("02-08"), await device.on("03-01")];
+  await device.changeFollowing(second, [
+    update("participant", participantId(second, ben), { removed: true }),
+    invitation(second, cleo),
+  ]);
+  await device.changeFollowing(fifth, [
+    update("participant", participantId(fifth, ben), { removed: false }),
+  ]);
+  await server.receive(device.changes);
+
+  const people = await Promise.all(
+    (await server.meetings()).map(({ id }) => server.people(id)),
+  );
+  expect(people).toEqual([
+    [ana, ben],
+    [ana, cleo],
+    [ana, cleo],
+    [ana, cleo],
+    [ana, ben, cleo],
+  ]);
+});
+
+test("a new title names the series and the later meetings only", async () => {
+  const series = await openTestSeries(repeatEvery("fortnightly"));
+  const second = await series.on("02-15");
+  await series.changeFollowing(second, [
+    update("meeting", second, { title: "Board" }),
+  ]);
+
+  expect((await series.meetings()).map(({ title }) => title)).toEqual([
+    "Leadership",
+    "Board",
+    "Board",
+  ]);
+  expect(await series.reader.get("series", series.seriesId)).toMatchObject({
+    title: "Board",
+  });
+});
+
+test("no repeat makes this meeting the last", async () => {
+  const series = await openTestSeries();
+  await series.changeFollowing(await series.on("02-08"), [], null);
+  series.setClock("2027-02-20T08:00Z");
+  await series.generate();
+
+  expect(await series.starts()).toEqual(["02-01T10:00", "02-08T10:00"]);
+});
+
+test("deleting this and following ends the series, also on an outdated device, and keeps every item", async () => {
+  const server = await openTestSeries();
+  const [first, second] = [await server.on("02-01"), await server.on("02-08")];
+  await server.addTopic(first, "Scorecard");
+  const item = await server.addItem(first, "Send quote");
+  await server.hold(first);
+  const outdated = goOffline(server, ben);
+  await expect(
+    outdated.edit((editor) => deleteFollowing(editor, second)),
+  ).rejects.toThrow("notAllowed");
+
+  await server.edit((editor) => deleteFollowing(editor, second));
+  outdated.setClock("2027-02-20T08:00Z");
+  await outdated.generate();
+  await server.receive(outdated.changes);
+  await server.generate();
+
+  expect(await server.starts()).toEqual(["02-01T10:00"]);
+  expect(await server.agenda(second)).toEqual([]);
+  expect(await server.reader.get("actionItem", item)).toMatchObject({
+    status: "open",
+    removed: false,
+  });
+});

@@ -1,0 +1,52 @@
+import type { Meeting } from "../meeting/meetingSchema";
+import { derivedId } from "../record/derivedId";
+import type { RecordReader } from "../record/recordReader";
+import { MINUTE } from "../time/duration";
+import { dateAt, instantAt } from "../time/wallClock";
+import type { Recurrence } from "./recurrence";
+import type { Series } from "./seriesSchema";
+
+export type Schedule = Recurrence & { lengthMinutes: number };
+
+/** False for a series whose occurrences a calendar supplies. */
+export function hasRule(series: Series): series is Series & Schedule {
+  return series.recurrenceRule !== null && series.firstStart !== null;
+}
+
+export function occurrenceId(seriesId: string, slot: string): string {
+  return derivedId("occurrence", seriesId, slot);
+}
+
+export function timesOn(
+  schedule: Schedule,
+  slot: string,
+): Pick<Meeting, "startAt" | "endAt"> {
+  const { firstStart, timeZone, lengthMinutes } = schedule;
+  const startAt = instantAt(slot + firstStart.slice(10), timeZone);
+  return { startAt, endAt: startAt + lengthMinutes * MINUTE };
+}
+
+export function lengthInMinutes({ startAt, endAt }: Meeting): number {
+  return Math.ceil((endAt - startAt) / MINUTE);
+}
+
+/** A meeting's place among the rule's dates, also where it has no slot. */
+export function placeOf(meeting: Meeting, { timeZone }: Series): string {
+  return meeting.slot ?? dateAt(meeting.startAt, timeZone);
+}
+
+export function isWaiting({ status, deleted }: Meeting): boolean {
+  return status === "scheduled" && !deleted;
+}
+
+/** The occurrences from an instant on that have not begun. */
+export async function readWaiting(
+  reader: RecordReader,
+  seriesId: string,
+  from: number,
+): Promise<Meeting[]> {
+  const query = { key: seriesId, from };
+  return (await reader.list("unendedMeetingsOfSeries", query)).filter(
+    isWaiting,
+  );
+}

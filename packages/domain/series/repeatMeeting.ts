@@ -1,0 +1,76 @@
+import { create, update } from "../change/change";
+import type { Editor } from "../change/editor";
+import { readOwnPersonIds } from "../people/identity";
+import { derivedId } from "../record/derivedId";
+import { RuleError } from "../ruleError";
+import { generateOccurrences } from "./generateOccurrences";
+import { timesOn } from "./occurrence";
+import { firstDateOf } from "./recurrence";
+import type { Repeat } from "./repeat";
+import { scheduleOf } from "./scheduleOf";
+import { seriesInviteeId } from "./seriesSchema";
+
+/** Makes a single meeting the first of a series, with its people and topics as the standing ones. */
+export async function repeatMeeting(
+  editor: Editor,
+  meetingId: string,
+  repeat: Repeat,
+  timeZone: string,
+): Promise<string> {
+  const meeting = await editor.require("meeting", meetingId);
+  const { title, creatorId } = meeting;
+  const ownIds = await readOwnPersonIds(editor, editor.personId);
+  if (meeting.deleted) throw new RuleError("meetingDeleted");
+  if (meeting.seriesId || !ownIds.includes(creatorId)) {
+    throw new RuleError("notAllowed");
+  }
+
+  const seriesId = derivedId("series", meetingId);
+  const schedule = scheduleOf(meeting, repeat, timeZone);
+  const slot = firstDateOf(schedule);
+  const times = timesOn(schedule, slot);
+  // A meeting that has begun keeps its time, and so takes no slot on a later day.
+  const place =
+    meeting.status === "scheduled"
+      ? { slot, ...times }
+      : { slot: times.startAt <= meeting.startAt ? slot : null };
+  const people = await editor.list("participantsOfMeeting", { key: meetingId });
+  const topics = await editor.list("topicsOfMeeting", { key: meetingId });
+  const personIds = new Set([
+    creatorId,
+    ...people.flatMap(({ personId, removed }) => (removed ? [] : personId)),
+  ]);
+
+  await editor.change([
+    create("series", seriesId, {
+      title,
+      creatorId,
+      source: "manual",
+      ...schedule,
+    }),
+    ...[...personIds].map((personId, order) =>
+      create("seriesInvitee", seriesInviteeId(seriesId, personId), {
+        seriesId,
+        personId,
+        order,
+      }),
+    ),
+    update("meeting", meetingId, { seriesId, ...place }),
+    ...topics
+      .filter(({ removed }) => !removed)
+      .flatMap(({ id, order, title, plannedMinutes }) => {
+        const seriesTopicId = derivedId("seriesTopic", id);
+        return [
+          create("seriesTopic", seriesTopicId, {
+            seriesId,
+            order,
+            title,
+            plannedMinutes,
+          }),
+          update("agendaTopic", id, { seriesTopicId }),
+        ];
+      }),
+  ]);
+  await generateOccurrences(editor, seriesId);
+  return seriesId;
+}
