@@ -1,0 +1,42 @@
+const path = require("node:path");
+
+const { light, dark } = require("./src/theme/tokens.json");
+
+// Relative to whichever project loads this file, since dev/ does too.
+module.exports = ({ projectRoot }) => {
+  const asset = (name) =>
+    path.relative(projectRoot, path.join(__dirname, "assets", name));
+
+  return {
+    name: "Minutewell",
+    slug: "minutewell",
+    scheme: "minutewell",
+    version: require("./package.json").version,
+    icon: asset("icon.png"),
+    userInterfaceStyle: "automatic",
+    ios: { bundleIdentifier: "app.minutewell", supportsTablet: true },
+    android: {
+      package: "app.minutewell",
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: asset("adaptive-icon.png"),
+        monochromeImage: asset("adaptive-icon.png"),
+        backgroundColor: light.accent,
+      },
+    },
+    web: { output: "single" },
+    plugins: [
+      "expo-localization",
+      "expo-sqlite",
+      [
+        "expo-splash-screen",
+        {
+          image: asset("splash-icon.png"),
+          imageWidth: 96,
+          backgroundColor: light.background,
+          dark: { backgroundColor: dark.background },
+        },
+      ],
+    ],
+  };
+};

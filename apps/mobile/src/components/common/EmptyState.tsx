@@ -1,0 +1,31 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+type Props = {
+  icon: LucideIcon;
+  title: string;
+  /** What to do next. */
+  body: string;
+  children?: ReactNode;
+};
+
+export function EmptyState({ icon, title, body, children }: Props): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-2 px-6 py-8">
+      <View className="mb-2 rounded-full bg-accent-tint p-4">
+        <Icon icon={icon} tone="accent" size={28} />
+      </View>
+      <Text variant="heading" level={2} className="text-center">
+        {title}
+      </Text>
+      <Text tone="muted" className="w-full max-w-80 text-center">
+        {body}
+      </Text>
+      {children && <View className="max-w-full gap-2 pt-3">{children}</View>}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+
+import { useTheme } from "../../theme/ThemeProvider";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+type Props<Data> = {
+  query: UseQueryResult<Data>;
+  children(data: Data): ReactNode;
+};
+
+/** A read's loading and error states, so that loading is never shown as empty. */
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  const { t } = useTranslation();
+  if (query.isSuccess) return children(query.data);
+  if (query.isPending) return <Spinner />;
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      title={t("failure.readTitle")}
+      body={t("failure.readBody")}
+    >
+      <Button
+        variant="secondary"
+        label={t("retry")}
+        onPress={() => query.refetch()}
+      />
+    </EmptyState>
+  );
+}
+
+function Spinner(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  // Most reads end before a spinner could be more than a flicker.
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setSlow(true), 300);
+    return () => clearTimeout(timeout);
+  }, []);
+  return (
+    <View className="min-h-12 grow items-center justify-center">
+      {slow && (
+        <ActivityIndicator aria-label={t("loading")} color={colors.muted} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Platform, View } from "react-native";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+import { FullWindowOverlay } from "react-native-screens";
+
+import { ThemeScope } from "../../theme/ThemeScope";
+
+type Props = {
+  label: string;
+  onClose(): void;
+  /** Places the content in the window. */
+  className: string;
+  children: ReactNode;
+};
+
+/** What dialogs and menus stand on: above everything, closed by a tap outside, Back or Escape. */
+export function Overlay({
+  label,
+  onClose,
+  className,
+  children,
+}: Props): ReactNode {
+  const { top, bottom } = initialWindowMetrics?.insets ?? {};
+  const content = (
+    <ThemeScope>
+      <View
+        aria-hidden
+        className="absolute inset-0 bg-scrim"
+        {...Platform.select<object>({
+          web: { onClick: onClose },
+          default: { onTouchEnd: onClose },
+        })}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{ flex: 1, marginTop: top, marginBottom: bottom }}
+      >
+        <View
+          pointerEvents="box-none"
+          onAccessibilityEscape={onClose}
+          className={clsx("flex-1", className)}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </ThemeScope>
+  );
+
+  // iOS drops a modal or a system picker that is presented while another modal closes.
+  if (Platform.OS === "ios") {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {content}
+    </Modal>
+  );
+}

@@ -1,0 +1,44 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useGoBack } from "../../navigation/useGoBack";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+type Props = {
+  title?: string /** Buttons at the far end. */;
+  children?: ReactNode;
+};
+
+/** The large title of a tab. */
+export function TitleHeader({ title, children }: Props): ReactNode {
+  return (
+    <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pt-4">
+      <Text variant="title" level={1} className="flex-1">
+        {title}
+      </Text>
+      <View className="-mr-2.5 flex-row items-center">{children}</View>
+    </View>
+  );
+}
+
+/** The bar of a screen that was opened from another. */
+export function BackHeader({ title, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <View className="-mx-2.5 flex-row items-center gap-1 py-2">
+      <IconButton icon={ChevronLeft} label={t("back")} onPress={goBack} />
+      <View className="flex-1">
+        {title ? (
+          <Text variant="heading" level={1}>
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,108 @@
+import { clsx } from "clsx";
+import { type ReactNode, type Ref, useState } from "react";
+import {
+  Platform,
+  TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+  View,
+} from "react-native";
+
+import { useTheme } from "../../theme/ThemeProvider";
+import { FieldError } from "./FieldError";
+import { Text } from "./Text";
+
+export type TextFieldProps = TextInputProps & {
+  label: string;
+  /** Shows the label as the placeholder instead of above the field. */
+  labelInside?: boolean;
+  hint?: string;
+  /** A rule's code or a finished sentence. */
+  error?: string;
+  trailing?: ReactNode;
+  inputClassName?: string;
+  /** Return, which keeps the focus. On a phone a multi-line field takes a new line instead. */
+  onSubmit?(): unknown;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({
+  label,
+  labelInside,
+  hint,
+  error,
+  trailing,
+  className,
+  inputClassName,
+  onSubmit,
+  onFocus,
+  onBlur,
+  onKeyPress,
+  ...props
+}: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const [focused, setFocused] = useState(false);
+
+  function handleKey(event: TextInputKeyPressEvent): void {
+    onKeyPress?.(event);
+    if (onSubmit && props.multiline && isPlainEnter(event)) {
+      event.preventDefault();
+      onSubmit();
+    }
+  }
+
+  return (
+    <View className={className}>
+      {!labelInside && (
+        <Text aria-hidden variant="label" tone="muted" className="pb-1.5">
+          {label}
+        </Text>
+      )}
+      <View
+        className={clsx(
+          "flex-row items-center rounded-[14px] border bg-card",
+          error ? "border-red" : focused ? "border-accent" : "border-edge",
+        )}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholder={labelInside ? label : undefined}
+          placeholderTextColor={colors.muted}
+          // Under 16 px, Safari zooms in on the focused field.
+          className={clsx(
+            "max-h-40 min-h-[46px] w-0 grow px-3.5 py-3 text-[1rem] text-ink",
+            inputClassName,
+          )}
+          blurOnSubmit={onSubmit ? false : undefined}
+          onSubmitEditing={() => props.multiline || onSubmit?.()}
+          onKeyPress={handleKey}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+      <FieldError error={error} />
+      {hint && !error ? (
+        <Text variant="caption" tone="muted" className="pt-1.5">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+// Enter also confirms a word in an input method; Safari marks that only by key code 229.
+function isPlainEnter(event: TextInputKeyPressEvent): boolean {
+  if (Platform.OS !== "web" || event.isDefaultPrevented()) return false;
+  const { key, shiftKey, isComposing, keyCode } =
+    event.nativeEvent as KeyboardEvent;
+  return key === "Enter" && !shiftKey && !isComposing && keyCode !== 229;
+}

@@ -1,0 +1,72 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Toast, { type ToastConfigParams } from "react-native-toast-message";
+
+import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import type { ToastAction } from "./toast";
+import { useAnnouncement } from "./useAnnouncement";
+
+// Clears the tab bar together with a screen's buttons, or the composer.
+const ABOVE_CONTROLS = 140;
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+function ToastCard({
+  type,
+  text1,
+  isVisible,
+  props,
+  hide,
+}: ToastParams): ReactNode {
+  useAnnouncement(isVisible ? text1 : undefined);
+  if (!isVisible) return null;
+  const { action } = props;
+  return (
+    <View
+      role="alert"
+      className={clsx(
+        "w-[92%] max-w-[440px] flex-row items-center rounded-[14px]",
+        type === "error" ? "bg-red" : "bg-ink",
+      )}
+    >
+      <Text tone="background" numberOfLines={4} className="flex-1 px-4 py-3">
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          className="min-h-11 justify-center px-4"
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="strong" tone="background" className="underline">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const renderCard = (params: ToastParams): ReactNode => (
+  <ToastCard {...params} />
+);
+const config = { notice: renderCard, error: renderCard };
+
+export function ToastHost(): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="notice"
+      position={useKeyboardOpen() ? "top" : "bottom"}
+      topOffset={top + 8}
+      bottomOffset={bottom + ABOVE_CONTROLS}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../common/Screen";
+import { TitleHeader } from "../common/ScreenHeader";
+
+export function KpisPage(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TitleHeader title={t("tabs.kpis")} />}>{null}</Screen>
+  );
+}

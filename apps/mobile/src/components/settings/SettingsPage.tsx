@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../common/Screen";
+import { TitleHeader } from "../common/ScreenHeader";
+import { DataSection } from "./DataSection";
+import { ProfileSection } from "./ProfileSection";
+import { ThemeSection } from "./ThemeSection";
+
+export function SettingsPage(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<TitleHeader title={t("tabs.settings")} />}>
+      <ProfileSection />
+      <ThemeSection />
+      <DataSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { WelcomePage } from "../components/welcome/WelcomePage";
+import { useSession } from "../session/SessionProvider";
+import { useTheme } from "../theme/ThemeProvider";
+import { welcomeLinking, workspaceLinking } from "./linking";
+import type { Routes } from "./routes";
+import { WorkspaceNavigator } from "./WorkspaceNavigator";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function RootNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { workspace } = useSession();
+  const { background } = useTheme().colors;
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: background }}
+    >
+      <SafeAreaView
+        role="main"
+        edges={["top", "left", "right"]}
+        style={{ flex: 1 }}
+      >
+        <NavigationContainer
+          // Nothing of one user's screens may outlive them.
+          key={workspace?.personId}
+          linking={workspace ? workspaceLinking : welcomeLinking}
+          theme={{
+            ...DefaultTheme,
+            colors: { ...DefaultTheme.colors, background },
+          }}
+          documentTitle={{
+            formatter: (options) =>
+              [options?.title, t("appName")].filter(Boolean).join(" · "),
+          }}
+        >
+          {workspace ? (
+            <WorkspaceNavigator />
+          ) : (
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Welcome" component={WelcomePage} />
+            </Stack.Navigator>
+          )}
+        </NavigationContainer>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}

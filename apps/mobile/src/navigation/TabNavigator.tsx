@@ -1,0 +1,83 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, View } from "react-native";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+
+import { ItemsPage } from "../components/items/ItemsPage";
+import { KpisPage } from "../components/kpis/KpisPage";
+import { MeetingsPage } from "../components/meetings/MeetingsPage";
+import { SettingsPage } from "../components/settings/SettingsPage";
+import { useIsWide } from "../hooks/useIsWide";
+import { useKeyboardOpen } from "../hooks/useKeyboardOpen";
+import type { TabName, TabRoutes } from "./routes";
+import { TabList } from "./TabList";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <BottomBar {...props} />}
+    >
+      <Tab.Screen
+        name="Meetings"
+        component={MeetingsPage}
+        options={{ title: t("tabs.meetings") }}
+      />
+      <Tab.Screen
+        name="Items"
+        component={ItemsPage}
+        options={{ title: t("tabs.items") }}
+      />
+      <Tab.Screen
+        name="Kpis"
+        component={KpisPage}
+        options={{ title: t("tabs.kpis") }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsPage}
+        options={{ title: t("tabs.settings") }}
+      />
+    </Tab.Navigator>
+  );
+}
+
+function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const wide = useIsWide();
+  const typing = useKeyboardOpen();
+  if (wide || typing) return null;
+  return (
+    <TabList
+      current={state.routeNames[state.index] as TabName}
+      onOpen={(name) => navigation.navigate(name)}
+    />
+  );
+}
+
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  // The bottom bar already clears the home bar.
+  const bottom = useIsWide() ? insets.bottom : 0;
+  // In a browser, a tab that is merely covered would still take the keyboard's focus.
+  const hidden = !useIsFocused() && Platform.OS === "web";
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, bottom }}>
+      <View style={{ flex: 1, display: hidden ? "none" : "flex" }}>
+        {children}
+      </View>
+    </SafeAreaInsetsContext>
+  );
+}

@@ -1,0 +1,46 @@
+import { type Route, useNavigation } from "@react-navigation/native";
+import type { ComponentType, ReactNode } from "react";
+import { View } from "react-native";
+
+import { useIsWide } from "../hooks/useIsWide";
+import { ListPaneContext } from "./ListPaneContext";
+import type { TabName } from "./routes";
+import { sectionOf } from "./sections";
+import { TabList } from "./TabList";
+
+/** The lists that stay beside their detail in a wide window. */
+const listPanes: Partial<Record<TabName, ComponentType>> = {};
+
+type Props = { routes: readonly Route<string>[]; children: ReactNode };
+
+/** What surrounds the open screen: status bars, and in a wide window the rail and a list. */
+export function WorkspaceFrame({ routes, children }: Props): ReactNode {
+  const navigation = useNavigation();
+  const route = routes.at(-1) ?? null;
+  const section = useIsWide() && route ? sectionOf(route) : undefined;
+  const ListPane = section && listPanes[section];
+
+  return (
+    <View className="flex-1">
+      <View className="flex-1 flex-row">
+        {section && (
+          <TabList
+            rail
+            current={section}
+            onOpen={(screen) =>
+              navigation.navigate("Tabs", { screen }, { pop: true })
+            }
+          />
+        )}
+        {ListPane && (
+          <View className="w-[38%] max-w-[400px] border-r border-line">
+            <ListPaneContext value={route}>
+              <ListPane />
+            </ListPaneContext>
+          </View>
+        )}
+        <View className="flex-1">{children}</View>
+      </View>
+    </View>
+  );
+}

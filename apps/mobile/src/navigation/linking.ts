@@ -1,0 +1,27 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { Routes } from "./routes";
+
+const prefixes = ["minutewell://"];
+
+export const welcomeLinking: LinkingOptions<Routes> = {
+  prefixes,
+  config: { initialRouteName: "Welcome", screens: { Welcome: "" } },
+};
+
+export const workspaceLinking: LinkingOptions<Routes> = {
+  prefixes,
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Meetings: "meetings",
+          Items: "items",
+          Kpis: "kpis",
+          Settings: "settings",
+        },
+      },
+    },
+  },
+};

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabRoutes = {
+  Meetings: undefined;
+  Items: undefined;
+  Kpis: undefined;
+  Settings: undefined;
+};
+
+export type TabName = keyof TabRoutes;
+
+export type Routes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,62 @@
+import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import type { Replica } from "@minutewell/sync/replica/replica";
+import {
+  hashKey,
+  type Query,
+  type QueryClient,
+  type UseQueryOptions,
+} from "@tanstack/react-query";
+
+/** Keeps React Query's copies of what was read in step with a replica. */
+export type RecordQueries = {
+  optionsFor<Data>(
+    key: readonly unknown[],
+    read: (reader: RecordReader) => Promise<Data>,
+  ): UseQueryOptions<Data>;
+  close(): void;
+};
+
+export function createRecordQueries(
+  client: QueryClient,
+  replica: Replica,
+  scope: string,
+): RecordQueries {
+  const cache = client.getQueryCache();
+  const subjectsRead = new WeakMap<object, Set<string>>();
+
+  async function refresh(query: Query): Promise<void> {
+    subjectsRead.delete(query);
+    // Letting a read finish, rather than restarting it, keeps screens moving under a stream of edits.
+    if (query.state.fetchStatus === "fetching") {
+      await Promise.allSettled([query.promise]);
+    }
+    // A screen that opens later must not start from an outdated copy.
+    if (query.getObserversCount() === 0) cache.remove(query);
+    else
+      await client.invalidateQueries({ predicate: (each) => each === query });
+  }
+
+  const unsubscribe = replica.subscribe((changed) => {
+    for (const query of cache.getAll()) {
+      const subjects = [...(subjectsRead.get(query) ?? [])];
+      if (subjects.some((subject) => changed.has(subject))) void refresh(query);
+    }
+  });
+
+  return {
+    optionsFor: (key, read) => ({
+      queryKey: [scope, ...key],
+      queryFn({ queryKey }) {
+        const subjects = new Set<string>();
+        const query = cache.get(hashKey(queryKey));
+        if (query) subjectsRead.set(query, subjects);
+        return read(replica.track(subjects));
+      },
+      staleTime: Infinity,
+    }),
+    close() {
+      unsubscribe();
+      client.removeQueries({ queryKey: [scope] });
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+setUpTests();
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);

@@ -1,0 +1,24 @@
+import { createTestPorts } from "@minutewell/dev/testing/testDevice";
+import { render } from "@testing-library/react-native";
+
+import { App } from "../App";
+
+/** The whole app on ports that are in memory, unless others are given. */
+export function renderApp(overrides = {}) {
+  const ports = {
+    ...createTestPorts(),
+    appUpdates: null,
+    region: {
+      current: () => ({
+        locale: "en-GB",
+        timeZone: "Europe/Berlin",
+        uses24HourClock: true,
+        firstWeekday: 1,
+        currency: "EUR",
+      }),
+    },
+    ...overrides,
+  };
+  render(<App ports={ports} />);
+  return ports;
+}

@@ -1,0 +1,1 @@
+module.exports = require("@minutewell/mobile/createMetroConfig")(__dirname);

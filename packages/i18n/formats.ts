@@ -1,0 +1,69 @@
+type FormatSettings = {
+  locale: string;
+  timeZone: string;
+  uses24HourClock?: boolean | null;
+  /** Dates in this date's year leave the year out. */
+  today: string;
+};
+
+/** A calendar date, which is the same in every zone, or an instant. */
+type DateOrInstant = string | number;
+
+export type Formats = {
+  /** 10:45 */
+  time(instant: number): string;
+  /** 8 Feb */
+  shortDate(value: DateOrInstant): string;
+  /** Mon 8 Feb */
+  weekdayDate(value: DateOrInstant): string;
+  /** Monday 8 February */
+  longDate(value: DateOrInstant): string;
+  /** Monday 8 February 2027 */
+  fullDate(value: DateOrInstant): string;
+  dateWith(value: DateOrInstant, options: Intl.DateTimeFormatOptions): string;
+};
+
+export function createFormats(settings: FormatSettings): Formats {
+  const { locale, timeZone, uses24HourClock, today } = settings;
+  const formats = new Map<string, Intl.DateTimeFormat>();
+
+  function dateWith(
+    value: DateOrInstant,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
+    const zoned = {
+      timeZone: typeof value === "string" ? "UTC" : timeZone,
+      ...options,
+    };
+    const key = JSON.stringify(zoned);
+    const format = formats.get(key) ?? new Intl.DateTimeFormat(locale, zoned);
+    formats.set(key, format);
+    return format.format(new Date(value));
+  }
+
+  const year = { year: "numeric" } as const;
+  const long = { weekday: "long", day: "numeric", month: "long" } as const;
+  const short = { day: "numeric", month: "short" } as const;
+
+  function nearDate(
+    value: DateOrInstant,
+    options: Intl.DateTimeFormatOptions,
+  ): string {
+    const thisYear = dateWith(value, year) === dateWith(today, year);
+    return dateWith(value, thisYear ? options : { ...options, ...year });
+  }
+
+  const clock: Intl.DateTimeFormatOptions = { timeStyle: "short" };
+  if (typeof uses24HourClock === "boolean") {
+    clock.hourCycle = uses24HourClock ? "h23" : "h12";
+  }
+
+  return {
+    time: (instant) => dateWith(instant, clock),
+    shortDate: (value) => nearDate(value, short),
+    weekdayDate: (value) => nearDate(value, { weekday: "short", ...short }),
+    longDate: (value) => nearDate(value, long),
+    fullDate: (value) => dateWith(value, { ...long, ...year }),
+    dateWith,
+  };
+}
