@@ -1,6 +1,10 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
 
 import type { Config } from "./config";
+import {
+  type AccountFeatures,
+  addAccountFeatures,
+} from "./feature/accountFeatures";
 import { addHealthRoute } from "./feature/health/healthRoute";
 import {
   createSessionUsecase,
@@ -11,7 +15,7 @@ import { createHttpApp } from "./http/httpApp";
 import type { BackendPorts } from "./port/backendPorts";
 import type { JobHandler } from "./port/jobs";
 
-export type Backend = {
+export type Backend = AccountFeatures & {
   app: OpenAPIHono;
   jobs: JobHandler[];
   sessions: SessionUsecase;
@@ -25,10 +29,12 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
 
   const api = createApi();
   addHealthRoute(api, ports.database);
+  const accounts = addAccountFeatures(api, ports, config, sessions);
 
   return {
+    ...accounts,
     app: createHttpApp({ api, config, logger: ports.logger, sessions }),
-    jobs: [],
+    jobs: [...accounts.jobs],
     sessions,
     async close() {},
   };

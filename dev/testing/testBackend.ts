@@ -9,6 +9,11 @@ import { createMailRecorder } from "../memory/server/mailRecorder";
 import { createMemoryDatabase } from "../memory/server/memoryDatabase";
 import { runMemoryJobs } from "../memory/server/memoryJobs";
 import { createMemoryTables } from "../memory/server/memoryTables";
+import {
+  createTeam,
+  type TeamMember,
+  type TeamOptions,
+} from "../server/createTeam";
 import { devEnvironment } from "../server/devEnvironment";
 import { runPostgresJobs } from "./runPostgresJobs";
 import { createTestDatabase } from "./testDatabase";
@@ -39,6 +44,10 @@ function assemble(standIns: Partial<BackendPorts>, environment = {}) {
     mailer,
     fetch,
     connection,
+    createTeam: <const Members extends readonly TeamMember[]>(
+      members: Members,
+      company?: TeamOptions,
+    ) => createTeam(backend, ports.database, members, company),
     /** The app's API client, reaching this backend without a socket. */
     client: (token?: string) => createApiClient({ ...connection, token }),
   };

@@ -5,6 +5,7 @@ import type { BackendPorts } from "../port/backendPorts";
 import { createMasterKeyVault } from "./crypto/masterKeyVault";
 import { randomSecrets } from "./crypto/randomSecrets";
 import { createLogger } from "./logger";
+import { createOpenIdProviders } from "./openId/openIdProviders";
 import { createPostgresDatabase } from "./postgres/postgresDatabase";
 import { createSmtpMailer } from "./smtpMailer";
 
@@ -16,6 +17,7 @@ export function createProductionPorts(config: Config): BackendPorts {
       config.DATABASE_URL,
       config.DATABASE_POOL_SIZE,
     ),
+    identityProviders: createOpenIdProviders(config),
     ids: { next: () => v7() },
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -3,6 +3,7 @@ import type { Ids } from "@minutewell/ports/ids";
 import type { Logger } from "pino";
 
 import type { Database } from "./database";
+import type { IdentityProviders } from "./identityProvider";
 import type { Mailer } from "./mailer";
 import type { Secrets } from "./secrets";
 import type { Vault } from "./vault";
@@ -11,6 +12,7 @@ import type { Vault } from "./vault";
 export type BackendPorts = {
   clock: Clock;
   database: Database;
+  identityProviders: IdentityProviders;
   ids: Ids;
   logger: Logger;
   mailer: Mailer;

@@ -1,12 +1,20 @@
 import type { UserRepository } from "../feature/account/userRepository";
+import type { ChallengeRepository } from "../feature/challenge/challengeRepository";
 import type { CompanyRepository } from "../feature/company/companyRepository";
+import type { InvitationRepository } from "../feature/invitation/invitationRepository";
+import type { ProviderSignInRepository } from "../feature/providerSignIn/providerSignInRepository";
+import type { RateLimitRepository } from "../feature/rateLimit/rateLimitRepository";
 import type { SessionRepository } from "../feature/session/sessionRepository";
 import type { JobQueue } from "./jobs";
 import type { Listen, Signals } from "./signals";
 
 export type Repositories = {
+  challenges: ChallengeRepository;
   companies: CompanyRepository;
+  invitations: InvitationRepository;
   jobs: JobQueue;
+  providerSignIns: ProviderSignInRepository;
+  rateLimits: RateLimitRepository;
   sessions: SessionRepository;
   signals: Signals;
   users: UserRepository;

@@ -35,6 +35,7 @@ export function createMemoryUsers(store: MemoryStore): UserRepository {
   const users = store.table<User>("users");
   return {
     find: async (id) => users.get(id),
+    lock: async (id) => users.get(id),
     findByEmail: async (email) =>
       users.where((user) => user.email === email)[0],
     listOfCompany: async (id) => users.where((user) => user.companyId === id),

@@ -7,7 +7,13 @@ import {
   createMemorySessions,
   createMemoryUsers,
 } from "./memoryAccounts";
+import { createMemoryInvitations } from "./memoryInvitations";
 import { createMemoryJobs } from "./memoryJobs";
+import {
+  createMemoryChallenges,
+  createMemoryProviderSignIns,
+  createMemoryRateLimits,
+} from "./memorySignIns";
 import type { MemoryStore, MemoryTables } from "./memoryTables";
 
 export function createMemoryDatabase(tables: MemoryTables): Database {
@@ -15,8 +21,12 @@ export function createMemoryDatabase(tables: MemoryTables): Database {
 
   function createRepositories(store: MemoryStore): Repositories {
     return {
+      challenges: createMemoryChallenges(store),
       companies: createMemoryCompanies(store),
+      invitations: createMemoryInvitations(store),
       jobs: createMemoryJobs(store),
+      providerSignIns: createMemoryProviderSignIns(store),
+      rateLimits: createMemoryRateLimits(store),
       sessions: createMemorySessions(store),
       signals: {
         send: async (channel, payload) =>

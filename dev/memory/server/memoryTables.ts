@@ -6,6 +6,7 @@ export type MemoryTable<Row> = {
   set(key: string, row: Row): void;
   update(key: string, fields: Partial<Row>): void;
   delete(key: string): void;
+  deleteWhere(matches: (row: Row) => boolean): void;
 };
 
 /** What an in-memory repository is built on: the database, or one transaction on it. */
@@ -47,6 +48,9 @@ export function createMemoryTables(): MemoryTables {
         if (row) write(key, { ...row, ...fields });
       },
       delete: (key) => write(key, undefined),
+      deleteWhere(matches) {
+        for (const [key, row] of rows) if (matches(row)) write(key, undefined);
+      },
     };
   }
 

@@ -6,6 +6,8 @@ export type User = typeof users.$inferSelect;
 
 export type UserRepository = {
   find(id: string): Promise<User | undefined>;
+  /** Like `find`, and makes changes to the user wait for this transaction. */
+  lock(id: string): Promise<User | undefined>;
   findByEmail(email: string): Promise<User | undefined>;
   /** Oldest first. */
   listOfCompany(companyId: string): Promise<User[]>;
@@ -15,11 +17,12 @@ export type UserRepository = {
 };
 
 export function createUserRepository(db: Queries): UserRepository {
+  const select = (id: string) =>
+    db.select().from(users).where(eq(users.id, id));
+
   return {
-    async find(id) {
-      const [user] = await db.select().from(users).where(eq(users.id, id));
-      return user;
-    },
+    find: async (id) => (await select(id))[0],
+    lock: async (id) => (await select(id).for("share"))[0],
     async findByEmail(email) {
       const [user] = await db
         .select()

@@ -1,0 +1,53 @@
+import type { SignedIn } from "@minutewell/protocol/account/signInEndpoints";
+
+import type { BackendPorts } from "../../port/backendPorts";
+import type { Repositories } from "../../port/database";
+import type { User } from "../account/userRepository";
+import type { ProviderLink } from "../challenge/challengeRepository";
+import type { ChallengeUsecase } from "../challenge/challengeUsecase";
+import type { Enrolment } from "../company/enrolment";
+import { isFreeToJoin, listReceived } from "../invitation/joinUsecase";
+import type { SessionUsecase } from "../session/sessionUsecase";
+
+export type SignInDependencies = BackendPorts & {
+  challenges: ChallengeUsecase;
+  enrolment: Enrolment;
+  sessions: SessionUsecase;
+};
+
+/** The last step of every way in: opens a session for the user that `identify` finds or creates. */
+export function admit(
+  { clock, database, sessions }: SignInDependencies,
+  identify: (tx: Repositories) => Promise<User>,
+): Promise<SignedIn> {
+  return database.transaction(async (tx) => {
+    const user = await identify(tx);
+    const received = await listReceived(tx, user, clock.now());
+    const canJoin = received.length > 0 && (await isFreeToJoin(tx, user));
+    return {
+      status: "signedIn",
+      ...(await sessions.open(tx, user)),
+      invitations: canJoin ? received : [],
+    };
+  });
+}
+
+/** Ties a provider's account to the owner of a verified address, who may be new. */
+export async function linkProvider(
+  tx: Repositories,
+  enrolment: Enrolment,
+  email: string,
+  { provider, subject, name, timeZone }: ProviderLink,
+): Promise<User> {
+  const user =
+    (await tx.users.findByEmail(email)) ??
+    (await enrolment.found(tx, {
+      email,
+      name,
+      timeZone,
+      authProvider: provider,
+      passwordHash: null,
+    }));
+  await tx.providerSignIns.link({ provider, subject, userId: user.id });
+  return user;
+}

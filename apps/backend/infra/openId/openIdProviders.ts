@@ -1,0 +1,96 @@
+import type { ProviderName } from "@minutewell/protocol/account/credentials";
+import { ApiError } from "@minutewell/protocol/apiError";
+import { createRemoteJWKSet, errors, jwtVerify } from "jose";
+import { z } from "zod";
+
+import type { Config } from "../../config";
+import type {
+  Identity,
+  IdentityProvider,
+  IdentityProviders,
+} from "../../port/identityProvider";
+import { type ProviderUrls, providerProfiles } from "./providerProfiles";
+import { type OAuthClient, requestTokens } from "./requestTokens";
+
+const tokensSchema = z.object({ id_token: z.string() });
+
+function createOpenIdProvider(
+  name: ProviderName,
+  client: OAuthClient,
+): IdentityProvider {
+  const keys = createRemoteJWKSet(new URL(client.urls.keys));
+
+  async function verify(tokens: unknown, nonce: string): Promise<Identity> {
+    const { payload, protectedHeader } = await jwtVerify(
+      tokensSchema.parse(tokens).id_token,
+      keys,
+      {
+        algorithms: ["RS256"],
+        audience: client.clientId,
+        requiredClaims: ["exp"],
+        clockTolerance: 30,
+      },
+    );
+    if (payload.nonce !== nonce) throw new Error("The nonce does not match");
+    const key = keys
+      .jwks()
+      ?.keys.find(({ kid }) => kid === protectedHeader.kid);
+    return providerProfiles[name].identityOf(payload, {
+      issuer: undefined,
+      ...key,
+    });
+  }
+
+  return {
+    clientId: client.clientId,
+    authorizationEndpoint: client.urls.authorize,
+    async identify({ code, codeVerifier, redirectUri, nonce }) {
+      const tokens = await requestTokens(client, {
+        grant_type: "authorization_code",
+        code,
+        code_verifier: codeVerifier,
+        redirect_uri: redirectUri,
+      });
+      return verify(tokens, nonce).catch((cause) => {
+        // A failed fetch of the keys is a TypeError.
+        const hasNoKeys =
+          cause instanceof TypeError || cause instanceof errors.JWKSTimeout;
+        throw new ApiError(
+          hasNoKeys ? "providerUnavailable" : "providerRefused",
+          { cause },
+        );
+      });
+    },
+  };
+}
+
+export function createOpenIdProviders(
+  config: Config,
+  urlsOf = (name: ProviderName): ProviderUrls => providerProfiles[name].urls,
+): IdentityProviders {
+  function ifConfigured(
+    name: ProviderName,
+    clientId?: string,
+    clientSecret?: string,
+  ): IdentityProvider | undefined {
+    if (!clientId || !clientSecret) return undefined;
+    return createOpenIdProvider(name, {
+      clientId,
+      clientSecret,
+      urls: urlsOf(name),
+    });
+  }
+
+  return {
+    google: ifConfigured(
+      "google",
+      config.GOOGLE_CLIENT_ID,
+      config.GOOGLE_CLIENT_SECRET,
+    ),
+    microsoft: ifConfigured(
+      "microsoft",
+      config.MICROSOFT_CLIENT_ID,
+      config.MICROSOFT_CLIENT_SECRET,
+    ),
+  };
+}

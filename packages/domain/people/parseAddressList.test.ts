@@ -1,0 +1,37 @@
+import { expect, test } from "vitest";
+
+import { parseAddressList } from "./parseAddressList";
+
+const ana = { name: "Ana Ruiz", email: "ana@example.com" };
+const ben = { name: "Ben Okafor", email: "ben@example.com" };
+const nameless = [ana, ben].map(({ email }) => ({ name: null, email }));
+const addressless = [ana, ben].map(({ name }) => ({ name, email: null }));
+
+test("a list from Outlook gives each person once and flags the broken address", () => {
+  expect(
+    parseAddressList(
+      'Ruiz, Ana <ana@example.com>; "Okafor, Ben" <ben@example.com>; ANA@example.com; cleo@',
+    ),
+  ).toEqual({ entries: [ana, ben], invalid: ["cleo@"] });
+});
+
+test.each([
+  ["Ana Ruiz <ana@example.com>, Ben Okafor <ben@example.com>,", [ana, ben]],
+  ["Ruiz, Ana <ana@example.com>, “Okafor, Ben” <ben@example.com>", [ana, ben]],
+  ["Ana\tRuiz\tana@example.com\r\nBen\tOkafor\tben@example.com", [ana, ben]],
+  [
+    "'Ana Ruiz' (ana@example.com)\nBen Okafor [mailto:ben@example.com]",
+    [ana, ben],
+  ],
+  ['Ana Ruiz,ana@example.com\n"Ben Okafor","ben@example.com"', [ana, ben]],
+  ["ana@example.com ben@example.com.", nameless],
+  ["\u200bAna@Example.com\u00a0，ben＠example.com", nameless],
+  ["'ana@example.com' <ana@example.com>;<ben@example.com>", nameless],
+  ["Ana Ruiz, Ben Okafor", addressless],
+  ["Ruiz, Ana; Okafor, Ben", addressless],
+  ["Ana Ruiz, Ben Okafor <ben@example.com>", [addressless[0], ben]],
+  ["o'neil@example.com", [{ name: null, email: "o'neil@example.com" }]],
+  [" ;, \n", []],
+])("reads %j", (text, entries) => {
+  expect(parseAddressList(text)).toEqual({ entries, invalid: [] });
+});

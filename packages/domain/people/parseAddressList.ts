@@ -1,0 +1,72 @@
+import { emailSchema, nameSchema } from "../record/fieldSchemas";
+import { cleanText } from "../text/cleanText";
+
+/** At least one of the two is set. */
+export type AddressEntry = { name: string | null; email: string | null };
+
+export type AddressList = {
+  entries: AddressEntry[];
+  /** What could not be read, as it was typed. */
+  invalid: string[];
+};
+
+// A quoted name, a separator, or a word. Brackets only ever end a word.
+const TOKEN = /["“][^"“”\n]*["”]|[;,\n]|[^\s;,"“”<>()[\]]+/g;
+
+function isAddress(token: string): boolean {
+  return token.includes("@") && !token.includes(" ");
+}
+
+function unquote(token: string): string {
+  return token.replace(/^["“'](.*)["”']$/, "$1").trim();
+}
+
+/** "Ruiz, Ana" is Ana Ruiz. */
+function inSpokenOrder(name: string): string {
+  const parts = name.split(",").map((part) => part.trim());
+  return parts.length === 2 ? parts.reverse().join(" ") : name;
+}
+
+/**
+ * Reads names and addresses as people type them, or paste them from a mail
+ * program or a spreadsheet. An address that appears twice counts once.
+ */
+export function parseAddressList(text: string): AddressList {
+  const tokens = cleanText(text.normalize("NFKC")).match(TOKEN) ?? [];
+  const usesSemicolons = tokens.some((token) => token === ";");
+  const entries = new Map<string, AddressEntry>();
+  const invalid: string[] = [];
+  // The comma-separated runs of words since the last entry.
+  let runs: string[][] = [[]];
+
+  function add(nameText: string | undefined, address?: string): void {
+    const name =
+      nameSchema.safeParse(inSpokenOrder(nameText ?? "")).data ?? null;
+    const bare = address?.replace(/^mailto:|\.$/gi, "");
+    const email = emailSchema.safeParse(bare).data ?? null;
+    const key = address ? email : name?.toLowerCase();
+    if (key) entries.set(key, { name: entries.get(key)?.name ?? name, email });
+    else invalid.push(address ?? nameText ?? "");
+  }
+
+  function finish(address?: string): void {
+    let names = runs.map((run) => unquote(run.join(" "))).filter(Boolean);
+    runs = [[]];
+    const isSurnameFirst =
+      names.length === 2 &&
+      (usesSemicolons || (address && !names.join("").includes(" ")));
+    if (isSurnameFirst) names = [names.join(", ")];
+    const owner = address && names.pop();
+    for (const name of names) add(name);
+    if (address) add(owner, address);
+  }
+
+  for (const token of tokens) {
+    if (token === ";" || token === "\n") finish();
+    else if (token === ",") runs.push([]);
+    else if (isAddress(unquote(token))) finish(unquote(token));
+    else runs.at(-1)?.push(unquote(token));
+  }
+  finish();
+  return { entries: [...entries.values()], invalid };
+}
