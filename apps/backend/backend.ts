@@ -7,9 +7,19 @@ import {
 } from "./feature/accountFeatures";
 import { addHealthRoute } from "./feature/health/healthRoute";
 import {
+  type CompanyRecords,
+  createCompanyRecords,
+} from "./feature/record/companyRecords";
+import { createRoster, type Roster } from "./feature/roster/roster";
+import {
   createSessionUsecase,
   type SessionUsecase,
 } from "./feature/session/sessionUsecase";
+import { createLiveStreams } from "./feature/stream/liveStreams";
+import { createFeedRelay } from "./feature/sync/feedRelay";
+import { createPullUsecase } from "./feature/sync/pullUsecase";
+import { createPushUsecase } from "./feature/sync/pushUsecase";
+import { addSyncRoutes } from "./feature/sync/syncRoute";
 import { createApi } from "./http/api";
 import { createHttpApp } from "./http/httpApp";
 import type { BackendPorts } from "./port/backendPorts";
@@ -18,6 +28,8 @@ import type { JobHandler } from "./port/jobs";
 export type Backend = AccountFeatures & {
   app: OpenAPIHono;
   jobs: JobHandler[];
+  records: CompanyRecords;
+  roster: Roster;
   sessions: SessionUsecase;
   /** Ends what would keep a connection open for ever. */
   close(): Promise<void>;
@@ -26,16 +38,30 @@ export type Backend = AccountFeatures & {
 /** Joins every feature to the ports. It starts nothing. */
 export function createBackend(ports: BackendPorts, config: Config): Backend {
   const sessions = createSessionUsecase(ports);
+  const records = createCompanyRecords(ports);
+  const roster = createRoster(ports, records);
+  const streams = createLiveStreams(ports, sessions);
+  const relay = createFeedRelay(ports, streams);
 
   const api = createApi();
   addHealthRoute(api, ports.database);
   const accounts = addAccountFeatures(api, ports, config, sessions);
+  addSyncRoutes(api, {
+    push: createPushUsecase(ports, records, relay),
+    pull: createPullUsecase(ports),
+    streams,
+  });
 
   return {
     ...accounts,
     app: createHttpApp({ api, config, logger: ports.logger, sessions }),
-    jobs: [...accounts.jobs],
+    jobs: [...accounts.jobs, ...roster.jobs],
+    records,
+    roster,
     sessions,
-    async close() {},
+    async close() {
+      await streams.close();
+      await relay.close();
+    },
   };
 }

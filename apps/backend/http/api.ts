@@ -14,7 +14,7 @@ type Serve<Known> = <Declared extends Endpoint>(
   endpoint: Declared,
   handle: (
     request: EndpointRequest<Declared> & Known,
-  ) => Promise<EndpointReply<Declared>>,
+  ) => Promise<EndpointReply<Declared> | Response>,
 ) => void;
 
 /** Where features add their routes. */
@@ -37,6 +37,7 @@ async function respond(
     query: c.req.valid("query" as never),
     body: c.req.valid("json" as never),
   } as never);
+  if (reply instanceof Response) return reply;
   return endpoint.reply ? c.json(reply) : c.body(null, 204);
 }
 

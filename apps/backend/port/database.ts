@@ -4,17 +4,25 @@ import type { CompanyRepository } from "../feature/company/companyRepository";
 import type { InvitationRepository } from "../feature/invitation/invitationRepository";
 import type { ProviderSignInRepository } from "../feature/providerSignIn/providerSignInRepository";
 import type { RateLimitRepository } from "../feature/rateLimit/rateLimitRepository";
+import type { ClockRepository } from "../feature/record/clockRepository";
+import type { FeedRepository } from "../feature/record/feedRepository";
+import type { RecordRepository } from "../feature/record/recordRepository";
 import type { SessionRepository } from "../feature/session/sessionRepository";
+import type { ReceiptRepository } from "../feature/sync/receiptRepository";
 import type { JobQueue } from "./jobs";
 import type { Listen, Signals } from "./signals";
 
 export type Repositories = {
   challenges: ChallengeRepository;
+  clocks: ClockRepository;
   companies: CompanyRepository;
+  feed: FeedRepository;
   invitations: InvitationRepository;
   jobs: JobQueue;
   providerSignIns: ProviderSignInRepository;
   rateLimits: RateLimitRepository;
+  receipts: ReceiptRepository;
+  records: RecordRepository;
   sessions: SessionRepository;
   signals: Signals;
   users: UserRepository;

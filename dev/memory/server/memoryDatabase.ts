@@ -7,8 +7,14 @@ import {
   createMemorySessions,
   createMemoryUsers,
 } from "./memoryAccounts";
+import { createMemoryFeed } from "./memoryFeed";
 import { createMemoryInvitations } from "./memoryInvitations";
 import { createMemoryJobs } from "./memoryJobs";
+import {
+  createMemoryClocks,
+  createMemoryReceipts,
+  createMemoryRecords,
+} from "./memoryRecords";
 import {
   createMemoryChallenges,
   createMemoryProviderSignIns,
@@ -22,11 +28,15 @@ export function createMemoryDatabase(tables: MemoryTables): Database {
   function createRepositories(store: MemoryStore): Repositories {
     return {
       challenges: createMemoryChallenges(store),
+      clocks: createMemoryClocks(store),
       companies: createMemoryCompanies(store),
+      feed: createMemoryFeed(store),
       invitations: createMemoryInvitations(store),
       jobs: createMemoryJobs(store),
       providerSignIns: createMemoryProviderSignIns(store),
       rateLimits: createMemoryRateLimits(store),
+      receipts: createMemoryReceipts(store),
+      records: createMemoryRecords(store),
       sessions: createMemorySessions(store),
       signals: {
         send: async (channel, payload) =>

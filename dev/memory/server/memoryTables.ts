@@ -13,6 +13,8 @@ export type MemoryTable<Row> = {
 export type MemoryStore = {
   table<Row>(name: string): MemoryTable<Row>;
   afterCommit(effect: () => void): void;
+  /** Reads while no other transaction is half done. */
+  snapshot<Result>(read: () => Promise<Result>): Promise<Result>;
 };
 
 export type MemoryTables = MemoryStore & {
@@ -62,6 +64,7 @@ export function createMemoryTables(): MemoryTables {
     const result = await work({
       table: (name) => open(name, undo),
       afterCommit: (effect) => effects.push(effect),
+      snapshot: (read) => read(),
     }).catch((error: unknown) => {
       for (const step of undo.reverse()) step();
       throw error;
@@ -70,13 +73,16 @@ export function createMemoryTables(): MemoryTables {
     return result;
   }
 
+  const transaction: MemoryTables["transaction"] = (work) => {
+    const result = lastTransaction.then(() => run(work));
+    lastTransaction = result.catch(() => {});
+    return result;
+  };
+
   return {
     table: (name) => open(name),
     afterCommit: (effect) => effect(),
-    transaction(work) {
-      const result = lastTransaction.then(() => run(work));
-      lastTransaction = result.catch(() => {});
-      return result;
-    },
+    snapshot: transaction,
+    transaction,
   };
 }

@@ -26,6 +26,8 @@ export type WorkingSet = RecordReader & {
   put<E extends EntityName>(entity: E, record: RecordOf<E>): Promise<void>;
   putAny(entity: EntityName, record: AnyRecord): Promise<void>;
   erase(entity: EntityName, id: string): Promise<void>;
+  /** For laying another working set over this one. */
+  source: RecordSource;
   edits(): RecordEdit[];
   editsOf<E extends EntityName>(entity: E): RecordEdit<RecordOf<E>>[];
 };
@@ -63,7 +65,7 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
     else editsTo(entity).set(id, { entity, id, before, after });
   }
 
-  const reader = createRecordReader({
+  const withEdits: RecordSource = {
     async getMany(entity, ids) {
       await load(entity, ids);
       const edits = editsTo(entity);
@@ -88,10 +90,11 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
         ...[...edits.values()].flatMap(({ after }) => after ?? []),
       ]);
     },
-  });
+  };
 
   return {
-    ...reader,
+    ...createRecordReader(withEdits),
+    source: withEdits,
     put: (entity, record) => set(entity, record.id, record),
     putAny: (entity, record) => set(entity, record.id, record),
     erase: (entity, id) => set(entity, id, undefined),

@@ -2,6 +2,7 @@ import { type EntityName, entityNames } from "./entityDefinition";
 import type { AnyRecord } from "./entityRegistry";
 import { type AnyIndex, type IndexName, recordIndexes } from "./recordIndexes";
 import type { IndexQuery } from "./recordReader";
+import { idsIn } from "./references";
 
 // A key is `index group sort id` in ASCII, so that every store orders keys alike.
 const SEPARATOR = " ";
@@ -81,7 +82,9 @@ export function selectByIndex(
 ): AnyRecord[] {
   const { above, below } = keyRangeOf(name, query);
   const direction = query.descending ? -1 : 1;
+  const { by }: AnyIndex = recordIndexes[name];
   return records
+    .filter((record) => !by || idsIn(record, by).includes(query.key ?? ""))
     .flatMap((record) => keysIn(name, record).map((key) => ({ key, record })))
     .filter(({ key }) => key > above && key < below)
     .sort((a, b) => (a.key < b.key ? -direction : direction))

@@ -1,5 +1,6 @@
 import type { Queries } from "@minutewell/drizzle/connection";
-import { sessions, users } from "@minutewell/drizzle/schema/accountSchema";
+import { preparedStatements } from "@minutewell/drizzle/preparedStatements";
+import { sessions } from "@minutewell/drizzle/schema/accountSchema";
 import { and, eq, gt, ne } from "drizzle-orm";
 
 import type { Caller } from "./caller";
@@ -24,19 +25,13 @@ export type SessionRepository = {
 export function createSessionRepository(db: Queries): SessionRepository {
   return {
     async findByToken(tokenHash) {
-      const [session] = await db
-        .select({
-          id: sessions.id,
-          expiresAt: sessions.expiresAt,
-          member: {
-            userId: users.id,
-            companyId: users.companyId,
-            personId: users.personId,
-          },
-        })
-        .from(sessions)
-        .leftJoin(users, eq(users.id, sessions.userId))
-        .where(eq(sessions.tokenHash, tokenHash));
+      const [session] = await preparedStatements(db)<FoundSession>(
+        `select id, expires_at::float8 as "expiresAt", (
+          select json_build_object('userId', id, 'companyId', company_id, 'personId', person_id)
+          from users where users.id = sessions.user_id
+        ) as member from sessions where token_hash = $1`,
+        [tokenHash],
+      );
       return session;
     },
     async insert(session) {

@@ -1,4 +1,5 @@
 import { connect, type Queries } from "@minutewell/drizzle/connection";
+import { preparedStatements } from "@minutewell/drizzle/preparedStatements";
 import { sql } from "drizzle-orm";
 
 import { createUserRepository } from "../../feature/account/userRepository";
@@ -7,22 +8,31 @@ import { createCompanyRepository } from "../../feature/company/companyRepository
 import { createInvitationRepository } from "../../feature/invitation/invitationRepository";
 import { createProviderSignInRepository } from "../../feature/providerSignIn/providerSignInRepository";
 import { createRateLimitRepository } from "../../feature/rateLimit/rateLimitRepository";
+import { createClockRepository } from "../../feature/record/clockRepository";
+import { createFeedRepository } from "../../feature/record/feedRepository";
+import { createRecordRepository } from "../../feature/record/recordRepository";
 import { createSessionRepository } from "../../feature/session/sessionRepository";
+import { createReceiptRepository } from "../../feature/sync/receiptRepository";
 import type { Database, Repositories } from "../../port/database";
 import { createJobQueue } from "./jobQueue";
 
 function createRepositories(db: Queries): Repositories {
+  const run = preparedStatements(db);
   return {
     challenges: createChallengeRepository(db),
+    clocks: createClockRepository(run),
     companies: createCompanyRepository(db),
+    feed: createFeedRepository(run),
     invitations: createInvitationRepository(db),
     jobs: createJobQueue(db),
     providerSignIns: createProviderSignInRepository(db),
     rateLimits: createRateLimitRepository(db),
+    receipts: createReceiptRepository(run),
+    records: createRecordRepository(run),
     sessions: createSessionRepository(db),
     signals: {
       async send(channel, payload) {
-        await db.execute(sql`select pg_notify(${channel}, ${payload})`);
+        await run("select pg_notify($1, $2)", [channel, payload]);
       },
     },
     users: createUserRepository(db),

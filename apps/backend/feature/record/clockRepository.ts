@@ -1,0 +1,32 @@
+import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
+
+export type ClockReading = { stamp: number; epoch: string };
+
+/** One step of a company's clock, and so one transaction. */
+export type Tick = ClockReading & { previous: number };
+
+export type ClockRepository = {
+  /** Makes the company's other writers wait for this transaction. Nothing if it is gone. */
+  advance(companyId: string, now: number): Promise<Tick | undefined>;
+  /** Gives every company a new epoch. */
+  renewEpochs(): Promise<void>;
+};
+
+export function createClockRepository(run: RunStatement): ClockRepository {
+  return {
+    async advance(companyId, now) {
+      const [tick] = await run<Tick>(
+        `insert into company_clocks as clock (company_id, stamp, previous)
+        select id, $2, 0 from companies where id = $1
+        on conflict (company_id) do update
+        set previous = clock.stamp, stamp = greatest(clock.stamp + 1, excluded.stamp)
+        returning stamp::float8, previous::float8, epoch`,
+        [companyId, now],
+      );
+      return tick;
+    },
+    async renewEpochs() {
+      await run("update company_clocks set epoch = default", []);
+    },
+  };
+}

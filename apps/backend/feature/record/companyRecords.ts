@@ -1,0 +1,96 @@
+import type { Member } from "@minutewell/domain/access/actor";
+import type { CompanyState } from "@minutewell/domain/access/companyState";
+import { createGate } from "@minutewell/domain/access/gate";
+import { type Command, runCommand } from "@minutewell/domain/change/editor";
+import { createWorkingSet } from "@minutewell/domain/change/workingSet";
+import {
+  createRecordReader,
+  type RecordReader,
+} from "@minutewell/domain/record/recordReader";
+import { RuleError } from "@minutewell/domain/ruleError";
+
+import type { BackendPorts } from "../../port/backendPorts";
+import type { Repositories } from "../../port/database";
+import type { FeedOwner } from "./feedRepository";
+import { FEED_MOVED, formatFeedMoves } from "./feedSignal";
+import { createRecordCache } from "./recordCache";
+import {
+  companySource,
+  openCompanyState,
+  visibleSource,
+} from "./recordSources";
+import { type Reaction, saveState } from "./saveState";
+
+/**
+ * How every feature reads and writes synced records. A write takes the
+ * company's clock until `tx` ends, so nothing slow belongs in that transaction.
+ * A note's `body` is ciphertext here.
+ */
+export type CompanyRecords = {
+  /** Sees the whole company. */
+  reader(companyId: string, tx?: Repositories): RecordReader;
+  /** Sees only what that user may. */
+  readerFor(user: FeedOwner, tx?: Repositories): RecordReader;
+  /** The server's own writes, through `records.put` and `records.erase`, unchecked. */
+  edit<Result>(
+    tx: Repositories,
+    companyId: string,
+    work: (state: CompanyState) => Promise<Result>,
+  ): Promise<Result>;
+  /** Runs a command as that user's device would, with their sight and rights. */
+  run<Result>(
+    tx: Repositories,
+    user: FeedOwner & Member,
+    command: Command<Result>,
+  ): Promise<Result>;
+  onEdits(reaction: Reaction): void;
+  /** Runs all that `onEdits` was given. */
+  react: Reaction;
+};
+
+export function createCompanyRecords({
+  clock,
+  database,
+  ids,
+}: Pick<BackendPorts, "clock" | "database" | "ids">): CompanyRecords {
+  const reactions: Reaction[] = [];
+
+  const react: Reaction = async (saved) => {
+    for (const reaction of reactions) await reaction(saved);
+  };
+
+  const edit: CompanyRecords["edit"] = async (tx, companyId, work) => {
+    const tick = await tx.clocks.advance(companyId, clock.now());
+    if (!tick) throw new RuleError("recordGone");
+    const state = openCompanyState(tx, companyId, createRecordCache());
+    const result = await work(state);
+    await saveState(tx, state, tick.stamp);
+    await react({ ...state, tx, editorOf: () => undefined });
+    await tx.signals.send(
+      FEED_MOVED,
+      formatFeedMoves([[companyId, tick.stamp]]),
+    );
+    return result;
+  };
+
+  return {
+    reader: (companyId, tx = database) =>
+      createRecordReader(companySource(tx, companyId)),
+    readerFor: (user, tx = database) =>
+      createRecordReader(visibleSource(tx, user)),
+    edit,
+    run: (tx, user, command) =>
+      edit(tx, user.companyId, async (state) => {
+        const { result, changes } = await runCommand(
+          createWorkingSet(visibleSource(tx, user)),
+          { personId: user.personId, now: clock.now(), newId: ids.next },
+          command,
+        );
+        const admit = createGate(state, user);
+        for (const change of changes) await admit(change);
+        return result;
+      }),
+    onEdits: (reaction) => void reactions.push(reaction),
+    react,
+  };
+}

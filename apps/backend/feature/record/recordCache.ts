@@ -1,0 +1,99 @@
+import type { RecordEdit } from "@minutewell/domain/change/workingSet";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+import {
+  type AnyRecord,
+  definitionOf,
+} from "@minutewell/domain/record/entityRegistry";
+import {
+  groupPrefix,
+  groupPrefixOf,
+  indexKeysOf,
+} from "@minutewell/domain/record/indexKeys";
+import {
+  type AnyIndex,
+  recordIndexes,
+} from "@minutewell/domain/record/recordIndexes";
+import type { RecordSource } from "@minutewell/domain/record/recordReader";
+
+/** What has been read of one company. It holds until anyone else moves the company's clock. */
+export type RecordCache = {
+  over(source: RecordSource): RecordSource;
+  remember(entity: EntityName, records: AnyRecord[]): void;
+  /** Takes in what a transaction committed. */
+  absorb(edits: RecordEdit[]): void;
+  size(): number;
+};
+
+type Known = Map<string, AnyRecord | undefined>;
+
+export function createRecordCache(): RecordCache {
+  const entities = new Map<EntityName, Known>();
+  const groups = new Map<string, AnyRecord[]>();
+
+  function knownOf(entity: EntityName): Known {
+    const known = entities.get(entity) ?? new Map();
+    entities.set(entity, known);
+    return known;
+  }
+
+  function remember(entity: EntityName, records: AnyRecord[]): void {
+    const known = knownOf(entity);
+    for (const record of records) known.set(record.id, record);
+  }
+
+  // Nothing stored can refer to a record that is only now being created.
+  function groupsByUnstored({ entity, by }: AnyIndex, key = ""): boolean {
+    const target = by && definitionOf(entity).references?.[by];
+    if (!target) return false;
+    return knownOf(target).has(key) && !knownOf(target).get(key);
+  }
+
+  return {
+    over: (source) => ({
+      async getMany(entity, ids) {
+        const known = knownOf(entity);
+        const missing = ids.filter((id) => !known.has(id));
+        if (missing.length > 0) {
+          const found = await source.getMany(entity, missing);
+          for (const [place, id] of missing.entries()) {
+            known.set(id, found[place]);
+          }
+        }
+        return ids.map((id) => known.get(id));
+      },
+
+      async list(name, query) {
+        const index = recordIndexes[name];
+        const { key, ...narrowing } = query;
+        if (groupsByUnstored(index, key)) return [];
+        const isPart = Object.values(narrowing).some((to) => to !== undefined);
+        if (isPart || index.entity === "noteBlock") {
+          return source.list(name, query);
+        }
+        const prefix = groupPrefix(name, key);
+        const group = groups.get(prefix) ?? (await source.list(name, query));
+        groups.set(prefix, group);
+        remember(index.entity, group);
+        return [...group];
+      },
+    }),
+
+    remember,
+
+    absorb(edits) {
+      for (const { entity, id, before, after } of edits) {
+        knownOf(entity).set(id, after);
+        for (const record of [before, after]) {
+          for (const key of record ? indexKeysOf(entity, record) : []) {
+            groups.delete(groupPrefixOf(key));
+          }
+        }
+      }
+      // Notes are large, and seldom written twice.
+      entities.delete("noteBlock");
+    },
+
+    size: () =>
+      [...entities.values()].reduce((sum, { size }) => sum + size, groups.size),
+  };
+}

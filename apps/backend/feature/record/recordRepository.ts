@@ -1,0 +1,93 @@
+import type { RecordEdit } from "@minutewell/domain/change/workingSet";
+import {
+  type EntityName,
+  entityNames,
+} from "@minutewell/domain/record/entityDefinition";
+import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
+import {
+  type IndexName,
+  recordIndexes,
+} from "@minutewell/domain/record/recordIndexes";
+import type { IndexQuery } from "@minutewell/domain/record/recordReader";
+import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
+import {
+  fromWireRecord,
+  toWireRecord,
+} from "@minutewell/protocol/sync/wireRecords";
+
+import {
+  deleteStatement,
+  indexStatement,
+  matchStatement,
+  upsertStatement,
+} from "./recordStatements";
+
+/** Every entity's table. Features write through `CompanyRecords`, which keeps the feed. */
+export type RecordRepository = {
+  /** The records whose `field` holds one of the ids, each once, in no order. */
+  matching(
+    companyId: string,
+    entity: EntityName,
+    field: string,
+    ids: readonly string[],
+  ): Promise<AnyRecord[]>;
+  list(
+    companyId: string,
+    index: IndexName,
+    query: IndexQuery,
+  ): Promise<AnyRecord[]>;
+  save(companyId: string, edits: RecordEdit[]): Promise<void>;
+};
+
+export function createRecordRepository(run: RunStatement): RecordRepository {
+  async function select(
+    entity: EntityName,
+    statement: string,
+    parameters: unknown[],
+  ): Promise<AnyRecord[]> {
+    const rows = await run<{ record: AnyRecord }>(
+      `select to_json(r) as record from (${statement}) r`,
+      parameters,
+    );
+    return rows.map(({ record }) => fromWireRecord(entity, record));
+  }
+
+  return {
+    async matching(companyId, entity, field, ids) {
+      if (ids.length === 0) return [];
+      const statement = matchStatement(entity, field);
+      const found = await select(entity, statement, [companyId, ids]);
+      return [...new Map(found.map((record) => [record.id, record])).values()];
+    },
+
+    list(companyId, name, query) {
+      const index = recordIndexes[name];
+      const parameters: unknown[] = [companyId];
+      const statement = indexStatement(index, query, parameters);
+      return select(index.entity, statement, parameters);
+    },
+
+    async save(companyId, edits) {
+      const upserts: [string, unknown][] = [];
+      const deletes: [string, unknown][] = [];
+      for (const entity of entityNames) {
+        const own = edits.filter((edit) => edit.entity === entity);
+        const kept = own.flatMap(({ after }) =>
+          after ? [toWireRecord(entity, after)] : [],
+        );
+        const erased = own.flatMap(({ id, after }) => (after ? [] : id));
+        if (kept.length > 0) {
+          upserts.push([upsertStatement(entity), JSON.stringify(kept)]);
+        }
+        if (erased.length > 0)
+          deletes.unshift([deleteStatement(entity), erased]);
+      }
+      // Parents are written before their children, and deleted after them.
+      await Promise.all(
+        [...upserts, ...deletes].map(([text, rows]) =>
+          run(text, [companyId, rows]),
+        ),
+      );
+    },
+  };
+}

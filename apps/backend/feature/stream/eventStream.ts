@@ -1,0 +1,50 @@
+// A device that falls this far behind is cut off, and catches up by pulling.
+const MOST_UNREAD_BYTES = 2 * 1024 * 1024;
+
+type EventStream = {
+  body: ReadableStream<Uint8Array>;
+  send(event: string, data: string): void;
+  close(): void;
+  onClose(listener: () => void): void;
+};
+
+/** Server-sent events that never make the sender wait for a slow reader. */
+export function createEventStream(heartbeat: number): EventStream {
+  const closeListeners: (() => void)[] = [];
+  const beat = setInterval(() => write(":\n\n"), heartbeat).unref();
+  let queue: ReadableStreamDefaultController<Uint8Array> | null = null;
+
+  function release(): void {
+    queue = null;
+    clearInterval(beat);
+    for (const listener of closeListeners.splice(0)) listener();
+  }
+
+  function close(): void {
+    queue?.close();
+    release();
+  }
+
+  function write(text: string): void {
+    if ((queue?.desiredSize ?? 0) > 0) queue?.enqueue(Buffer.from(text));
+    else close();
+  }
+
+  return {
+    body: new ReadableStream<Uint8Array>(
+      {
+        start(controller) {
+          queue = controller;
+        },
+        cancel: release,
+      },
+      new ByteLengthQueuingStrategy({ highWaterMark: MOST_UNREAD_BYTES }),
+    ),
+    send: (event, data) => write(`event: ${event}\ndata: ${data}\n\n`),
+    close,
+    onClose(listener) {
+      if (queue) closeListeners.push(listener);
+      else listener();
+    },
+  };
+}

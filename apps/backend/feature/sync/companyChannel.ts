@@ -1,0 +1,148 @@
+import { RECORDS_EVENT } from "@minutewell/protocol/sync/syncEndpoints";
+import type { StreamEvent } from "@minutewell/protocol/sync/syncMessages";
+
+import type { BackendPorts } from "../../port/backendPorts";
+import type { ClockReading, Tick } from "../record/clockRepository";
+import type { PageSize } from "../record/feedPage";
+import type { LiveStream } from "../stream/liveStreams";
+import { batchJson, type Parcel } from "./batchJson";
+
+// A larger step is only announced, and the device pulls it in pages.
+const LARGEST_EVENT: PageSize = { rows: 2_000, weight: 1_500_000 };
+
+type Contents = {
+  records: Parameters<typeof batchJson>[0];
+  removals: Parcel["removals"];
+};
+
+/** A user's streams, and the stamp up to which they have been sent their feed. */
+type Follower = { streams: Set<LiveStream>; told: number };
+
+/** Sends one company's feeds, in order, to its users' streams on this process. */
+export type CompanyChannel = {
+  add(stream: LiveStream): Promise<void>;
+  /** Passes on what this process committed. */
+  publish(tick: Tick, parcels: Map<string, Parcel>): void;
+  /** Reads what others committed, unless it is known up to `stamp` already. */
+  catchUp(stamp?: number): void;
+};
+
+export function createCompanyChannel(
+  { clock, database, logger }: BackendPorts,
+  companyId: string,
+  onEmpty: () => void,
+): CompanyChannel {
+  const streams = new Set<LiveStream>();
+  const followers = new Map<string, Follower>();
+  let head: ClockReading = { stamp: 0, epoch: "" };
+  let lastStep = Promise.resolve();
+
+  // Their devices reconnect and pull, which mends whatever went wrong.
+  function dropStreams(): void {
+    for (const stream of streams) stream.close();
+  }
+
+  function inOrder(step: () => Promise<void> | void): Promise<void> {
+    lastStep = lastStep.then(step).catch((err: unknown) => {
+      if (streams.size > 0) logger.warn({ err }, "live streams dropped");
+      dropStreams();
+    });
+    return lastStep;
+  }
+
+  function eventJson(previous: number, stamp: number, sent?: Contents): string {
+    return batchJson<StreamEvent>(sent?.records ?? {}, {
+      removals: sent?.removals ?? [],
+      previous,
+      stamp,
+      serverTime: clock.now(),
+      epoch: head.epoch,
+    });
+  }
+
+  function tell(
+    follower: Follower,
+    stamp: number,
+    sent: Contents | null,
+  ): void {
+    if (stamp <= follower.told) return;
+    const whole = sent && eventJson(follower.told, stamp, sent);
+    const fits = whole && whole.length <= LARGEST_EVENT.weight;
+    const data = fits ? whole : eventJson(stamp, stamp);
+    follower.told = stamp;
+    for (const stream of follower.streams) stream.send(RECORDS_EVENT, data);
+  }
+
+  async function sendFromFeed(userId: string): Promise<void> {
+    const follower = followers.get(userId);
+    if (!follower) return;
+    const page = await database.feed.page(
+      { companyId, userId },
+      { since: follower.told },
+      LARGEST_EVENT,
+    );
+    if (!page) return;
+    const { recordsJson: records, removals } = page;
+    tell(follower, page.stamp, page.next ? null : { records, removals });
+  }
+
+  async function readFeeds(): Promise<void> {
+    if (streams.size === 0) return;
+    const userIds = [...followers.keys()];
+    const now = await database.feed.changedSince(
+      companyId,
+      userIds,
+      head.stamp,
+    );
+    if (!now || (head.epoch && now.epoch !== head.epoch)) return dropStreams();
+    head = now;
+    await Promise.all(now.userIds.map(sendFromFeed));
+  }
+
+  function follow(stream: LiveStream): void {
+    const { userId } = stream.caller;
+    const follower = followers.get(userId) ?? {
+      streams: new Set(),
+      told: head.stamp,
+    };
+    followers.set(userId, follower);
+    follower.streams.add(stream);
+    stream.onClose(() => {
+      follower.streams.delete(stream);
+      if (follower.streams.size === 0) followers.delete(userId);
+    });
+    stream.send(RECORDS_EVENT, eventJson(follower.told, follower.told));
+  }
+
+  return {
+    add(stream) {
+      streams.add(stream);
+      stream.onClose(() => {
+        streams.delete(stream);
+        if (streams.size === 0) onEmpty();
+      });
+      return inOrder(async () => {
+        if (!head.epoch) await readFeeds();
+        follow(stream);
+      });
+    },
+
+    publish(tick, parcels) {
+      void inOrder(() => {
+        if (tick.stamp <= head.stamp) return;
+        if (tick.previous !== head.stamp || tick.epoch !== head.epoch) {
+          return readFeeds();
+        }
+        head = tick;
+        for (const [userId, parcel] of parcels) {
+          const follower = followers.get(userId);
+          if (follower) tell(follower, tick.stamp, parcel);
+        }
+      });
+    },
+
+    catchUp(stamp = Infinity) {
+      void inOrder(() => (stamp > head.stamp ? readFeeds() : undefined));
+    },
+  };
+}

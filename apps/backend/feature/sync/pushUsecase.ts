@@ -1,0 +1,148 @@
+import { limits } from "@minutewell/domain/limits";
+import { recordKey } from "@minutewell/domain/record/entityRegistry";
+import { ApiError } from "@minutewell/protocol/apiError";
+import type {
+  ChangeResult,
+  PushReply,
+} from "@minutewell/protocol/sync/syncMessages";
+import { LRUCache } from "lru-cache";
+
+import type { BackendPorts } from "../../port/backendPorts";
+import type { Repositories } from "../../port/database";
+import type { ClockReading, Tick } from "../record/clockRepository";
+import type { CompanyRecords } from "../record/companyRecords";
+import { createRecordCache, type RecordCache } from "../record/recordCache";
+import { openCompanyState } from "../record/recordSources";
+import { saveState } from "../record/saveState";
+import type { Caller } from "../session/caller";
+import {
+  applyPush,
+  type Push,
+  type PushRound,
+  preload,
+  receiptKey,
+} from "./applyPush";
+import { batchJson, type Parcel, parcelsByUser } from "./batchJson";
+import type { FeedRelay } from "./feedRelay";
+import { createGroupCommit } from "./groupCommit";
+import { replyParcel } from "./pushReply";
+import { readChanges, type SentChanges } from "./readChanges";
+
+const MOST_CACHED_RECORDS = 50_000;
+
+/** Answers with a `PushReply` as JSON. */
+export type PushUsecase = (
+  caller: Caller,
+  sent: SentChanges,
+) => Promise<string>;
+
+type Round = PushRound & { tick: Tick; cache: RecordCache };
+type Answer = (Parcel & { results: ChangeResult[] }) | ApiError;
+type Played = Round & { parcels: Map<string, Parcel>; answers: Answer[] };
+
+export function createPushUsecase(
+  { clock, database }: BackendPorts,
+  records: CompanyRecords,
+  relay: FeedRelay,
+): PushUsecase {
+  const caches = new LRUCache<string, ClockReading & { cache: RecordCache }>({
+    maxSize: MOST_CACHED_RECORDS,
+    sizeCalculation: ({ cache }) => cache.size() + 1,
+  });
+
+  async function openRound(
+    tx: Repositories,
+    companyId: string,
+    pushes: Push[],
+  ): Promise<Round> {
+    const kept = caches.get(companyId);
+    caches.delete(companyId);
+    const hoped = kept?.cache ?? createRecordCache();
+    const now = clock.now();
+    const changeKeys = pushes.flatMap(({ caller, changes }) =>
+      changes.map(({ id }) => ({ userId: caller.userId, changeId: id })),
+    );
+    // One round trip. The reads run after the clock is taken, so they miss no commit.
+    const [tick, receipts] = await Promise.all([
+      tx.clocks.advance(companyId, now),
+      tx.receipts.find(companyId, changeKeys),
+      preload(openCompanyState(tx, companyId, hoped).stored, pushes),
+    ]);
+    if (!tick) throw new ApiError("conflict");
+
+    const isStale =
+      kept && (kept.stamp !== tick.previous || kept.epoch !== tick.epoch);
+    const cache = isStale ? createRecordCache() : hoped;
+    const state = openCompanyState(tx, companyId, cache);
+    if (isStale) await preload(state.stored, pushes);
+    return {
+      state,
+      cache,
+      now,
+      tick,
+      stamp: tick.stamp,
+      receipts: new Map(receipts.map((found) => [receiptKey(found), found])),
+      newReceipts: [],
+      editors: new Map(),
+    };
+  }
+
+  async function playRound(
+    tx: Repositories,
+    companyId: string,
+    pushes: Push[],
+  ): Promise<Played> {
+    const round = await openRound(tx, companyId, pushes);
+    const { state, stamp, editors } = round;
+    const applied: [Push, ChangeResult[] | ApiError][] = [];
+    for (const push of pushes)
+      applied.push([push, await applyPush(round, push)]);
+
+    const [deliveries] = await Promise.all([
+      saveState(tx, state, stamp),
+      tx.receipts.insert(companyId, round.newReceipts),
+    ]);
+    await records.react({
+      ...state,
+      tx,
+      editorOf: (entity, id) => editors.get(recordKey(entity, id)),
+    });
+
+    const parcels = parcelsByUser(deliveries, stamp);
+    const answers = await Promise.all(
+      applied.map(async ([push, results]) => {
+        if (results instanceof ApiError) return results;
+        const parcel = parcels.get(push.caller.userId);
+        return { ...(await replyParcel(state, push, stamp, parcel)), results };
+      }),
+    );
+    return { ...round, parcels, answers };
+  }
+
+  const submit = createGroupCommit<Push, string | ApiError>({
+    sizeOf: ({ changes }) =>
+      changes.reduce((sum, { writes }) => sum + writes.length, 1),
+    fullSize: limits.changesPerPush,
+    async commit(companyId, pushes) {
+      const { state, cache, tick, parcels, answers } =
+        await database.transaction((tx) => playRound(tx, companyId, pushes));
+      relay.publish(companyId, tick, parcels);
+      cache.absorb(state.records.edits());
+      caches.set(companyId, { ...tick, cache });
+
+      const stamps = { serverTime: clock.now(), epoch: tick.epoch };
+      return answers.map((answer) => {
+        if (answer instanceof ApiError) return answer;
+        const { records: json, ...rest } = answer;
+        return batchJson<PushReply>(json, { ...rest, ...stamps });
+      });
+    },
+  });
+
+  return async (caller, sent) => {
+    const changes = readChanges(sent);
+    const reply = await submit(caller.companyId, { caller, changes });
+    if (reply instanceof ApiError) throw reply;
+    return reply;
+  };
+}

@@ -1,0 +1,132 @@
+import type { FeedPage } from "@minutewell/backend/feature/record/feedPage";
+import {
+  type FeedOwner,
+  type FeedRepository,
+  weightOf,
+} from "@minutewell/backend/feature/record/feedRepository";
+import {
+  type EntityName,
+  entityNames,
+} from "@minutewell/domain/record/entityDefinition";
+import { recordKey } from "@minutewell/domain/record/entityRegistry";
+import { idsIn } from "@minutewell/domain/record/references";
+import { toWireRecord } from "@minutewell/protocol/sync/wireRecords";
+
+import { clockTable, recordTable } from "./memoryRecords";
+import type { MemoryStore, MemoryTable } from "./memoryTables";
+
+type Entry = { stamp: number; weight: number; removed: boolean };
+type Named = { entity: EntityName; id: string };
+type Place = Named & { stamp: number };
+
+function compare(a: Place, b: Place): number {
+  return (
+    a.stamp - b.stamp ||
+    entityNames.indexOf(a.entity) - entityNames.indexOf(b.entity) ||
+    Number(a.id > b.id) - Number(a.id < b.id)
+  );
+}
+
+export function createMemoryFeed(store: MemoryStore): FeedRepository {
+  const table = (
+    companyId: string,
+  ): MemoryTable<Named & { users: Record<string, Entry> }> =>
+    store.table(`feed of ${companyId}`);
+
+  function entriesOf({ companyId, userId }: FeedOwner): (Named & Entry)[] {
+    return table(companyId)
+      .where()
+      .flatMap(({ entity, id, users: { [userId]: entry } }) =>
+        entry ? { entity, id, ...entry } : [],
+      );
+  }
+
+  function holdersOf(companyId: string, { entity, id }: Named): string[] {
+    const users = table(companyId).get(recordKey(entity, id))?.users ?? {};
+    return Object.keys(users).filter((userId) => !users[userId]?.removed);
+  }
+
+  const readPage: FeedRepository["page"] = async (owner, cursor, size) => {
+    const clock = clockTable(store).get(owner.companyId);
+    if (!clock) return;
+    const [entity, id] = cursor.after?.split("/") ?? [];
+    const start = { stamp: cursor.since, entity, id } as Place;
+    const ahead = entriesOf(owner)
+      .filter((row) => (id ? compare(row, start) : row.stamp - start.stamp) > 0)
+      .sort(compare);
+
+    const { stamp, epoch } = clock;
+    const page: FeedPage = {
+      stamp,
+      epoch,
+      recordsJson: {},
+      removals: [],
+      next: null,
+    };
+    let weight = 0;
+    for (const [place, { entity, id, ...entry }] of ahead.entries()) {
+      if (place >= size.rows || weight >= size.weight) return page;
+      weight += entry.weight;
+      page.next = { since: entry.stamp, after: recordKey(entity, id) };
+      const record = recordTable(store, owner.companyId, entity).get(id);
+      if (entry.removed || !record) {
+        page.removals.push({ entity, id, updatedAt: entry.stamp });
+        continue;
+      }
+      const sent = toWireRecord(entity, { ...record, updatedAt: entry.stamp });
+      const earlier = page.recordsJson[entity];
+      page.recordsJson[entity] =
+        (earlier ? `${earlier},` : "") + JSON.stringify(sent);
+    }
+    return { ...page, next: null };
+  };
+
+  return {
+    async deliver(companyId, stamp, sent) {
+      for (const delivery of sent) {
+        const { entity, id, sentTo, takenFrom } = delivery;
+        const key = recordKey(entity, id);
+        const users = { ...table(companyId).get(key)?.users };
+        for (const userId of [...sentTo, ...takenFrom]) {
+          const removed = takenFrom.includes(userId);
+          users[userId] = { stamp, weight: weightOf(delivery), removed };
+        }
+        table(companyId).set(key, { entity, id, users });
+      }
+    },
+    holders: async (companyId, entity, ids) =>
+      new Map(
+        ids.map((id) => [id, new Set(holdersOf(companyId, { entity, id }))]),
+      ),
+    async holdersOfReferrers(companyId, { entity, field }, ids) {
+      const usersNaming = (named: string): string[] =>
+        recordTable(store, companyId, entity)
+          .where((record) => idsIn(record, field).includes(named))
+          .flatMap(({ id }) => holdersOf(companyId, { entity, id }));
+      return new Map(ids.map((id) => [id, new Set(usersNaming(id))]));
+    },
+    heldOnlyBy: async (owner) =>
+      entriesOf(owner)
+        .filter(
+          (row) => holdersOf(owner.companyId, row).join() === owner.userId,
+        )
+        .map(({ entity, id }) => ({ entity, id })),
+    page: (...request) => store.snapshot(() => readPage(...request)),
+    count: async (owner) =>
+      entriesOf(owner).filter((row) => !row.removed).length,
+    changedSince: (companyId, asked, since) =>
+      store.snapshot(async () => {
+        const clock = clockTable(store).get(companyId);
+        const userIds = asked.filter((userId) =>
+          entriesOf({ companyId, userId }).some(({ stamp }) => stamp > since),
+        );
+        return clock && { stamp: clock.stamp, epoch: clock.epoch, userIds };
+      }),
+    async clear({ companyId, userId }) {
+      for (const { entity, id, users } of table(companyId).where()) {
+        const { [userId]: _cleared, ...others } = users;
+        table(companyId).update(recordKey(entity, id), { users: others });
+      }
+    },
+  };
+}

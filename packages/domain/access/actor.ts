@@ -1,0 +1,51 @@
+import type { EntityName } from "../record/entityDefinition";
+import { type AnyRecord, recordKey } from "../record/entityRegistry";
+import { createAudiences, type Room, roomOf } from "./audience";
+import { canBeBorrowed } from "./borrowing";
+import type { CompanyState } from "./companyState";
+
+export type Member = { userId: string; personId: string };
+
+/** A member who is making changes, and their standing so far. */
+export type Actor = Member & {
+  /** One user may be several people. */
+  is(personId: unknown): Promise<boolean>;
+  isIn(room: Room): Promise<boolean>;
+  sees(entity: EntityName, record: AnyRecord): Promise<boolean>;
+};
+
+export function createActor(
+  { companyId, records, holders }: CompanyState,
+  { userId, personId }: Member,
+): Actor {
+  // Being in a meeting is settled once for all of the actor's changes.
+  const entered = new Set<string>();
+
+  async function is(id: unknown): Promise<boolean> {
+    if (typeof id !== "string") return false;
+    return (await records.get("person", id))?.userId === userId;
+  }
+
+  async function isIn(room: Room): Promise<boolean> {
+    const key = recordKey(room.entity, room.id);
+    if (entered.has(key)) return true;
+    const found =
+      (await is((await records.get(room.entity, room.id))?.creatorId)) ||
+      (await createAudiences(records, companyId).ofRoom(room)).has(userId);
+    if (found && room.entity === "meeting") entered.add(key);
+    return found;
+  }
+
+  async function sees(entity: EntityName, record: AnyRecord): Promise<boolean> {
+    const room = roomOf(entity, record);
+    const audiences = createAudiences(records, companyId);
+    const inOwnRight = room
+      ? await isIn(room)
+      : (await audiences.of(entity, record)).has(userId);
+    if (inOwnRight || !canBeBorrowed(entity)) return inOwnRight;
+    const found = await holders(entity, [record.id]);
+    return found.get(record.id)?.has(userId) ?? false;
+  }
+
+  return { userId, personId, is, isIn, sees };
+}

@@ -1,0 +1,37 @@
+import type { WorkingSet } from "../change/workingSet";
+import type { EntityName } from "../record/entityDefinition";
+import type { AnyRecord } from "../record/entityRegistry";
+import type { RecordReader } from "../record/recordReader";
+import type { Reference } from "../record/references";
+import type { Audience } from "./audience";
+
+/** One company's records in the middle of a server's transaction. */
+export type CompanyState = {
+  companyId: string;
+  /** With the transaction's edits. */
+  records: WorkingSet;
+  /** As they were before it. */
+  stored: RecordReader;
+  /** The stored records that name one of these ids. */
+  referrers(
+    reference: Omit<Reference, "target">,
+    ids: string[],
+  ): Promise<AnyRecord[]>;
+  /** Whose feeds hold each of these records. */
+  holders(entity: EntityName, ids: string[]): Promise<Map<string, Audience>>;
+  /** For each id, whose feeds hold a record that names it. */
+  holdersOfReferrers(
+    reference: Reference,
+    ids: string[],
+  ): Promise<Map<string, Audience>>;
+};
+
+/** What a transaction does to the feeds about one record. */
+export type Delivery = {
+  entity: EntityName;
+  id: string;
+  /** Missing once erased. */
+  record: AnyRecord | undefined;
+  sentTo: string[];
+  takenFrom: string[];
+};

@@ -1,0 +1,112 @@
+import type { Write } from "../change/change";
+import type { EntityName } from "../record/entityDefinition";
+import {
+  type AnyFields,
+  type AnyRecord,
+  definitionOf,
+} from "../record/entityRegistry";
+import { references } from "../record/references";
+import { RuleError } from "../ruleError";
+import type { Actor } from "./actor";
+import { roomOf } from "./audience";
+import type { CompanyState } from "./companyState";
+
+type Attempt = {
+  state: CompanyState;
+  actor: Actor;
+  record: AnyRecord;
+  /** Whether the write would give this field another value. */
+  alters(field: string): boolean;
+};
+
+// A new address makes the guest someone else, who would then receive all that names them.
+async function seesAllThatNames({
+  state,
+  actor,
+  record,
+}: Attempt): Promise<boolean> {
+  for (const reference of references) {
+    if (reference.target !== "person") continue;
+    const { entity, field } = reference;
+    const unsaved = state.records
+      .editsOf(entity)
+      .flatMap(({ after }): AnyRecord | [] => after ?? [])
+      .filter((edited) => edited[field] === record.id);
+    const stored = await state.referrers(reference, [record.id]);
+    for (const referrer of [...stored, ...unsaved]) {
+      if (!(await actor.sees(entity, referrer))) return false;
+    }
+  }
+  return true;
+}
+
+// What being among a record's people is not enough for.
+const reservedUpdates: {
+  [Entity in EntityName]?: (attempt: Attempt) => Promise<boolean>;
+} = {
+  meeting: async ({ actor, record, alters }) =>
+    !alters("deleted") || actor.is(record.creatorId),
+
+  async participant({ state, actor, record, alters }) {
+    if (record.removed || !alters("removed")) return true;
+    const meetingId = String(record.meetingId);
+    return actor.is((await state.records.get("meeting", meetingId))?.creatorId);
+  },
+
+  actionItem: async ({ actor, record, alters }) =>
+    !alters("ownerId") ||
+    (await actor.is(record.creatorId)) ||
+    actor.is(record.ownerId),
+
+  async person(attempt) {
+    const { actor, record, alters } = attempt;
+    if (record.userId && alters("email")) return false;
+    if (record.userId === actor.userId) return true;
+    if (!(await actor.is(record.creatorId))) return false;
+    return !alters("email") || seesAllThatNames(attempt);
+  },
+};
+
+function setsServerField(
+  { action, entity, fields }: Write,
+  actor: Actor,
+): boolean {
+  const { serverOnly = [], defaults } = definitionOf(entity);
+  if (serverOnly === "all") return true;
+  // Creating a person with one's own user id is how a local user's self joins the account.
+  const harmless: AnyFields[] =
+    action === "create" ? [defaults, { userId: actor.userId }] : [];
+  return serverOnly.some(
+    (field) =>
+      field in fields &&
+      !harmless.some((values) => values[field] === fields[field]),
+  );
+}
+
+/**
+ * Refuses a write to a record that is not the actor's to change. What they
+ * cannot see is answered like what does not exist.
+ */
+export async function checkPermission(
+  state: CompanyState,
+  actor: Actor,
+  write: Write,
+): Promise<void> {
+  const { action, entity, id, fields } = write;
+  if (setsServerField(write, actor)) throw new RuleError("notAllowed");
+  const record: AnyRecord | undefined = await state.records.get(entity, id);
+  if (!record) return;
+  if (!(await actor.sees(entity, record))) throw new RuleError("recordGone");
+  if (action === "create") return;
+
+  const room = roomOf(entity, record);
+  const alters = (field: string): boolean =>
+    field in fields && fields[field] !== record[field];
+  const reserved = reservedUpdates[entity];
+  if (
+    (room && !(await actor.isIn(room))) ||
+    (reserved && !(await reserved({ state, actor, record, alters })))
+  ) {
+    throw new RuleError("notAllowed");
+  }
+}

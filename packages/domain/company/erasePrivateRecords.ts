@@ -1,0 +1,52 @@
+import type { CompanyState } from "../access/companyState";
+import { type EntityName, entityNames } from "../record/entityDefinition";
+import type { AnyFields } from "../record/entityRegistry";
+import { groupIds } from "../record/groupIds";
+import { idsIn, references } from "../record/references";
+
+const BLANK = "…";
+
+// What is left of a record that someone else's still names.
+const husks: { [Entity in EntityName]?: AnyFields } = {
+  person: { name: BLANK, email: null },
+  series: { title: BLANK, recurrenceRule: null },
+  meeting: { title: BLANK, externalEventId: null, deleted: true },
+};
+
+async function findStillNamed(
+  { records, referrers }: CompanyState,
+  target: EntityName,
+  ids: string[],
+): Promise<Set<string>> {
+  const named = new Set<string>();
+  for (const reference of references) {
+    if (reference.target !== target) continue;
+    const stored = await referrers(reference, ids);
+    const kept = await records.getMany(
+      reference.entity,
+      stored.map(({ id }) => id),
+    );
+    for (const record of kept.values()) {
+      for (const id of idsIn(record, reference.field)) named.add(id);
+    }
+  }
+  return named;
+}
+
+/** Erases what only a deleted account could see. */
+export async function erasePrivateRecords(
+  state: CompanyState,
+  privateRecords: { entity: EntityName; id: string }[],
+): Promise<void> {
+  const { records } = state;
+  const idsByEntity = new Map(groupIds(privateRecords));
+  for (const entity of [...entityNames].reverse()) {
+    const ids = idsByEntity.get(entity) ?? [];
+    const stillNamed = await findStillNamed(state, entity, ids);
+    for (const [id, record] of await records.getMany(entity, ids)) {
+      await (stillNamed.has(id)
+        ? records.putAny(entity, { ...record, ...husks[entity] })
+        : records.erase(entity, id));
+    }
+  }
+}
