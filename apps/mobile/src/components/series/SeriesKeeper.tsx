@@ -1,0 +1,55 @@
+import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import { generateOccurrences } from "@minutewell/domain/series/generateOccurrences";
+import { readWaiting } from "@minutewell/domain/series/occurrence";
+import { readStanding } from "@minutewell/domain/series/standing";
+import { useMutation } from "@tanstack/react-query";
+import { type ReactNode, useEffect } from "react";
+
+import { useFormats } from "../../contexts/FormatsContext";
+import { useRecords } from "../../hooks/useRecords";
+import { useShowFailure } from "../../hooks/useShowFailure";
+import { useWorkspace } from "../../session/WorkspaceContext";
+
+/** Keeps the coming occurrences of every series generated for as long as it is rendered. */
+export function SeriesKeeper(): ReactNode {
+  const { today } = useFormats();
+  const { data: ids } = useRecords(["seriesIds"], async (reader) =>
+    (await reader.list("series")).map(({ id }) => id),
+  );
+  return ids?.map((id) => <Generator key={`${id} ${today}`} seriesId={id} />);
+}
+
+function Generator({ seriesId }: { seriesId: string }): null {
+  const { replica, clock } = useWorkspace();
+  const { data: outline } = useRecords(["seriesOutline", seriesId], (reader) =>
+    readOutline(reader, seriesId, clock.now()),
+  );
+  const { mutate: generate } = useMutation({
+    mutationFn: () =>
+      replica.edit((editor) => generateOccurrences(editor, seriesId)),
+    onError: useShowFailure(),
+    networkMode: "always",
+    // One at a time, so that a user's edit never queues behind them all.
+    scope: { id: "generateOccurrences" },
+  });
+
+  useEffect(() => {
+    if (outline) generate();
+  }, [outline, generate]);
+  return null;
+}
+
+/** What generation depends on. A running timer leaves it as it is. */
+async function readOutline(
+  reader: RecordReader,
+  seriesId: string,
+  now: number,
+): Promise<unknown[]> {
+  const series = await reader.get("series", seriesId);
+  const { invitees, topics } = await readStanding(reader, seriesId);
+  const waiting = await readWaiting(reader, seriesId, now);
+  return [
+    series?.generated?.revision,
+    ...[...invitees, ...topics, ...waiting].map(({ id }) => id),
+  ];
+}
