@@ -1,0 +1,55 @@
+import { createMemoryRecordStores } from "@minutewell/dev/memory/memoryRecordStores";
+import { createStoreSource, rowOf } from "@minutewell/sync/replica/storeSource";
+import fc from "fast-check";
+import { expect, it } from "vitest";
+
+import { createWorkingSet } from "./workingSet";
+
+const topic = fc.record({
+  id: fc.constantFrom(..."abcdefgh"),
+  meetingId: fc.constantFrom("m", "m 2"),
+  order: fc.constantFrom(0, 1, 35, 36, 5_000),
+  erased: fc.boolean(),
+});
+const topics = fc.uniqueArray(topic, { selector: ({ id }) => id });
+const query = fc.record(
+  {
+    from: fc.constantFrom(0, 35),
+    before: fc.constantFrom(36, 9_000),
+    descending: fc.boolean(),
+    limit: fc.integer({ min: 1, max: 4 }),
+  },
+  { requiredKeys: [] },
+);
+
+it("lists stored records and unsaved edits as one", async () => {
+  await fc.assert(
+    fc.asyncProperty(topics, topics, query, async (stored, edits, bounds) => {
+      const store = await createMemoryRecordStores().open("test");
+      await store.write(stored.map((each) => rowOf("agendaTopic", each)));
+      const records = createWorkingSet(createStoreSource(store));
+      const all = new Map(stored.map((each) => [each.id, each]));
+      for (const edit of edits) {
+        if (edit.erased) {
+          await records.erase("agendaTopic", edit.id);
+          all.delete(edit.id);
+        } else {
+          await records.put("agendaTopic", edit);
+          all.set(edit.id, edit);
+        }
+      }
+
+      const { from = 0, before = Infinity, descending, limit } = bounds;
+      const expected = [...all.values()]
+        .filter(
+          ({ meetingId, order }) =>
+            meetingId === "m" && order >= from && order < before,
+        )
+        .sort((a, b) => a.order - b.order || a.id.localeCompare(b.id));
+      if (descending) expected.reverse();
+      expect(
+        await records.list("topicsOfMeeting", { key: "m", ...bounds }),
+      ).toEqual(expected.slice(0, limit));
+    }),
+  );
+});
