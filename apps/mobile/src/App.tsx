@@ -3,7 +3,7 @@ import "../global.css";
 import { createI18n } from "@minutewell/i18n/i18n";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -32,6 +32,7 @@ function createQueryClient(): QueryClient {
 export function App({ ports }: { ports: DevicePorts }): ReactNode {
   const [i18n] = useState(createI18n);
   const [queryClient] = useState(createQueryClient);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <PortsContext value={ports}>
       <I18nextProvider i18n={i18n}>
