@@ -5,6 +5,8 @@ import { v7 } from "uuid";
 
 import { createMemoryKeyValues } from "../memory/memoryKeyValues";
 import { createMemoryRecordStores } from "../memory/memoryRecordStores";
+import { nodeCipher } from "./nodeCipher";
+import { createTestNetwork } from "./testNetwork";
 
 export function createTestClock(start = "2027-02-08T09:00:00Z") {
   let now = Date.parse(start);
@@ -19,12 +21,15 @@ export function createTestClock(start = "2027-02-08T09:00:00Z") {
   };
 }
 
-/** The ports that a replica needs, all in memory. */
+/** The ports that a replica and its sync need, all in memory. */
 export function createTestPorts(start?: string) {
   return {
+    cipher: nodeCipher,
     clock: createTestClock(start),
+    foreground: { onReturn: () => () => {} },
     ids: { next: () => v7() },
     keyValues: createMemoryKeyValues(),
+    network: createTestNetwork(),
     recordStores: createMemoryRecordStores(),
     tabs: createTabs(),
   };

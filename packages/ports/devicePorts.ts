@@ -1,7 +1,10 @@
 import type { AppUpdates } from "./appUpdates";
+import type { Cipher } from "./cipher";
 import type { Clock } from "./clock";
+import type { Foreground } from "./foreground";
 import type { Ids } from "./ids";
 import type { KeyValueStore } from "./keyValueStore";
+import type { Network } from "./network";
 import type { RecordStores } from "./recordStore";
 import type { Region } from "./region";
 import type { Tabs } from "./tabs";
@@ -9,9 +12,12 @@ import type { Tabs } from "./tabs";
 /** All that the app needs from its device. Null marks what this platform cannot do. */
 export type DevicePorts = {
   appUpdates: AppUpdates | null;
+  cipher: Cipher;
   clock: Clock;
+  foreground: Foreground;
   ids: Ids;
   keyValues: KeyValueStore;
+  network: Network;
   recordStores: RecordStores;
   region: Region;
   tabs: Tabs;

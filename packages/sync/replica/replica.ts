@@ -1,17 +1,26 @@
-import { type Command, runCommand } from "@minutewell/domain/change/editor";
+import type { Change } from "@minutewell/domain/change/change";
+import {
+  type Author,
+  type Command,
+  runCommand,
+} from "@minutewell/domain/change/editor";
 import { settle } from "@minutewell/domain/change/settle";
-import { createWorkingSet } from "@minutewell/domain/change/workingSet";
+import {
+  createWorkingSet,
+  type RecordEdit,
+} from "@minutewell/domain/change/workingSet";
 import {
   createRecordReader,
   type RecordReader,
 } from "@minutewell/domain/record/recordReader";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 
-import { refreshIndexes } from "./refreshIndexes";
-import { createStoreSource, saveEdits } from "./storeSource";
-import { noteSubjects, subjectsOf } from "./subjects";
-
-type Listener = (subjects: ReadonlySet<string>) => void;
+import {
+  openSharedStore,
+  type SharedStore,
+  type StoreListener,
+} from "./sharedStore";
+import { noteSubjects } from "./subjects";
 
 /** One profile's records on this device. Screens read and edit nothing else. */
 export type Replica = {
@@ -20,51 +29,52 @@ export type Replica = {
   track(subjects: Set<string>): RecordReader;
   /** Stores everything that the command does, or nothing. */
   edit<Result>(command: Command<Result>): Promise<Result>;
-  subscribe(listener: Listener): () => void;
+  subscribe(listener: StoreListener): () => void;
   close(): Promise<void>;
 };
 
+/** What a command would do to the store, consequences included. */
+export async function planCommand<Result>(
+  store: SharedStore,
+  author: Author,
+  command: Command<Result>,
+): Promise<{ result: Result; changes: Change[]; edits: RecordEdit[] }> {
+  const records = createWorkingSet(store.source);
+  const { result, changes } = await runCommand(records, author, command);
+  await settle(records);
+  return { result, changes, edits: records.edits() };
+}
+
+export function createReplica(
+  store: SharedStore,
+  edit: Replica["edit"],
+): Replica {
+  return {
+    reader: createRecordReader(store.source),
+    track: (subjects) =>
+      createRecordReader(noteSubjects(store.source, subjects)),
+    edit,
+    subscribe: store.subscribe,
+    close: store.close,
+  };
+}
+
+/** A local user's replica: no queue, and no server. */
 export async function openReplica(
   ports: Pick<DevicePorts, "clock" | "ids" | "recordStores" | "tabs">,
   { storeName, personId }: { storeName: string; personId: string },
 ): Promise<Replica> {
-  const { clock, ids, recordStores, tabs } = ports;
-  const store = await recordStores.open(storeName);
-  await tabs.exclusive(storeName, () => refreshIndexes(store));
-
-  const source = createStoreSource(store);
-  const listeners = new Set<Listener>();
-  const notify: Listener = (subjects) => {
-    for (const listener of listeners) listener(subjects);
-  };
-  const otherTabs = tabs.channel(storeName, notify);
-
-  return {
-    reader: createRecordReader(source),
-    track: (subjects) => createRecordReader(noteSubjects(source, subjects)),
-    edit: (command) =>
-      tabs.exclusive(storeName, async () => {
-        const records = createWorkingSet(source);
-        const author = { personId, now: clock.now(), newId: ids.next };
-        const { result } = await runCommand(records, author, command);
-        await settle(records);
-
-        const edits = records.edits();
-        if (edits.length === 0) return result;
-        await saveEdits(store, edits);
-        const subjects = subjectsOf(edits);
-        notify(subjects);
-        otherTabs.post(subjects);
-        return result;
-      }),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    close: () =>
-      tabs.exclusive(storeName, () => {
-        otherTabs.close();
-        return store.close();
-      }),
-  };
+  const store = await openSharedStore(ports, storeName);
+  return createReplica(store, (command) =>
+    store.exclusive(async () => {
+      const author = {
+        personId,
+        now: ports.clock.now(),
+        newId: ports.ids.next,
+      };
+      const { result, edits } = await planCommand(store, author, command);
+      await store.commit({ edits });
+      return result;
+    }),
+  );
 }

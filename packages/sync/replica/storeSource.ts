@@ -1,4 +1,3 @@
-import type { RecordEdit } from "@minutewell/domain/change/workingSet";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import {
   type AnyRecord,
@@ -36,19 +35,6 @@ export function rowOf(entity: EntityName, record: AnyRecord): StoreRow {
     value: record,
     indexKeys: indexKeysOf(entity, record),
   };
-}
-
-export function saveEdits(
-  store: RecordStore,
-  edits: readonly RecordEdit[],
-): Promise<void> {
-  const puts: StoreRow[] = [];
-  const deletes: string[] = [];
-  for (const { entity, id, after } of edits) {
-    if (after) puts.push(rowOf(entity, after));
-    else deletes.push(recordKey(entity, id));
-  }
-  return store.write(puts, deletes);
 }
 
 /** Visits every record of an entity, a slice at a time. */

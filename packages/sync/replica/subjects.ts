@@ -1,24 +1,19 @@
-import type { RecordEdit } from "@minutewell/domain/change/workingSet";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import {
   groupPrefix,
   groupPrefixOf,
-  indexKeysOf,
 } from "@minutewell/domain/record/indexKeys";
 import type { RecordSource } from "@minutewell/domain/record/recordReader";
+import type { StoreRow } from "@minutewell/ports/recordStore";
 
 // A subject is a record or one group of an index. A read is out of date when
 // it shares a subject with an edit.
 
-export function subjectsOf(edits: readonly RecordEdit[]): Set<string> {
+export function subjectsOf(rows: readonly StoreRow[]): Set<string> {
   const subjects = new Set<string>();
-  for (const { entity, id, before, after } of edits) {
-    subjects.add(recordKey(entity, id));
-    for (const record of [before, after]) {
-      for (const key of record ? indexKeysOf(entity, record) : []) {
-        subjects.add(groupPrefixOf(key));
-      }
-    }
+  for (const { key, indexKeys } of rows) {
+    subjects.add(key);
+    for (const indexKey of indexKeys) subjects.add(groupPrefixOf(indexKey));
   }
   return subjects;
 }

@@ -1,0 +1,33 @@
+import type { Cipher } from "@minutewell/ports/cipher";
+import { toByteArray } from "base64-js";
+import {
+  AESEncryptionKey,
+  AESSealedData,
+  aesDecryptAsync,
+  aesEncryptAsync,
+} from "expo-crypto";
+
+// Bytes throughout: expo-crypto reads a string as base64, and Android's `fromCombined` takes none.
+export function createCipher(): Cipher {
+  const encoder = new TextEncoder();
+  const decoder = new TextDecoder();
+  return {
+    async withKey(base64) {
+      const key = await AESEncryptionKey.import(base64, "base64");
+      return {
+        async seal(text, additionalData) {
+          const sealed = await aesEncryptAsync(encoder.encode(text), key, {
+            additionalData,
+          });
+          return sealed.combined("base64");
+        },
+        async open(combined, additionalData) {
+          const sealed = AESSealedData.fromCombined(toByteArray(combined));
+          return decoder.decode(
+            await aesDecryptAsync(sealed, key, { additionalData }),
+          );
+        },
+      };
+    },
+  };
+}

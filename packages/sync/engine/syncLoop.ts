@@ -1,0 +1,137 @@
+import { SECOND } from "@minutewell/domain/time/duration";
+import type { Clock } from "@minutewell/ports/clock";
+import type { Ids } from "@minutewell/ports/ids";
+
+import type { Ledger } from "../ledger/ledger";
+import { mayReceive, maySend } from "../ledger/syncState";
+import type { SyncServer } from "../server/syncServer";
+import { reviewMissingWork, sweepMissingWork } from "../upload/missingWork";
+import { resendLostEdits } from "../upload/resendLostEdits";
+import { unstampRecords } from "../upload/unstampRecords";
+import { uploadSlice } from "../upload/uploadSlice";
+import { pullFeed, takeEvent } from "./followFeed";
+import { type Exchange, pushQueued } from "./pushChanges";
+import { type Connection, isFinal, problemOf } from "./syncStatus";
+import { createWorker } from "./worker";
+
+const POLL_INTERVAL = 3 * SECOND;
+const HEALTHY_STREAM = 10 * SECOND;
+
+/** What the one syncing tab runs. */
+export type SyncLoop = {
+  /** Sends and receives at once, forgetting any backoff. True if both are up to date. */
+  syncNow(): Promise<boolean>;
+  /** Starts over, giving up requests that may hang on a connection that is gone. */
+  reconnect(): void;
+  stop(): void;
+};
+
+export type Report = (change: Partial<Connection>) => void;
+
+export function startSyncLoop(
+  parts: { ledger: Ledger; server: SyncServer; clock: Clock; ids: Ids },
+  report: Report,
+): SyncLoop {
+  const { ledger, server, clock, ids } = parts;
+  let streaming = false;
+
+  function nextWork(exchange: Exchange): Promise<void> | null {
+    const state = ledger.state.getState();
+    const [step] = state.steps;
+    if (exchange.signal.aborted) return null;
+    if (step === "unstamp") return unstampRecords(ledger);
+    if (step === "upload") return uploadSlice(exchange);
+    if (step === "resend") return resendLostEdits(exchange);
+    if (step === "review") return reviewMissingWork(ledger);
+    if (step === "sweep") return sweepMissingWork(ledger);
+    const due = state.queued > state.answered && maySend(state);
+    return due ? pushQueued(exchange) : null;
+  }
+
+  async function send(signal: AbortSignal): Promise<void> {
+    const exchange = { ledger, server, ids, signal };
+    for (let work = nextWork(exchange); work; work = nextWork(exchange)) {
+      await work;
+      report({ sending: null });
+    }
+  }
+
+  async function pull(signal: AbortSignal): Promise<void> {
+    if (!mayReceive(ledger.state.getState())) return;
+    await pullFeed({ ledger, server, ids, signal });
+    report({ receiving: null, syncedAt: clock.now() });
+  }
+
+  async function listen(signal: AbortSignal): Promise<void> {
+    const openedAt = clock.now();
+    const onOpen = (): void => {
+      streaming = true;
+      void sender.retry();
+      void receiver.retry();
+    };
+    await server
+      .stream(signal, onOpen, async (event) => {
+        if (await takeEvent(ledger, event)) report({ syncedAt: clock.now() });
+        else receiver.wake();
+      })
+      // Whatever broke the stream, the pull that follows meets and reports it.
+      .catch(() => {});
+    streaming = false;
+    if (clock.now() - openedAt < HEALTHY_STREAM) {
+      throw new Error("The stream did not last");
+    }
+    listener.wake();
+  }
+
+  function fail(side: "sending" | "receiving", error: unknown): void {
+    const problem = problemOf(error);
+    report({ [side]: problem });
+    if (isFinal(problem)) stop();
+  }
+
+  const sender = createWorker(send, (error) => fail("sending", error));
+  const receiver = createWorker(pull, (error) => fail("receiving", error));
+  const listener = createWorker(listen, receiver.wake);
+  const workers = [sender, receiver, listener];
+
+  async function poll(): Promise<void> {
+    const live = await ledger.store.source
+      .list("meetingsWithStatus", { key: "live", limit: 1 })
+      .catch(() => []);
+    if (!streaming || live.length > 0) receiver.wake();
+  }
+
+  const polling = setInterval(poll, POLL_INTERVAL);
+  const unsubscribe = ledger.state.subscribe((state, previous) => {
+    if (state.trialEndsAt !== previous.trialEndsAt) void sender.retry();
+    if (state.queued > previous.queued) sender.wake();
+    if (state.steps[0] !== previous.steps[0]) {
+      sender.wake();
+      receiver.wake();
+    }
+  });
+
+  async function syncNow(): Promise<boolean> {
+    // Waits its turn behind edits that are still being stored, in any tab.
+    await ledger.transact(async () => {}).catch(() => {});
+    const sent = await sender.retry();
+    if (!((await receiver.retry()) && sent)) return false;
+    const [step] = ledger.state.getState().steps;
+    return step === undefined || (step !== "offer" && syncNow());
+  }
+
+  function stop(): void {
+    clearInterval(polling);
+    unsubscribe();
+    for (const worker of workers) worker.stop();
+  }
+
+  for (const worker of workers) worker.wake();
+  return {
+    syncNow,
+    reconnect() {
+      for (const worker of workers) worker.restart();
+    },
+    stop,
+  };
+}

@@ -1,0 +1,129 @@
+import { applyChange } from "@minutewell/domain/change/applyChange";
+import type { Change } from "@minutewell/domain/change/change";
+import { settle } from "@minutewell/domain/change/settle";
+import {
+  createWorkingSet,
+  type RecordEdit,
+  type WorkingSet,
+} from "@minutewell/domain/change/workingSet";
+import {
+  type EntityName,
+  entityNames,
+} from "@minutewell/domain/record/entityDefinition";
+import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
+import { RuleError } from "@minutewell/domain/ruleError";
+import type { RecordBatch } from "@minutewell/protocol/sync/syncMessages";
+
+import type { SharedStore, StoreUpdate } from "../replica/sharedStore";
+import { type KeptCopy, keepBefore, keptKey } from "./keptCopies";
+
+export type ServerCopies = Pick<RecordBatch, "records" | "removals">;
+
+type Rebase = {
+  kept: KeptCopy[];
+  incoming: ServerCopies;
+  unanswered: Change[];
+  personId: string;
+  /** Hears of each record without a stamp that the server's copy replaces. */
+  onUnstamped?(entity: EntityName, ours: AnyRecord, theirs: AnyRecord): void;
+};
+
+/**
+ * Takes the unanswered changes off the records, lets in the server's newer
+ * copies, and applies those changes again by the server's own rule.
+ */
+export async function rebase(
+  store: SharedStore,
+  plan: Rebase,
+): Promise<Required<StoreUpdate>> {
+  const records = createWorkingSet(store.source);
+  for (const entity of entityNames) await catchUp(records, entity, plan);
+
+  const replayed = await replay(records, plan);
+  for (const { entity, id, after } of replayed) {
+    await (after ? records.putAny(entity, after) : records.erase(entity, id));
+  }
+  const stillKept = new Set(replayed.map(keptKey));
+  return {
+    edits: records.edits(),
+    puts: replayed.map(keepBefore),
+    deletes: plan.kept.map(keptKey).filter((key) => !stillKept.has(key)),
+  };
+}
+
+async function catchUp(
+  records: WorkingSet,
+  entity: EntityName,
+  { kept: allKept, incoming, onUnstamped }: Rebase,
+): Promise<void> {
+  const kept = allKept.filter((copy) => copy.entity === entity);
+  const copies = incoming.records[entity] ?? [];
+  const removals = incoming.removals.filter((gone) => gone.entity === entity);
+  const ids = [...kept, ...copies, ...removals].map(({ id }) => id);
+  if (ids.length === 0) return;
+
+  const held: Map<string, AnyRecord | null> = await records.getMany(
+    entity,
+    ids,
+  );
+  for (const { id, record } of kept) held.set(id, record);
+  for (const copy of copies) {
+    const ours = held.get(copy.id);
+    if (ours?.updatedAt === 0) onUnstamped?.(entity, ours, copy);
+    if (!ours || ours.updatedAt < copy.updatedAt) held.set(copy.id, copy);
+  }
+  for (const { id, updatedAt } of removals) {
+    if ((held.get(id)?.updatedAt ?? 0) < updatedAt) held.set(id, null);
+  }
+  for (const [id, record] of held) {
+    await (record ? records.putAny(entity, record) : records.erase(entity, id));
+  }
+}
+
+async function replay(
+  base: WorkingSet,
+  { unanswered, personId }: Rebase,
+): Promise<RecordEdit[]> {
+  if (unanswered.length === 0) return [];
+  const records = createWorkingSet({
+    async getMany(entity, ids) {
+      const found = await base.getMany(entity, ids);
+      return ids.map((id) => found.get(id));
+    },
+    list: base.list,
+  });
+  const echoed = await findEchoes(base, unanswered);
+  for (const change of unanswered) {
+    if (echoed.has(change)) continue;
+    try {
+      await applyChange(records, change, personId);
+    } catch (error) {
+      // The server will refuse it too, and its answer reports that.
+      if (!(error instanceof RuleError)) throw error;
+    }
+  }
+  await settle(records);
+  return records.edits();
+}
+
+// The stream can bring back an edit of a note before the answer to its push.
+// Applied again, it would cross itself.
+async function findEchoes(
+  base: WorkingSet,
+  unanswered: Change[],
+): Promise<Set<Change>> {
+  const echoes = new Set<Change>();
+  const echoedNotes = new Set<string>();
+  for (const change of [...unanswered].reverse()) {
+    for (const { action, entity, id } of change.writes) {
+      if (action !== "update" || entity !== "noteBlock") continue;
+      const note = await base.get(entity, id);
+      const versions = note ? [note, ...note.replaced] : [];
+      if (versions.some(({ revision }) => revision === change.id)) {
+        echoedNotes.add(id);
+      }
+      if (echoedNotes.has(id)) echoes.add(change);
+    }
+  }
+  return echoes;
+}

@@ -1,0 +1,22 @@
+import type { Write } from "@minutewell/domain/change/change";
+import { writableShape } from "@minutewell/domain/change/writeSchemas";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+import { definitionOf } from "@minutewell/domain/record/entityRegistry";
+
+const known = new Map<string, string[]>();
+
+/** The fields that a device may send in a create or an update of this entity. */
+export function sendableFields(
+  entity: EntityName,
+  action: Write["action"],
+): string[] {
+  const { serverOnly = [] } = definitionOf(entity);
+  const key = `${action} ${entity}`;
+  const fields =
+    known.get(key) ??
+    Object.keys(writableShape(entity, action)).filter(
+      (field) => serverOnly !== "all" && !serverOnly.includes(field),
+    );
+  known.set(key, fields);
+  return fields;
+}

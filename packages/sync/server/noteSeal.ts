@@ -1,0 +1,88 @@
+import type { Write } from "@minutewell/domain/change/change";
+import type {
+  AnyFields,
+  AnyRecord,
+} from "@minutewell/domain/record/entityRegistry";
+import type { KeyedCipher } from "@minutewell/ports/cipher";
+import {
+  formatSealedNote,
+  parseSealedNote,
+  sealContext,
+} from "@minutewell/protocol/sync/sealedNote";
+import type {
+  RecordBatch,
+  WireChange,
+} from "@minutewell/protocol/sync/syncMessages";
+
+/** The boundary between a device's plain notes and the server's ciphertext. */
+export type NoteSeal = {
+  seal(changes: WireChange[]): Promise<WireChange[]>;
+  open<Batch extends RecordBatch>(batch: Batch): Promise<Batch>;
+};
+
+export function createNoteSeal(
+  cipher: KeyedCipher,
+  options: { companyId: string; keyVersion: number; unreadableText: string },
+): NoteSeal {
+  const { companyId, keyVersion, unreadableText } = options;
+
+  async function sealText(text: string, noteId: string): Promise<string> {
+    if (text === "") return "";
+    const base64 = await cipher.seal(text, sealContext(companyId, noteId));
+    return formatSealedNote({ keyVersion, base64 });
+  }
+
+  async function openText(text: string, noteId: string): Promise<string> {
+    if (text === "") return "";
+    const sealed = parseSealedNote(text);
+    if (sealed?.keyVersion !== keyVersion) return unreadableText;
+    try {
+      return await cipher.open(sealed.base64, sealContext(companyId, noteId));
+    } catch {
+      return unreadableText;
+    }
+  }
+
+  async function sealWrite(write: Write): Promise<Write> {
+    const { body, ...fields } = write.fields;
+    if (write.entity !== "noteBlock" || body === undefined) return write;
+    fields.bodyCiphertext = await sealText(String(body), write.id);
+    return { ...write, fields };
+  }
+
+  async function openVersion(
+    { bodyCiphertext, ...version }: AnyFields,
+    noteId: string,
+  ): Promise<AnyFields> {
+    version.body = await openText(String(bodyCiphertext), noteId);
+    return version;
+  }
+
+  async function openNote(sealed: AnyRecord): Promise<AnyRecord> {
+    const note = await openVersion(sealed, sealed.id);
+    const replaced = sealed.replaced as AnyFields[];
+    if (replaced.length > 0) {
+      note.replaced = await Promise.all(
+        replaced.map((version) => openVersion(version, sealed.id)),
+      );
+    }
+    return note as AnyRecord;
+  }
+
+  return {
+    seal: (changes) =>
+      Promise.all(
+        changes.map(async (change) => ({
+          ...change,
+          writes: await Promise.all(change.writes.map(sealWrite)),
+        })),
+      ),
+    async open(batch) {
+      if (!batch.records.noteBlock) return batch;
+      const noteBlock = await Promise.all(
+        batch.records.noteBlock.map(openNote),
+      );
+      return { ...batch, records: { ...batch.records, noteBlock } };
+    },
+  };
+}

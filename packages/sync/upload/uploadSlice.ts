@@ -1,0 +1,56 @@
+import type { Exchange } from "../engine/pushChanges";
+import { finishStep } from "../ledger/finishStep";
+import { readBaseSlice } from "./baseSlices";
+import {
+  creationOf,
+  foreignMaker,
+  isMissing,
+  isSelf,
+  type OwnIds,
+  readOwnIds,
+} from "./ownWork";
+import { sendWrites } from "./sendWrites";
+
+/**
+ * Sends the next records that the server lacks. Creating what exists does
+ * nothing, so a slice whose answer was lost is simply sent again.
+ */
+export async function uploadSlice(exchange: Exchange): Promise<void> {
+  const { ledger } = exchange;
+  const { upload, steps } = ledger.state.getState();
+  const ownIds = await readOwnIds(ledger);
+  if (!upload.last) return uploadSelf(exchange, ownIds);
+
+  const { store } = ledger;
+  const slice = await store.exclusive(() => readBaseSlice(store, upload.last));
+  if (!slice) return finishStep(ledger, "upload");
+
+  const { entity } = slice;
+  const restoring = steps.includes("sweep");
+  const records = slice.records.flatMap((record) => {
+    if (!isMissing(record) || isSelf(record, ownIds)) return [];
+    const maker = foreignMaker(record, ownIds);
+    if (!maker) return record;
+    // Nobody writes in another's name. Teammates restore their own work,
+    // while what former members left behind goes along as the user's.
+    return restoring ? [] : { ...record, [maker]: ledger.personId };
+  });
+  const work = records.map((record) => creationOf(entity, record));
+  await sendWrites(exchange, work, (count) => {
+    const id = count < records.length && records[count - 1]?.id;
+    return id ? { entity, id } : slice.last;
+  });
+}
+
+// The user goes first, linked to their account: everything else names them.
+async function uploadSelf(exchange: Exchange, ownIds: OwnIds): Promise<void> {
+  const { store, userId } = exchange.ledger;
+  const people = await store.source.getMany("person", [...ownIds].map(String));
+  const work = people.flatMap((person) =>
+    person && isMissing(person) && isSelf(person, ownIds)
+      ? creationOf("person", person)
+      : [],
+  );
+  for (const { write } of work) write.fields.userId = userId;
+  await sendWrites(exchange, work, () => ({ entity: "person", id: "" }));
+}
