@@ -10,6 +10,8 @@ import {
   type CompanyRecords,
   createCompanyRecords,
 } from "./feature/record/companyRecords";
+import { addDepartureRoutes } from "./feature/roster/departureRoute";
+import { createDepartureUsecase } from "./feature/roster/departureUsecase";
 import { createRoster, type Roster } from "./feature/roster/roster";
 import {
   createSessionUsecase,
@@ -45,7 +47,8 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
 
   const api = createApi();
   addHealthRoute(api, ports.database);
-  const accounts = addAccountFeatures(api, ports, config, sessions);
+  const accounts = addAccountFeatures(api, ports, config, sessions, roster);
+  addDepartureRoutes(api, createDepartureUsecase(ports, records, roster));
   addSyncRoutes(api, {
     push: createPushUsecase(ports, records, relay),
     pull: createPullUsecase(ports),

@@ -52,6 +52,7 @@ export async function createTeam<const Members extends readonly TeamMember[]>(
           name: "Northwind",
           ...company,
         });
+        await backend.roster.publish(tx, user.companyId);
       }
       team.push(await backend.sessions.open(tx, { ...user, twoFactor }));
     }

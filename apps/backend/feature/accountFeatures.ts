@@ -19,6 +19,7 @@ import { createInviteUsecase } from "./invitation/inviteUsecase";
 import { createJoinUsecase } from "./invitation/joinUsecase";
 import { addProviderSignInRoutes } from "./providerSignIn/providerSignInRoute";
 import { createProviderSignInUsecase } from "./providerSignIn/providerSignInUsecase";
+import type { Roster } from "./roster/roster";
 import type { SessionUsecase } from "./session/sessionUsecase";
 import { addSignInRoutes } from "./signIn/signInRoute";
 import { createSignInUsecase } from "./signIn/signInUsecase";
@@ -49,15 +50,16 @@ export function addAccountFeatures(
   ports: BackendPorts,
   config: Config,
   sessions: SessionUsecase,
+  roster: Roster,
 ): AccountFeatures {
-  const enrolment = createEnrolment(ports);
-  const companies = createCompanyUsecase(ports);
+  const enrolment = createEnrolment(ports, roster);
+  const companies = createCompanyUsecase(ports, roster);
   const challenges = createChallengeUsecase(ports);
   const signIn = { ...ports, challenges, enrolment, sessions };
 
   addSignInRoutes(api, createSignInUsecase(signIn));
   addProviderSignInRoutes(api, createProviderSignInUsecase(signIn, config));
-  addAccountRoutes(api, createAccountUsecase(ports));
+  addAccountRoutes(api, createAccountUsecase(ports, roster));
   addCompanyRoutes(api, companies);
   addInvitationRoutes(
     api,

@@ -33,12 +33,16 @@ async function findStillNamed(
   return named;
 }
 
-/** Erases what only a deleted account could see. */
+/** Erases a deleted account's address, and what only that account could see. */
 export async function erasePrivateRecords(
   state: CompanyState,
+  userId: string,
   privateRecords: { entity: EntityName; id: string }[],
 ): Promise<void> {
   const { records } = state;
+  for (const person of await records.list("peopleOfUser", { key: userId })) {
+    await records.put("person", { ...person, email: null });
+  }
   const idsByEntity = new Map(groupIds(privateRecords));
   for (const entity of [...entityNames].reverse()) {
     const ids = idsByEntity.get(entity) ?? [];

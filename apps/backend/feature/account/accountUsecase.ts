@@ -2,6 +2,7 @@ import type { Profile } from "@minutewell/protocol/account/credentials";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
+import type { Roster } from "../roster/roster";
 import type { Caller } from "../session/caller";
 import { findByPassword, hashPassword, replacePassword } from "./passwords";
 import { profileOf } from "./profile";
@@ -24,7 +25,10 @@ export type AccountUsecase = {
   ): Promise<Profile>;
 };
 
-export function createAccountUsecase(ports: BackendPorts): AccountUsecase {
+export function createAccountUsecase(
+  ports: BackendPorts,
+  roster: Roster,
+): AccountUsecase {
   const { database } = ports;
 
   async function confirmPassword(user: User, password = ""): Promise<void> {
@@ -35,6 +39,7 @@ export function createAccountUsecase(ports: BackendPorts): AccountUsecase {
   function update(caller: Caller, fields: Preferences): Promise<Profile> {
     return database.transaction(async (tx) => {
       await tx.users.update(caller.userId, fields);
+      if (fields.name) await roster.publish(tx, caller.companyId);
       return profileOf(await requireUser(tx, caller));
     });
   }

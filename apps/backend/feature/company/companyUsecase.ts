@@ -5,6 +5,7 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import { summaryOf } from "../account/profile";
+import type { Roster } from "../roster/roster";
 import type { Caller } from "../session/caller";
 import type { Company } from "./companyRepository";
 import { requireAdmin } from "./requireAdmin";
@@ -17,7 +18,10 @@ export type CompanyUsecase = {
   extendTrial(companyId: string, days: number): Promise<number>;
 };
 
-export function createCompanyUsecase(ports: BackendPorts): CompanyUsecase {
+export function createCompanyUsecase(
+  ports: BackendPorts,
+  roster: Roster,
+): CompanyUsecase {
   const { clock, database } = ports;
 
   async function update(
@@ -26,6 +30,7 @@ export function createCompanyUsecase(ports: BackendPorts): CompanyUsecase {
     fields: Partial<Company>,
   ): Promise<void> {
     await tx.companies.update(companyId, fields);
+    await roster.publish(tx, companyId);
   }
 
   return {

@@ -6,6 +6,7 @@ import { createI18n } from "@minutewell/i18n/i18n";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import type { User } from "../account/userRepository";
+import type { Roster } from "../roster/roster";
 import { issueCompanyKey } from "./companyKey";
 
 const text = createI18n().getFixedT(null, "account");
@@ -23,7 +24,10 @@ export type Enrolment = {
   move(tx: Repositories, user: User, companyId: string): Promise<User>;
 };
 
-export function createEnrolment(ports: BackendPorts): Enrolment {
+export function createEnrolment(
+  ports: BackendPorts,
+  roster: Roster,
+): Enrolment {
   const { clock, ids } = ports;
   return {
     async found(tx, founder) {
@@ -45,12 +49,12 @@ export function createEnrolment(ports: BackendPorts): Enrolment {
         ...issueCompanyKey(ports, user.companyId),
       });
       await tx.users.insert(user);
+      await roster.publish(tx, user.companyId);
       return user;
     },
 
     async move(tx, user, companyId) {
-      await tx.users.update(user.id, { companyId });
-      await tx.companies.delete(user.companyId);
+      await roster.move(tx, user, companyId);
       return { ...user, companyId };
     },
   };

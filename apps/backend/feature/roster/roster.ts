@@ -52,6 +52,7 @@ export function createRoster(
         return readWholeCompany(state);
       });
       await forgetMember(tx, { companyId, userId });
+      await tx.invitations.delete({ companyId });
       await tx.users.update(userId, { companyId: toCompanyId });
       await records.edit(tx, toCompanyId, (state) =>
         copyIntoCompany(whole, state.records),

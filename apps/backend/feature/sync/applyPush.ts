@@ -1,5 +1,6 @@
 import type { CompanyState } from "@minutewell/domain/access/companyState";
 import { createGate } from "@minutewell/domain/access/gate";
+import { hasTrialEnded } from "@minutewell/domain/company/trial";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import { groupIds } from "@minutewell/domain/record/groupIds";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
@@ -57,7 +58,7 @@ export async function applyPush(
   const company = await state.records.get("company", state.companyId);
   // The membership changed after the token was checked. A retry learns how.
   if (!company?.memberIds.includes(userId)) return new ApiError("conflict");
-  if (company.trialEndsAt <= now) return new ApiError("trialExpired");
+  if (hasTrialEnded(company, now)) return new ApiError("trialExpired");
   const admit = createGate(state, caller);
 
   async function apply(change: IncomingChange): Promise<ChangeResult> {

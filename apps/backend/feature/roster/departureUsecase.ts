@@ -1,0 +1,70 @@
+import { erasePrivateRecords } from "@minutewell/domain/company/erasePrivateRecords";
+import { eraseWholeCompany } from "@minutewell/domain/company/wholeCompany";
+import { ApiError } from "@minutewell/protocol/apiError";
+
+import type { BackendPorts } from "../../port/backendPorts";
+import type { Repositories } from "../../port/database";
+import { requireAdmin } from "../company/requireAdmin";
+import type { CompanyRecords } from "../record/companyRecords";
+import type { FeedOwner } from "../record/feedRepository";
+import type { Caller } from "../session/caller";
+import { endMembershipSessions } from "../session/endSessions";
+import { forgetMember } from "./dropCompany";
+import type { Roster } from "./roster";
+
+export type DepartureUsecase = {
+  /** What only they could see is kept, and is theirs again if they are invited back. */
+  removeMember(caller: Caller, userId: string): Promise<void>;
+  /** The last member takes the company along. An admin's role passes on. */
+  deleteAccount(caller: Caller): Promise<void>;
+};
+
+export function createDepartureUsecase(
+  { database }: BackendPorts,
+  records: CompanyRecords,
+  roster: Roster,
+): DepartureUsecase {
+  async function depart(tx: Repositories, member: FeedOwner): Promise<void> {
+    await endMembershipSessions(tx, member.userId);
+    await tx.users.delete(member.userId);
+    await roster.publish(tx, member.companyId);
+    await forgetMember(tx, member);
+  }
+
+  return {
+    removeMember: (caller, userId) =>
+      database.transaction(async (tx) => {
+        const { id: companyId } = await requireAdmin(tx, caller);
+        const member = await tx.users.find(userId);
+        if (member?.companyId !== companyId) throw new ApiError("notFound");
+        if (userId === caller.userId) throw new ApiError("invalidRequest");
+        await depart(tx, { companyId, userId });
+      }),
+
+    deleteAccount: (caller) =>
+      database.transaction(async (tx) => {
+        const { companyId, userId } = caller;
+        const company = await tx.companies.lock(companyId);
+        const members = await tx.users.listOfCompany(companyId);
+        if (!members.some(({ id }) => id === userId)) {
+          throw new ApiError("conflict");
+        }
+        const successor = members.find(({ id }) => id !== userId);
+        if (successor && company?.adminId === userId) {
+          await tx.companies.update(companyId, { adminId: successor.id });
+        }
+
+        await records.edit(tx, companyId, async (state) =>
+          successor
+            ? erasePrivateRecords(
+                state,
+                userId,
+                await tx.feed.heldOnlyBy(caller),
+              )
+            : eraseWholeCompany(state),
+        );
+        await depart(tx, caller);
+        if (!successor) await tx.companies.delete(companyId);
+      }),
+  };
+}
