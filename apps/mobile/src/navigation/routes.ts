@@ -13,6 +13,9 @@ export type TabName = keyof TabRoutes;
 export type Routes = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Meeting: { meetingId: string };
+  /** Without an id, a new meeting. */
+  MeetingForm: { meetingId?: string } | undefined;
 };
 
 export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<
