@@ -1,0 +1,10 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../common/Screen";
+import { BackHeader } from "../common/ScreenHeader";
+
+export function MinutesPage(): ReactNode {
+  const { t } = useTranslation("minutes");
+  return <Screen header={<BackHeader title={t("title")} />}>{null}</Screen>;
+}

@@ -1,0 +1,70 @@
+import { create, update, type Write } from "../change/change";
+import type { Editor } from "../change/editor";
+import { RuleError } from "../ruleError";
+import { cleanText } from "../text/cleanText";
+import type { NoteBlock, NoteVersion } from "./noteBlockSchema";
+
+type NoteText = Pick<NoteBlock, "kind" | "body">;
+
+/** The note as the user saw it, so that an edit they have not seen is never overwritten unnoticed. */
+type SeenNote = Pick<NoteBlock, "id" | "revision">;
+
+function writeText(seen: SeenNote, { kind, body }: NoteText): Write {
+  return update("noteBlock", seen.id, { kind, body }, { from: seen.revision });
+}
+
+export async function addNote(
+  editor: Editor,
+  { meetingId, topicId, kind, body }: Pick<NoteBlock, "meetingId" | "topicId"> & NoteText,
+): Promise<string> {
+  const id = editor.newId();
+  await editor.change([
+    create("noteBlock", id, {
+      meetingId,
+      topicId,
+      kind,
+      body,
+      authorId: editor.personId,
+      createdAt: editor.now,
+    }),
+  ]);
+  return id;
+}
+
+export async function editNote(editor: Editor, seen: SeenNote, text: NoteText): Promise<void> {
+  if (cleanText(text.body) === "") throw new RuleError("noteRequired");
+  await editor.change([writeText(seen, text)]);
+}
+
+/** Clears the text. Undo is `editNote` on the result, with the text as it was. */
+export async function removeNote(
+  editor: Editor,
+  seen: SeenNote & Pick<NoteBlock, "kind">,
+): Promise<NoteBlock> {
+  await editor.change([writeText(seen, { kind: seen.kind, body: "" })]);
+  return editor.require("noteBlock", seen.id);
+}
+
+export async function setNoteParked(editor: Editor, noteId: string, parked: boolean): Promise<void> {
+  await editor.change([update("noteBlock", noteId, { parked })]);
+}
+
+/** Drops the losing side of a crossed edit. */
+export async function dismissVersion(
+  editor: Editor,
+  noteId: string,
+  { revision }: NoteVersion,
+): Promise<void> {
+  await editor.change([update("noteBlock", noteId, { dismissedRevision: revision })]);
+}
+
+/** Makes the losing side of a crossed edit the note's text. Undo is as for `removeNote`. */
+export async function restoreVersion(
+  editor: Editor,
+  seen: SeenNote,
+  version: NoteVersion,
+): Promise<NoteBlock> {
+  await editNote(editor, seen, version);
+  await dismissVersion(editor, seen.id, version);
+  return editor.require("noteBlock", seen.id);
+}

@@ -1,0 +1,34 @@
+import type { RecordReader } from "../record/recordReader";
+import { HOUR } from "../time/duration";
+import { timeUpAt } from "./countdown";
+import type { TimerPosition } from "./timerPosition";
+
+const SILENCE = 2 * HOUR;
+
+/** When someone last moved the timer or added something to the meeting. */
+export async function readLastActivity(
+  reader: RecordReader,
+  { meeting, timer }: TimerPosition,
+): Promise<number> {
+  const query = { key: meeting.id };
+  const [notes, items, attachments] = await Promise.all([
+    reader.list("notesOfMeeting", query),
+    reader.list("itemsOfMeeting", query),
+    reader.list("attachmentsOfMeeting", query),
+  ]);
+  const ownItems = items.filter((item) => item.originMeetingId === meeting.id);
+  return Math.max(
+    timer.startedAt,
+    ...[notes, ownItems, attachments].map((added) => added.at(-1)?.createdAt ?? 0),
+  );
+}
+
+/** Silent for hours, and not because a long topic is still within its time. */
+export function seemsForgotten(
+  position: TimerPosition,
+  lastActivity: number,
+  now: number,
+): boolean {
+  const withinTime = !position.timer.paused && now < timeUpAt(position);
+  return !withinTime && now - lastActivity >= SILENCE;
+}
