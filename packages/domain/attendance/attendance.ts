@@ -20,7 +20,10 @@ export async function setAttendance(
   );
 }
 
-export async function markOwnAttendance(editor: Editor, meetingId: string): Promise<void> {
+export async function markOwnAttendance(
+  editor: Editor,
+  meetingId: string,
+): Promise<void> {
   const ownIds = await readOwnPersonIds(editor, editor.personId);
   await setAttendance(editor, meetingId, ownIds, true);
 }

@@ -15,7 +15,12 @@ function writeText(seen: SeenNote, { kind, body }: NoteText): Write {
 
 export async function addNote(
   editor: Editor,
-  { meetingId, topicId, kind, body }: Pick<NoteBlock, "meetingId" | "topicId"> & NoteText,
+  {
+    meetingId,
+    topicId,
+    kind,
+    body,
+  }: Pick<NoteBlock, "meetingId" | "topicId"> & NoteText,
 ): Promise<string> {
   const id = editor.newId();
   await editor.change([
@@ -31,7 +36,11 @@ export async function addNote(
   return id;
 }
 
-export async function editNote(editor: Editor, seen: SeenNote, text: NoteText): Promise<void> {
+export async function editNote(
+  editor: Editor,
+  seen: SeenNote,
+  text: NoteText,
+): Promise<void> {
   if (cleanText(text.body) === "") throw new RuleError("noteRequired");
   await editor.change([writeText(seen, text)]);
 }
@@ -45,7 +54,11 @@ export async function removeNote(
   return editor.require("noteBlock", seen.id);
 }
 
-export async function setNoteParked(editor: Editor, noteId: string, parked: boolean): Promise<void> {
+export async function setNoteParked(
+  editor: Editor,
+  noteId: string,
+  parked: boolean,
+): Promise<void> {
   await editor.change([update("noteBlock", noteId, { parked })]);
 }
 
@@ -55,7 +68,9 @@ export async function dismissVersion(
   noteId: string,
   { revision }: NoteVersion,
 ): Promise<void> {
-  await editor.change([update("noteBlock", noteId, { dismissedRevision: revision })]);
+  await editor.change([
+    update("noteBlock", noteId, { dismissedRevision: revision }),
+  ]);
 }
 
 /** Makes the losing side of a crossed edit the note's text. Undo is as for `removeNote`. */

@@ -33,7 +33,9 @@ export function projectedFinish(position: TimerPosition, now: number): number {
     : timeUpAt(position);
   const later = agenda
     .slice(place + 1)
-    .map((topic) => topic.plannedMinutes * MINUTE - topic.actualSeconds * SECOND)
+    .map(
+      (topic) => topic.plannedMinutes * MINUTE - topic.actualSeconds * SECOND,
+    )
     .reduce((sum, left) => sum + Math.max(0, left), 0);
   // The scheduled length is not a topic: topics added since then fill it.
   return place < 0

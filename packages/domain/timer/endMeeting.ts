@@ -13,5 +13,7 @@ export async function endMeeting(
   const endedAt = Math.max(at, startedAt ?? at);
   await pauseTimer(editor, meetingId, endedAt);
   // A change of its own, which holds even where someone else moved the timer first.
-  await editor.change([update("meeting", meetingId, { status: "ended", endedAt })]);
+  await editor.change([
+    update("meeting", meetingId, { status: "ended", endedAt }),
+  ]);
 }

@@ -19,7 +19,9 @@ export async function readLastActivity(
   const ownItems = items.filter((item) => item.originMeetingId === meeting.id);
   return Math.max(
     timer.startedAt,
-    ...[notes, ownItems, attachments].map((added) => added.at(-1)?.createdAt ?? 0),
+    ...[notes, ownItems, attachments].map(
+      (added) => added.at(-1)?.createdAt ?? 0,
+    ),
   );
 }
 

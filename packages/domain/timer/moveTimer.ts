@@ -25,7 +25,8 @@ async function moveTimer(
   const position = await readTimerPosition(editor, meeting);
   const { topic, paused = false } = targetOf(position);
   const stays = topic === position.topic;
-  if (topic === undefined || (stays && paused === position.timer.paused)) return;
+  if (topic === undefined || (stays && paused === position.timer.paused))
+    return;
 
   const timer = { ...timerOn(meeting, topic, at), paused };
   if (stays) timer.bankedSeconds = elapsedSeconds(position.timer, at);
@@ -46,13 +47,19 @@ export function nextTopic(editor: Editor, meetingId: string): Promise<void> {
   }));
 }
 
-export function previousTopic(editor: Editor, meetingId: string): Promise<void> {
+export function previousTopic(
+  editor: Editor,
+  meetingId: string,
+): Promise<void> {
   return moveTimer(editor, meetingId, ({ agenda, place }) => ({
     topic: agenda[place - 1],
   }));
 }
 
-export async function jumpToTopic(editor: Editor, topicId: string): Promise<void> {
+export async function jumpToTopic(
+  editor: Editor,
+  topicId: string,
+): Promise<void> {
   const { meetingId } = await editor.require("agendaTopic", topicId);
   await moveTimer(editor, meetingId, ({ agenda }) => ({
     topic: agenda.find(({ id }) => id === topicId),
@@ -64,7 +71,12 @@ export function pauseTimer(
   meetingId: string,
   at = editor.now,
 ): Promise<void> {
-  return moveTimer(editor, meetingId, ({ topic }) => ({ topic, paused: true }), at);
+  return moveTimer(
+    editor,
+    meetingId,
+    ({ topic }) => ({ topic, paused: true }),
+    at,
+  );
 }
 
 export function resumeTimer(editor: Editor, meetingId: string): Promise<void> {
@@ -72,7 +84,10 @@ export function resumeTimer(editor: Editor, meetingId: string): Promise<void> {
 }
 
 /** Takes the timer off a topic that is about to leave the agenda, and says whether it was on it. */
-export async function leaveTopic(editor: Editor, topicId: string): Promise<boolean> {
+export async function leaveTopic(
+  editor: Editor,
+  topicId: string,
+): Promise<boolean> {
   const { meetingId } = await editor.require("agendaTopic", topicId);
   let wasCurrent = false;
   await moveTimer(editor, meetingId, ({ topics, timer }) => {

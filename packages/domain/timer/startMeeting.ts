@@ -1,17 +1,20 @@
+import { addTopics } from "../agenda/agendaCommands";
 import { markOwnAttendance } from "../attendance/attendance";
-import { create, update } from "../change/change";
+import { update } from "../change/change";
 import type { Editor } from "../change/editor";
-import { participantId } from "../people/participantSchema";
-import { RuleError } from "../ruleError";
+import { createMeeting } from "../meeting/meetingCommands";
+import { requireMeeting } from "../meeting/requireMeeting";
 import { MINUTE } from "../time/duration";
 import { readTimerPosition, timerOn } from "./timerPosition";
 
 const HUDDLE_MINUTES = 15;
 
 /** Does nothing to a meeting that has already begun. */
-export async function startMeeting(editor: Editor, meetingId: string): Promise<void> {
-  const meeting = await editor.require("meeting", meetingId);
-  if (meeting.deleted) throw new RuleError("meetingDeleted");
+export async function startMeeting(
+  editor: Editor,
+  meetingId: string,
+): Promise<void> {
+  const meeting = await requireMeeting(editor, meetingId);
   if (meeting.status !== "scheduled") return;
 
   const { agenda } = await readTimerPosition(editor, meeting);
@@ -32,27 +35,14 @@ export async function startHuddle(
   editor: Editor,
   { title, topicTitle }: { title: string; topicTitle: string },
 ): Promise<string> {
-  const { personId, now } = editor;
-  const meetingId = editor.newId();
-  await editor.change([
-    create("meeting", meetingId, {
-      source: "huddle",
-      creatorId: personId,
-      title,
-      startAt: now,
-      endAt: now + HUDDLE_MINUTES * MINUTE,
-    }),
-    create("participant", participantId(meetingId, personId), {
-      meetingId,
-      personId,
-      order: 0,
-    }),
-    create("agendaTopic", editor.newId(), {
-      meetingId,
-      order: 0,
-      title: topicTitle,
-      plannedMinutes: HUDDLE_MINUTES,
-    }),
+  const meetingId = await createMeeting(editor, {
+    source: "huddle",
+    title,
+    startAt: editor.now,
+    endAt: editor.now + HUDDLE_MINUTES * MINUTE,
+  });
+  await addTopics(editor, meetingId, [
+    { title: topicTitle, plannedMinutes: HUDDLE_MINUTES },
   ]);
   await startMeeting(editor, meetingId);
   return meetingId;

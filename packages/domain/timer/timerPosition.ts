@@ -69,7 +69,9 @@ function followAgenda(meeting: Meeting, topics: AgendaTopic[]): Timer {
   const leftAt = topics
     .slice(Math.min(...ends), Math.max(...ends) + 1)
     .filter((each) => !isOnAgenda(each))
-    .map(({ parked, editTimes }) => editTimes[parked ? "parked" : "removed"] ?? 0);
+    .map(
+      ({ parked, editTimes }) => editTimes[parked ? "parked" : "removed"] ?? 0,
+    );
   const since = Math.max(timer.startedAt, ...leftAt);
   return { ...timerOn(meeting, successor, since), paused: timer.paused };
 }
@@ -82,7 +84,14 @@ export async function readTimerPosition(
   const agenda = topics.filter(isOnAgenda);
   const timer = followAgenda(meeting, topics);
   const place = agenda.findIndex(({ id }) => id === timer.topicId);
-  return { meeting, topics, agenda, timer, place, topic: agenda[place] ?? null };
+  return {
+    meeting,
+    topics,
+    agenda,
+    timer,
+    place,
+    topic: agenda[place] ?? null,
+  };
 }
 
 /** The time that a topic has had, up to now or to the meeting's end. */

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { LivePage } from "../components/live/LivePage";
+import { MinutesPage } from "../components/minutes/MinutesPage";
 import type { Routes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 import { WorkspaceFrame } from "./WorkspaceFrame";
@@ -16,6 +18,12 @@ export function WorkspaceNavigator(): ReactNode {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Live"
+        component={LivePage}
+        options={{ animation: "slide_from_bottom" }}
+      />
+      <Stack.Screen name="Minutes" component={MinutesPage} />
     </Stack.Navigator>
   );
 }

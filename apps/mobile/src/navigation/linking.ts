@@ -22,6 +22,8 @@ export const workspaceLinking: LinkingOptions<Routes> = {
           Settings: "settings",
         },
       },
+      Live: "meetings/:meetingId/live",
+      Minutes: "meetings/:meetingId/minutes",
     },
   },
 };

@@ -16,6 +16,8 @@ export type Routes = {
   Meeting: { meetingId: string };
   /** Without an id, a new meeting. */
   MeetingForm: { meetingId?: string } | undefined;
+  Live: { meetingId: string };
+  Minutes: { meetingId: string };
 };
 
 export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -1,4 +1,7 @@
-import { startHuddle, startMeeting } from "@minutewell/domain/timer/startMeeting";
+import {
+  startHuddle,
+  startMeeting,
+} from "@minutewell/domain/timer/startMeeting";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
