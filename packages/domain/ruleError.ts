@@ -26,6 +26,7 @@ export const ruleCodes = [
   "tooManyKpis",
   "dueDateRequired",
   "ownerRequired",
+  "reassignNotAllowed",
   "attachmentTooLarge",
 ] as const;
 

@@ -1,0 +1,58 @@
+import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
+import {
+  editItem,
+  type ItemInput,
+} from "@minutewell/domain/actionItem/itemCommands";
+import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
+import Trash2 from "lucide-react-native/icons/trash-2";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useCommand } from "../../hooks/useCommand";
+import { ListRow } from "../common/ListRow";
+import { ItemForm } from "./ItemForm";
+import { useIsMe } from "./useIsMe";
+import { useItemActions } from "./useItemActions";
+
+type Props = { item: ActionItem; onClose(): void };
+
+export function EditItemDialog({ item, onClose }: Props): ReactNode {
+  const { t } = useTranslation("items");
+  const run = useCommand();
+  const isMe = useIsMe();
+  const { remove } = useItemActions(item);
+  const { title, ownerId, dueDate } = item;
+
+  async function save(input: ItemInput): Promise<boolean> {
+    const changed = Object.entries(input).filter(
+      ([field, value]) => value !== item[field as keyof ItemInput],
+    );
+    if (changed.length === 0) return true;
+    const fields = Object.fromEntries(changed);
+    return (await run((editor) => editItem(editor, item.id, fields))) !== null;
+  }
+
+  return (
+    <ItemForm
+      title={t("form.edit")}
+      meetingId={item.meetingId}
+      initial={{ title, ownerId, dueDate }}
+      ownerLocked={!mayReassign(item, isMe)}
+      onSave={save}
+      onClose={onClose}
+    >
+      <View className="-mx-3.5 -mb-3">
+        <ListRow
+          icon={Trash2}
+          tone="red"
+          title={t("form.remove")}
+          onPress={() => {
+            onClose();
+            return remove();
+          }}
+        />
+      </View>
+    </ItemForm>
+  );
+}

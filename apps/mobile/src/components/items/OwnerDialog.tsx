@@ -1,0 +1,107 @@
+import { create } from "@minutewell/domain/change/change";
+import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
+import type { Person } from "@minutewell/domain/people/personSchema";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useCommand } from "../../hooks/useCommand";
+import { useRecords } from "../../hooks/useRecords";
+import { readPossibleOwners } from "../../repositories/ownerRepository";
+import { useWorkspace } from "../../session/WorkspaceContext";
+import { Dialog } from "../common/Dialog";
+import { ListRow } from "../common/ListRow";
+import { Loaded } from "../common/Loaded";
+import { TextField } from "../common/TextField";
+import { matchPeople, PersonChoices } from "./PersonChoices";
+
+type Props = {
+  title: string;
+  meetingId: string;
+  current: Person | null;
+  onPick(person: Person): unknown;
+  onClose(): void;
+};
+
+export function OwnerDialog({
+  title,
+  meetingId,
+  current,
+  onPick,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation("items");
+  const { personId } = useWorkspace();
+  const run = useCommand();
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+  const owners = useRecords(["possibleOwners", meetingId], (reader) =>
+    readPossibleOwners(reader, meetingId, personId),
+  );
+
+  function pick(person: Person): void {
+    onClose();
+    onPick(person);
+  }
+
+  async function addTyped(): Promise<void> {
+    const { entries, invalid } = parseAddressList(text);
+    const [entry] = entries;
+    if (!entry || entries.length + invalid.length > 1) {
+      return setError(t("owner.onePerson"));
+    }
+    const added = await run(async (editor) => {
+      const id = editor.newId();
+      await editor.change([
+        create("person", id, {
+          name: entry.name ?? entry.email ?? "",
+          email: entry.email,
+          creatorId: editor.personId,
+        }),
+      ]);
+      return editor.require("person", id);
+    });
+    if (added) pick(added.result);
+  }
+
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <TextField
+        labelInside
+        label={t("owner.search")}
+        value={text}
+        error={error}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(undefined);
+        }}
+        onSubmit={() => {
+          const [match] = matchPeople(owners.data ?? [], text);
+          if (text.trim()) return match ? pick(match) : addTyped();
+        }}
+      />
+      <View className="-mx-3.5">
+        <Loaded query={owners}>
+          {(people) => (
+            <PersonChoices
+              people={matchPeople(people, text)}
+              current={current}
+              onPick={pick}
+            />
+          )}
+        </Loaded>
+        {text.trim() !== "" && (
+          <ListRow
+            icon={UserPlus}
+            tone="accent"
+            title={t("owner.add", { name: text.trim() })}
+            onPress={addTyped}
+          />
+        )}
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
+import {
+  editItem,
+  setItemDone,
+  setItemRemoved,
+} from "@minutewell/domain/actionItem/itemCommands";
+import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
+import type { Person } from "@minutewell/domain/people/personSchema";
+import { useTranslation } from "react-i18next";
+
+import { useFormats } from "../../contexts/FormatsContext";
+import { useCommand } from "../../hooks/useCommand";
+import { showNotice } from "../common/toast";
+import { useIsMe } from "./useIsMe";
+
+type ItemActions = {
+  toggleDone(): Promise<unknown>;
+  redate(dueDate: string): Promise<unknown>;
+  reassign(owner: Person): Promise<unknown>;
+  remove(): Promise<unknown>;
+};
+
+export function useItemActions(item: ActionItem): ItemActions {
+  const { t } = useTranslation("items");
+  const { weekdayDate } = useFormats();
+  const run = useCommand();
+  const isMe = useIsMe();
+  const { id, status } = item;
+
+  return {
+    toggleDone: () =>
+      run(
+        (editor) =>
+          setItemDone(editor, id, status === "open" ? editor.now : null),
+        {
+          message: t(status === "open" ? "notice.done" : "notice.reopened"),
+          undo: () => (editor) => setItemDone(editor, id, item.doneAt),
+        },
+      ),
+
+    async redate(dueDate) {
+      if (dueDate === item.dueDate) return;
+      await run((editor) => editItem(editor, id, { dueDate }), {
+        message: t("notice.redated", { date: weekdayDate(dueDate) }),
+        undo: () => (editor) => editItem(editor, id, { dueDate: item.dueDate }),
+      });
+    },
+
+    async reassign({ id: ownerId, name }) {
+      if (ownerId === item.ownerId) return;
+      const message = t("notice.reassigned", { name });
+      // An owner who hands on someone else's item has no right to take it back.
+      const canUndo = mayReassign({ ...item, ownerId }, isMe);
+      const saved = await run(
+        (editor) => editItem(editor, id, { ownerId }),
+        canUndo
+          ? {
+              message,
+              undo: () => (editor) =>
+                editItem(editor, id, { ownerId: item.ownerId }),
+            }
+          : undefined,
+      );
+      if (saved && !canUndo) showNotice(message);
+    },
+
+    remove: () =>
+      run((editor) => setItemRemoved(editor, id, true), {
+        message: t("notice.removed"),
+        undo: () => (editor) => setItemRemoved(editor, id, false),
+      }),
+  };
+}

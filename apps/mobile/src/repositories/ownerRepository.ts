@@ -1,0 +1,48 @@
+import { identityOf } from "@minutewell/domain/people/identity";
+import type { Person } from "@minutewell/domain/people/personSchema";
+import type { RecordReader } from "@minutewell/domain/record/recordReader";
+
+/** Each human once, where they first appear. */
+export function distinctPeople(people: readonly Person[]): Person[] {
+  const byIdentity = new Map<string, Person>();
+  for (const person of people) {
+    const identity = identityOf(person);
+    if (!byIdentity.has(identity)) byIdentity.set(identity, person);
+  }
+  return [...byIdentity.values()];
+}
+
+/** The user, the meeting's invitees, then whoever else owns one of its items. */
+export async function readLikelyOwners(
+  reader: RecordReader,
+  meetingId: string,
+  personId: string,
+): Promise<Person[]> {
+  const [participants, items] = await Promise.all([
+    reader.list("participantsOfMeeting", { key: meetingId }),
+    reader.list("itemsOfMeeting", { key: meetingId }),
+  ]);
+  const people = await reader.getMany("person", [
+    personId,
+    ...participants.flatMap((each) => (each.removed ? [] : each.personId)),
+    ...items.flatMap((item) => (item.removed ? [] : item.ownerId)),
+  ]);
+  return distinctPeople([...people.values()]);
+}
+
+/** The likely owners, then the company's members, then guests of other meetings. */
+export async function readPossibleOwners(
+  reader: RecordReader,
+  meetingId: string,
+  personId: string,
+): Promise<Person[]> {
+  const [likely, everyone] = await Promise.all([
+    readLikelyOwners(reader, meetingId, personId),
+    reader.list("people"),
+  ]);
+  everyone.sort(
+    (a, b) =>
+      Number(!a.userId) - Number(!b.userId) || a.name.localeCompare(b.name),
+  );
+  return distinctPeople([...likely, ...everyone]);
+}

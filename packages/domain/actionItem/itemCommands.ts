@@ -1,0 +1,99 @@
+import type { z } from "zod";
+
+import { create, update, type Write } from "../change/change";
+import type { Editor } from "../change/editor";
+import type { NoteBlock } from "../note/noteBlockSchema";
+import { readOwnPersonIds } from "../people/identity";
+import { RuleError } from "../ruleError";
+import { actionItemEntity } from "./actionItemSchema";
+import { mayReassign } from "./mayReassign";
+
+export const itemInputSchema = actionItemEntity.fields.pick({
+  title: true,
+  ownerId: true,
+  dueDate: true,
+});
+
+export type ItemInput = z.output<typeof itemInputSchema>;
+type NewItem = ItemInput & { meetingId: string; topicId?: string | null };
+
+async function createItem(
+  editor: Editor,
+  item: NewItem,
+  alongWith: Write[],
+): Promise<string> {
+  const meeting = await editor.require("meeting", item.meetingId);
+  if (meeting.deleted) throw new RuleError("meetingDeleted");
+  const id = editor.newId();
+  await editor.change([
+    create("actionItem", id, {
+      ...item,
+      originMeetingId: meeting.id,
+      meetingIds: [meeting.id],
+      creatorId: editor.personId,
+      createdAt: editor.now,
+    }),
+    ...alongWith,
+  ]);
+  return id;
+}
+
+export function addItem(editor: Editor, item: NewItem): Promise<string> {
+  return createItem(editor, item, []);
+}
+
+/** The item takes the note's place, under the same topic. */
+export function turnNoteIntoItem(
+  editor: Editor,
+  { id, meetingId, topicId, revision }: NoteBlock,
+  input: ItemInput,
+): Promise<string> {
+  return createItem(editor, { ...input, meetingId, topicId }, [
+    update("noteBlock", id, { body: "", removed: true }, { from: revision }),
+  ]);
+}
+
+export async function turnItemBackIntoNote(
+  editor: Editor,
+  itemId: string,
+  { id, kind, body }: NoteBlock,
+): Promise<void> {
+  const { revision } = await editor.require("noteBlock", id);
+  await editor.change([
+    update("noteBlock", id, { kind, body, removed: false }, { from: revision }),
+    update("actionItem", itemId, { removed: true }),
+  ]);
+}
+
+/** Writes only the given fields, so that others' edits of the rest stand. */
+export async function editItem(
+  editor: Editor,
+  itemId: string,
+  fields: Partial<ItemInput>,
+): Promise<void> {
+  const item = await editor.require("actionItem", itemId);
+  if (fields.ownerId && fields.ownerId !== item.ownerId) {
+    const ownIds = await readOwnPersonIds(editor, editor.personId);
+    if (!mayReassign(item, (id) => ownIds.includes(id))) {
+      throw new RuleError("reassignNotAllowed");
+    }
+  }
+  await editor.change([update("actionItem", itemId, fields)]);
+}
+
+export async function setItemDone(
+  editor: Editor,
+  itemId: string,
+  doneAt: number | null,
+): Promise<void> {
+  const status = doneAt === null ? "open" : "done";
+  await editor.change([update("actionItem", itemId, { status, doneAt })]);
+}
+
+export async function setItemRemoved(
+  editor: Editor,
+  itemId: string,
+  removed: boolean,
+): Promise<void> {
+  await editor.change([update("actionItem", itemId, { removed })]);
+}
