@@ -4,10 +4,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAppUpdates } from "./appUpdates";
 import { createCipher } from "./cipher";
 import { createForeground } from "./foreground";
+import { createHaptics } from "./haptics";
 import { createIds } from "./ids";
 import { createNetwork } from "./network";
 import { createRecordStores } from "./recordStore/recordStores";
 import { createRegion } from "./region";
+import { createScreenWake } from "./screenWake";
+import { createShortcutKeys } from "./shortcutKeys";
 import { createTabs } from "./tabs";
 
 export function createDevicePorts(): DevicePorts {
@@ -16,11 +19,14 @@ export function createDevicePorts(): DevicePorts {
     cipher: createCipher(),
     clock: { now: () => Date.now() },
     foreground: createForeground(),
+    haptics: createHaptics(),
     ids: createIds(),
     keyValues: AsyncStorage,
     network: createNetwork(),
     recordStores: createRecordStores(),
     region: createRegion(),
+    screenWake: createScreenWake(),
+    shortcutKeys: createShortcutKeys(),
     tabs: createTabs(),
   };
 }

@@ -8,6 +8,9 @@ export function renderApp(overrides = {}) {
   const ports = {
     ...createTestPorts(),
     appUpdates: null,
+    haptics: { play: jest.fn() },
+    screenWake: { hold: jest.fn(() => jest.fn()) },
+    shortcutKeys: null,
     region: {
       current: () => ({
         locale: "en-GB",
