@@ -1,3 +1,4 @@
+import { requireUser } from "@minutewell/backend/feature/account/requireUser";
 import type { Write } from "@minutewell/domain/change/change";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import {
@@ -18,6 +19,7 @@ import type {
 } from "@minutewell/protocol/sync/syncMessages";
 import { v7 } from "uuid";
 
+import type { TeamMember } from "../server/createTeam";
 import type { TestBackend } from "./testBackend";
 
 /** Has the form of a sealed note, which is all that the server can check. */
@@ -48,7 +50,7 @@ export function recordsIn({ records }: Pick<RecordBatch, "records">) {
 
 /** Speaks the bare protocol, with none of a device's own checks. */
 export function createSyncClient(
-  backend: Pick<TestBackend, "client" | "clock" | "fetch">,
+  backend: TestBackend,
   credentials: Credentials,
 ) {
   const { token, user } = credentials;
@@ -119,12 +121,26 @@ export function createSyncClient(
     get: async (entity: EntityName, id: string) =>
       (await pull()).get(recordKey(entity, id)),
     listen,
+    /** Joins another's company as by invitation, and returns the client for there. */
+    join: ({ companyId }: { companyId: string }) =>
+      backend.ports.database.transaction(async (tx): Promise<unknown> => {
+        const stored = await requireUser(tx, {
+          ...user,
+          userId: user.id,
+          sessionId: "",
+        });
+        const moved = await backend.enrolment.move(tx, stored, companyId);
+        return createSyncClient(
+          backend,
+          await backend.sessions.open(tx, moved),
+        );
+      }),
   };
 }
 
-export type SyncClient = ReturnType<typeof createSyncClient>;
+type SyncClient = ReturnType<typeof createSyncClient>;
 
-export async function createSyncTeam<const Names extends readonly string[]>(
+export async function createSyncTeam<const Names extends readonly TeamMember[]>(
   backend: TestBackend,
   names: Names,
 ) {

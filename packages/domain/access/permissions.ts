@@ -97,7 +97,12 @@ export async function checkPermission(
   const record: AnyRecord | undefined = await state.records.get(entity, id);
   if (!record) return;
   if (!(await actor.sees(entity, record))) throw new RuleError("recordGone");
-  if (action === "create") return;
+  if (action === "create") {
+    // An occurrence's id can be foreseen, so another meeting may have been given it.
+    const isTaken = fields.slot && fields.seriesId !== record.seriesId;
+    if (isTaken) throw new RuleError("notAllowed");
+    return;
+  }
 
   const room = roomOf(entity, record);
   const alters = (field: string): boolean =>

@@ -1,6 +1,6 @@
 import type { CompanyState } from "../access/companyState";
 import { type EntityName, entityNames } from "../record/entityDefinition";
-import type { AnyFields } from "../record/entityRegistry";
+import { type AnyFields, definitionOf } from "../record/entityRegistry";
 import { groupIds } from "../record/groupIds";
 import { idsIn, references } from "../record/references";
 
@@ -13,7 +13,8 @@ const husks: { [Entity in EntityName]?: AnyFields } = {
   meeting: { title: BLANK, externalEventId: null, deleted: true },
 };
 
-async function findStillNamed(
+/** Clears the optional references to these records, and returns the ids that others still need. */
+async function release(
   { records, referrers }: CompanyState,
   target: EntityName,
   ids: string[],
@@ -21,13 +22,18 @@ async function findStillNamed(
   const named = new Set<string>();
   for (const reference of references) {
     if (reference.target !== target) continue;
+    const { entity, field } = reference;
     const stored = await referrers(reference, ids);
     const kept = await records.getMany(
-      reference.entity,
+      entity,
       stored.map(({ id }) => id),
     );
+    const isOptional =
+      target !== "person" && field in definitionOf(entity).defaults;
     for (const record of kept.values()) {
-      for (const id of idsIn(record, reference.field)) named.add(id);
+      if (isOptional)
+        await records.putAny(entity, { ...record, [field]: null });
+      else for (const id of idsIn(record, field)) named.add(id);
     }
   }
   return named;
@@ -46,7 +52,7 @@ export async function erasePrivateRecords(
   const idsByEntity = new Map(groupIds(privateRecords));
   for (const entity of [...entityNames].reverse()) {
     const ids = idsByEntity.get(entity) ?? [];
-    const stillNamed = await findStillNamed(state, entity, ids);
+    const stillNamed = await release(state, entity, ids);
     for (const [id, record] of await records.getMany(entity, ids)) {
       await (stillNamed.has(id)
         ? records.putAny(entity, { ...record, ...husks[entity] })

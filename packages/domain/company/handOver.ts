@@ -23,7 +23,9 @@ async function findHeir(
   const invited = await reader.list(peopleOfRoom[entity], { key: id });
   return findSigner(
     reader,
-    invited.flatMap(({ personId, removed }) => (removed ? [] : personId)),
+    invited
+      .sort((a, b) => a.order - b.order)
+      .flatMap(({ personId, removed }) => (removed ? [] : personId)),
   );
 }
 

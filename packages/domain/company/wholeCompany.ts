@@ -63,6 +63,7 @@ export async function copyIntoCompany(
 }
 
 export async function eraseWholeCompany(state: CompanyState): Promise<void> {
+  await state.records.erase("company", state.companyId);
   for (const [entity, found] of await readWholeCompany(state)) {
     for (const { id } of found) await state.records.erase(entity, id);
   }

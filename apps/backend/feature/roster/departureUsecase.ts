@@ -50,21 +50,19 @@ export function createDepartureUsecase(
           throw new ApiError("conflict");
         }
         const successor = members.find(({ id }) => id !== userId);
-        if (successor && company?.adminId === userId) {
-          await tx.companies.update(companyId, { adminId: successor.id });
+        if (!successor) {
+          await depart(tx, caller);
+          await records.edit(tx, companyId, eraseWholeCompany);
+          return tx.companies.delete(companyId);
         }
 
+        if (company?.adminId === userId) {
+          await tx.companies.update(companyId, { adminId: successor.id });
+        }
         await records.edit(tx, companyId, async (state) =>
-          successor
-            ? erasePrivateRecords(
-                state,
-                userId,
-                await tx.feed.heldOnlyBy(caller),
-              )
-            : eraseWholeCompany(state),
+          erasePrivateRecords(state, userId, await tx.feed.heldOnlyBy(caller)),
         );
         await depart(tx, caller);
-        if (!successor) await tx.companies.delete(companyId);
       }),
   };
 }

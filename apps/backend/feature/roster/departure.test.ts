@@ -1,0 +1,142 @@
+import {
+  keyOf,
+  sample,
+  sampleOfEverything,
+} from "@minutewell/dev/testing/sampleWrites";
+import { testBackends } from "@minutewell/dev/testing/testBackend";
+import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
+import { update } from "@minutewell/domain/change/change";
+import { DAY } from "@minutewell/domain/time/duration";
+import {
+  deleteAccountEndpoint,
+  removeMemberEndpoint,
+} from "@minutewell/protocol/roster/rosterEndpoints";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
+
+import { readStored } from "../sync/testing/expectedSight";
+
+const remove = (by, member) =>
+  by.api.call(removeMemberEndpoint, { params: member });
+const deleteAccount = (user) => user.api.call(deleteAccountEndpoint, {});
+
+describe.each(testBackends)("on $name", ({ open }) => {
+  let backend;
+  let ana;
+  let ben;
+  let cleo;
+  beforeAll(async () => {
+    backend = await open();
+    return backend.close;
+  });
+  beforeEach(async () => {
+    [ana, ben, cleo] = await createSyncTeam(backend, ["Ana", "Ben", "Cleo"]);
+  });
+
+  const stored = () => readStored(backend.ports.database, ana.companyId);
+
+  test.each([
+    ["removal", () => remove(ana, ben)],
+    ["deletion", () => deleteAccount(ben)],
+  ])(
+    "%s passes meetings, series and open items to the earliest remaining member",
+    async (_, leave) => {
+      const made = sampleOfEverything(ben);
+      const done = sample.item(made.meeting, ben, { status: "done" });
+      await ben.write(
+        ...Object.values(made),
+        done,
+        ...[ben, cleo, ana].flatMap((member, order) => [
+          sample.participant(made.meeting, member, order + 1),
+          sample.invitee(made.series, member, order + 1),
+        ]),
+      );
+      await leave();
+
+      await expect(ben.pull()).rejects.toThrow("membershipEnded");
+      const held = await ana.pull();
+      expect(
+        [made.meeting, made.series, made.actionItem, done, made.noteBlock].map(
+          (write) => held.get(keyOf(write)),
+        ),
+      ).toMatchObject([
+        { creatorId: cleo.personId },
+        { creatorId: cleo.personId },
+        { ownerId: cleo.personId },
+        { ownerId: ben.personId },
+        { authorId: ben.personId },
+      ]);
+      expect(await ana.get("person", ben.personId)).toMatchObject({
+        name: "Ben",
+        userId: null,
+      });
+      expect(held.get(keyOf(sample.invitee(made.series, ben))).removed).toBe(
+        true,
+      );
+      await cleo.write(update("meeting", made.meeting.id, { deleted: true }));
+    },
+  );
+
+  test("only the admin removes, and only others of the same company", async () => {
+    const [eve] = await createSyncTeam(backend, ["Eve"]);
+    await expect(remove(ben, cleo)).rejects.toThrow("adminOnly");
+    await expect(remove(eve, cleo)).rejects.toThrow("notFound");
+    await expect(remove(ana, ana)).rejects.toThrow("invalidRequest");
+  });
+
+  test("a removed member's private meeting reaches nobody until they are invited back", async () => {
+    const meeting = sample.meeting(ben);
+    await ben.write(meeting);
+    await remove(ana, ben);
+    expect(await ana.get("meeting", meeting.id)).toBeUndefined();
+
+    const [back] = await createSyncTeam(backend, [
+      { name: "Ben", email: ben.email },
+    ]);
+    expect(
+      await (await back.join(ana)).get("meeting", meeting.id),
+    ).toBeDefined();
+  });
+
+  test("a deleted account takes along what nobody else could see", async () => {
+    const secrets = Object.values(sampleOfEverything(ben));
+    const { meeting, series, agendaTopic, ...others } = sampleOfEverything(ben);
+    const handedOut = sample.item(meeting, ben, {
+      ownerId: cleo.personId,
+      topicId: agendaTopic.id,
+    });
+    await ben.write(
+      ...secrets,
+      meeting,
+      series,
+      agendaTopic,
+      ...Object.values(others),
+      handedOut,
+    );
+    await deleteAccount(ben);
+
+    const left = await stored();
+    const erased = [...secrets, agendaTopic, ...Object.values(others)];
+    expect(erased.map(keyOf).filter((key) => left.has(key))).toEqual([]);
+    expect(JSON.stringify([...left])).not.toMatch(
+      new RegExp(`Planning|Leadership|${ben.email}`),
+    );
+    expect(await cleo.get("actionItem", handedOut.id)).toMatchObject({
+      status: "open",
+    });
+  });
+
+  test("an admin's role passes on, and the last member takes the company along, trial or not", async () => {
+    await cleo.write(...Object.values(sampleOfEverything(cleo)));
+    await ben.write(...Object.values(sampleOfEverything(ben)));
+    backend.clock.advance(15 * DAY);
+    await deleteAccount(ana);
+    await remove(ben, cleo);
+    await deleteAccount(ben);
+
+    expect(await stored()).toEqual(new Map());
+    expect(
+      await backend.ports.database.companies.find(ana.companyId),
+    ).toBeUndefined();
+    expect(await backend.ports.database.feed.count(ben)).toBe(0);
+  });
+});

@@ -1,0 +1,23 @@
+import { expect, test, vi } from "vitest";
+
+import { createEventStream } from "./eventStream";
+
+test("cuts off a reader that falls far behind", () => {
+  const stream = createEventStream(60_000);
+  const closed = vi.fn();
+  stream.onClose(closed);
+  for (let sent = 0; sent < 10; sent++)
+    stream.send("large", "x".repeat(1_000_000));
+  expect(closed).toHaveBeenCalledOnce();
+});
+
+test("beats while idle, until the reader leaves", async () => {
+  const stream = createEventStream(1);
+  const closed = vi.fn();
+  stream.onClose(closed);
+  const reader = stream.body.getReader();
+  expect(String((await reader.read()).value)).toBe(":\n\n");
+  await reader.cancel();
+  stream.send("late", "ignored");
+  expect(closed).toHaveBeenCalledOnce();
+});
