@@ -27,6 +27,7 @@ module.exports = ({ projectRoot }) => {
     web: { output: "single" },
     plugins: [
       "expo-localization",
+      ["expo-secure-store", { faceIDPermission: false }],
       "expo-sqlite",
       [
         "expo-splash-screen",

@@ -3,13 +3,16 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createAppUpdates } from "./appUpdates";
 import { createCipher } from "./cipher";
+import { createCredentialStore } from "./credentialStore";
 import { createForeground } from "./foreground";
 import { createHaptics } from "./haptics";
 import { createIds } from "./ids";
 import { createNetwork } from "./network";
+import { createProviderWindow } from "./providerWindow/providerWindow";
 import { createRecordStores } from "./recordStore/recordStores";
 import { createRegion } from "./region";
 import { createScreenWake } from "./screenWake";
+import { createServerAddress } from "./serverAddress";
 import { createShortcutKeys } from "./shortcutKeys";
 import { createTabs } from "./tabs";
 
@@ -18,13 +21,16 @@ export function createDevicePorts(): DevicePorts {
     appUpdates: createAppUpdates(),
     cipher: createCipher(),
     clock: { now: () => Date.now() },
+    credentials: createCredentialStore(),
     foreground: createForeground(),
     haptics: createHaptics(),
     ids: createIds(),
     keyValues: AsyncStorage,
     network: createNetwork(),
+    providerWindow: createProviderWindow(),
     recordStores: createRecordStores(),
     region: createRegion(),
+    serverAddress: createServerAddress(),
     screenWake: createScreenWake(),
     shortcutKeys: createShortcutKeys(),
     tabs: createTabs(),

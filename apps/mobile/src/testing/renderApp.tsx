@@ -1,3 +1,4 @@
+import { createMemoryCredentials } from "@minutewell/dev/memory/memoryCredentials";
 import { createTestPorts } from "@minutewell/dev/testing/testDevice";
 import { render } from "@testing-library/react-native";
 
@@ -8,6 +9,9 @@ export function renderApp(overrides = {}) {
   const ports = {
     ...createTestPorts(),
     appUpdates: null,
+    credentials: createMemoryCredentials(),
+    providerWindow: { returnTo: "phone", open: async () => "cancelled" },
+    serverAddress: { preset: "http://localhost:3000", canChange: true },
     haptics: { play: jest.fn() },
     screenWake: { hold: jest.fn(() => jest.fn()) },
     shortcutKeys: null,
