@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { generateSW } from "workbox-build";
 
 import { exportApp } from "./expo";
+import { precompress } from "./precompress";
 
 const [project = "apps/mobile"] = process.argv.slice(2);
 const output = join(project, "dist");
@@ -23,3 +24,5 @@ const { warnings } = await generateSW({
   sourcemap: false,
 });
 if (warnings.length > 0) throw new Error(warnings.join("\n"));
+
+await precompress(output);

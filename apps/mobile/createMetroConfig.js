@@ -6,7 +6,7 @@ const { withNativeWind } = require("nativewind/metro");
 module.exports = (projectRoot) =>
   withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, "global.css"),
-    configPath: path.join(projectRoot, "tailwind.config.js"),
+    configPath: path.join(__dirname, "tailwind.config.js"),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

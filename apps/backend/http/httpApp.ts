@@ -6,7 +6,9 @@ import type { Config } from "../config";
 import type { SessionUsecase } from "../feature/session/sessionUsecase";
 import { identifyClient } from "../middleware/identifyClient";
 import { logRequests } from "../middleware/logRequests";
+import { protectResponses } from "../middleware/protectResponses";
 import { requireCaller } from "../middleware/requireCaller";
+import { serveWebApp } from "../middleware/serveWebApp";
 import type { Api } from "./api";
 import { describeInvalidRequest, handleError } from "./handleError";
 
@@ -37,6 +39,7 @@ export function createHttpApp({
   app.notFound((c) => c.json({ code: "notFound" }, 404));
 
   app.use(logRequests(logger), identifyClient(config.TRUSTED_PROXIES));
+  app.use(protectResponses(), serveWebApp(config.WEB_ROOT));
   if (config.APP_URL !== config.PUBLIC_URL) {
     app.use(cors({ origin: config.APP_URL, maxAge: 7_200 }));
   }

@@ -1,0 +1,4 @@
+/** The six-digit code in a mail, if it has one. */
+export function codeIn(mail: { text: string }) {
+  return mail.text.match(/^\d{6}$/m)?.[0];
+}
