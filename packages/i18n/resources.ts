@@ -7,6 +7,7 @@ import backup from "./locales/en/backup.json" with { type: "json" };
 import calendars from "./locales/en/calendars.json" with { type: "json" };
 import common from "./locales/en/common.json" with { type: "json" };
 import connections from "./locales/en/connections.json" with { type: "json" };
+import errors from "./locales/en/errors.json" with { type: "json" };
 import exporting from "./locales/en/exporting.json" with { type: "json" };
 import insights from "./locales/en/insights.json" with { type: "json" };
 import items from "./locales/en/items.json" with { type: "json" };
@@ -32,6 +33,7 @@ export const resources = {
   calendars,
   common,
   connections,
+  errors,
   exporting,
   insights,
   items,

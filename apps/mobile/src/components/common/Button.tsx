@@ -21,6 +21,8 @@ type Props = TouchableProps & {
   variant?: keyof typeof variants;
   icon?: LucideIcon;
   iconAfter?: LucideIcon;
+  /** Its action is running, started some other way, such as with Return. */
+  busy?: boolean;
 };
 
 /** If `onPress` returns a promise, further taps wait for it. Children go before the label. */
@@ -29,13 +31,15 @@ export function Button({
   variant = "primary",
   icon,
   iconAfter,
+  busy,
   className,
   onPress,
   children,
   ...props
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const { run, pending } = useSingleFlight(onPress);
+  const { run, pending: pressed } = useSingleFlight(onPress);
+  const pending = busy || pressed;
   const { box, tone } = variants[variant];
   return (
     <Touchable
