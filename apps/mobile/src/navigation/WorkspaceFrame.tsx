@@ -2,6 +2,7 @@ import { type Route, useNavigation } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
+import { SyncBars } from "../components/sync/SyncBars";
 import { useIsWide } from "../hooks/useIsWide";
 import { ListPaneContext } from "./ListPaneContext";
 import type { TabName } from "./routes";
@@ -22,6 +23,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
 
   return (
     <View className="flex-1">
+      <SyncBars />
       <View className="flex-1 flex-row">
         {section && (
           <TabList

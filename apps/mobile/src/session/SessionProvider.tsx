@@ -1,22 +1,25 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { createContext, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { createContext, type ReactNode, useEffect, useState } from "react";
+import { useStore } from "zustand";
 
 import { Loaded } from "../components/common/Loaded";
 import { usePorts } from "../contexts/PortsContext";
 import { useRequiredContext } from "../hooks/useRequiredContext";
 import {
-  createLocalUser,
-  deleteLocalWorkspace,
-  openLocalWorkspace,
-} from "./localWorkspace";
+  createSessionController,
+  type SessionActions,
+} from "./sessionController";
+import { useSessionDialogs } from "./useSessionDialogs";
 import { type Workspace, WorkspaceContext } from "./WorkspaceContext";
 
-type Session = {
+type SignInReason = "createAccount" | "signIn" | "expired";
+
+type Session = SessionActions & {
   /** Null on Welcome. */
   workspace: Workspace | null;
-  startWithoutAccount(): Promise<void>;
-  deleteLocalData(): Promise<void>;
+  /** Set while Welcome stands in front of a workspace that is still open. */
+  signInPrompt: { reason: SignInReason; email?: string; cancel(): void } | null;
+  promptSignIn(reason: SignInReason): void;
 };
 
 const SessionContext = createContext<Session | null>(null);
@@ -28,33 +31,46 @@ export function SessionProvider({
 }): ReactNode {
   const ports = usePorts();
   const queryClient = useQueryClient();
-  const { t } = useTranslation("welcome");
-  const opened = useQuery({
-    queryKey: ["workspace"],
-    queryFn: () => openLocalWorkspace(ports, queryClient),
+  const dialogs = useSessionDialogs();
+  const [{ workspace: current, launch, close, ...actions }] = useState(() =>
+    createSessionController(ports, queryClient, dialogs),
+  );
+  const launched = useQuery({
+    queryKey: ["launch"],
+    queryFn: () => launch().then(() => true),
     staleTime: Infinity,
-    structuralSharing: false,
+    refetchOnMount: "always",
   });
+  useEffect(() => () => void close(), [close]);
 
+  const open = useStore(current);
+  const [asked, setAsked] = useState<{ reason: SignInReason; by: unknown }>();
+  const signInPrompt =
+    asked && asked.by === open
+      ? {
+          reason: asked.reason,
+          email: open?.account?.signIn.user.email,
+          cancel: () => setAsked(undefined),
+        }
+      : null;
   const session: Session = {
-    workspace: opened.data ?? null,
-    async startWithoutAccount() {
-      await createLocalUser(ports, t("defaultName"));
-      await opened.refetch();
-    },
-    async deleteLocalData() {
-      queryClient.setQueryData(["workspace"], null);
-      if (opened.data) await deleteLocalWorkspace(ports, opened.data);
-    },
+    ...actions,
+    workspace: signInPrompt ? null : (open ?? null),
+    signInPrompt,
+    promptSignIn: (reason) => setAsked({ reason, by: open }),
   };
 
   return (
-    <Loaded query={opened}>
-      {(workspace) => (
-        <SessionContext value={session}>
-          <WorkspaceContext value={workspace}>{children}</WorkspaceContext>
-        </SessionContext>
-      )}
+    <Loaded query={launched}>
+      {() =>
+        open !== undefined && (
+          <SessionContext value={session}>
+            <WorkspaceContext value={session.workspace}>
+              {children}
+            </WorkspaceContext>
+          </SessionContext>
+        )
+      }
     </Loaded>
   );
 }

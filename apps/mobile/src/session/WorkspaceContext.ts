@@ -1,16 +1,27 @@
 import type { Clock } from "@minutewell/ports/clock";
+import type { SavedSignIn } from "@minutewell/ports/credentialStore";
 import type { KeyValueStore } from "@minutewell/ports/keyValueStore";
+import type { ApiClient } from "@minutewell/sync/api/apiClient";
+import type { SyncEngine } from "@minutewell/sync/engine/syncEngine";
 import type { Replica } from "@minutewell/sync/replica/replica";
 import { createContext } from "react";
 
 import { useRequiredContext } from "../hooks/useRequiredContext";
+import type { Profile } from "./profiles";
 import type { RecordQueries } from "./recordQueries";
 
+export type Account = {
+  userId: string;
+  companyId: string;
+  signIn: SavedSignIn;
+  api: ApiClient;
+  sync: SyncEngine;
+};
+
 /** The records of whoever is using the app, and what goes with them. */
-export type Workspace = {
-  personId: string;
+export type Workspace = Profile & {
   /** Null for a local user. */
-  account: { userId: string; companyId: string } | null;
+  account: Account | null;
   replica: Replica;
   queries: RecordQueries;
   /** The time that all of a team's devices agree on. */
@@ -23,4 +34,11 @@ export const WorkspaceContext = createContext<Workspace | null>(null);
 
 export function useWorkspace(): Workspace {
   return useRequiredContext(WorkspaceContext);
+}
+
+/** For parts that only a signed-in user is shown. */
+export function useAccount(): Account {
+  const { account } = useWorkspace();
+  if (!account) throw new Error("A local user has no account");
+  return account;
 }

@@ -8,10 +8,11 @@ import { ListCard } from "../common/Card";
 import { useConfirm } from "../common/ConfirmProvider";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
+import { LeaveAccountCard } from "../sync/LeaveAccountCard";
 
 export function DataSection(): ReactNode {
   const { t } = useTranslation("settings");
-  const { deleteLocalData } = useSession();
+  const { deleteLocalData, workspace } = useSession();
   const confirm = useConfirm();
   const showFailure = useShowFailure();
 
@@ -27,14 +28,18 @@ export function DataSection(): ReactNode {
 
   return (
     <Section title={t("data.heading")}>
-      <ListCard>
-        <ListRow
-          icon={Trash}
-          tone="red"
-          title={t("data.delete")}
-          onPress={askToDelete}
-        />
-      </ListCard>
+      {workspace?.account ? (
+        <LeaveAccountCard />
+      ) : (
+        <ListCard>
+          <ListRow
+            icon={Trash}
+            tone="red"
+            title={t("data.delete")}
+            onPress={askToDelete}
+          />
+        </ListCard>
+      )}
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
+import { SyncSection } from "../sync/SyncSection";
 import { DataSection } from "./DataSection";
 import { ProfileSection } from "./ProfileSection";
 import { ThemeSection } from "./ThemeSection";
@@ -12,6 +13,7 @@ export function SettingsPage(): ReactNode {
   return (
     <Screen header={<TitleHeader title={t("tabs.settings")} />}>
       <ProfileSection />
+      <SyncSection />
       <ThemeSection />
       <DataSection />
     </Screen>

@@ -1,0 +1,51 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import Trash from "lucide-react-native/icons/trash";
+import UserX from "lucide-react-native/icons/user-x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useTheme } from "../../theme/ThemeProvider";
+import { ListCard } from "../common/Card";
+import { ListRow, type ListRowProps } from "../common/ListRow";
+import { useLeaveActions } from "./useLeaveActions";
+
+export function LeaveAccountCard(): ReactNode {
+  const { t } = useTranslation(["sync", "settings"]);
+  const { signOut, deleteLocalData, deleteAccount } = useLeaveActions();
+  return (
+    <ListCard>
+      <ActionRow icon={LogOut} title={t("signOut.action")} action={signOut} />
+      <ActionRow
+        icon={Trash}
+        tone="red"
+        title={t("settings:data.delete")}
+        action={deleteLocalData}
+      />
+      <ActionRow
+        icon={UserX}
+        tone="red"
+        title={t("deleteAccount.action")}
+        action={deleteAccount}
+      />
+    </ListCard>
+  );
+}
+
+function ActionRow({
+  action,
+  ...row
+}: ListRowProps & { action(): Promise<void> }): ReactNode {
+  const { colors } = useTheme();
+  const { run, pending } = useSingleFlight(action);
+  const spinner = <ActivityIndicator aria-hidden color={colors.muted} />;
+  return (
+    <ListRow
+      {...row}
+      aria-busy={pending}
+      trailing={pending && spinner}
+      onPress={run}
+    />
+  );
+}

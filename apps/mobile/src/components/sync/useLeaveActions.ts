@@ -1,0 +1,91 @@
+import { SECOND } from "@minutewell/domain/time/duration";
+import { deleteAccountEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import { useTranslation } from "react-i18next";
+
+import { useShowFailure } from "../../hooks/useShowFailure";
+import { useSession } from "../../session/SessionProvider";
+import { useAccount } from "../../session/WorkspaceContext";
+import { useConfirm } from "../common/ConfirmProvider";
+import { showNotice } from "../common/toast";
+
+const LONGEST_WAIT = 8 * SECOND;
+
+type LeaveActions = Record<
+  "signOut" | "deleteLocalData" | "deleteAccount",
+  () => Promise<void>
+>;
+
+/** The ways out of an account. Each says what is lost before anything is. */
+export function useLeaveActions(): LeaveActions {
+  const { t } = useTranslation(["sync", "settings"]);
+  const { api, sync } = useAccount();
+  const session = useSession();
+  const confirm = useConfirm();
+  const showFailure = useShowFailure();
+
+  /** Sends what is queued, and returns how many changes could not be. */
+  async function sendQueued(): Promise<number> {
+    if (sync.status.getState().unsent === 0) return 0;
+    await Promise.race([
+      sync.syncNow(),
+      new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT)),
+    ]);
+    return sync.status.getState().unsent;
+  }
+
+  async function confirmSignOut(): Promise<boolean> {
+    if (sync.status.getState().bringing) {
+      return confirm({
+        title: t("signOut.uploadingTitle"),
+        body: t("signOut.uploadingBody"),
+        confirmLabel: t("signOut.anyway"),
+      });
+    }
+    const count = await sendQueued();
+    if (count === 0) return true;
+    return confirm({
+      title: t("signOut.unsentTitle", { count }),
+      body: t("signOut.unsentBody"),
+      confirmLabel: t("signOut.anyway"),
+      destructive: true,
+    });
+  }
+
+  return {
+    async signOut() {
+      if (await confirmSignOut()) await session.signOut().catch(showFailure);
+    },
+    async deleteLocalData() {
+      const count = await sendQueued();
+      const sentences = [
+        t("deleteData.body"),
+        count > 0 && t("deleteData.unsent", { count }),
+        sync.status.getState().bringing && t("deleteData.uploading"),
+      ];
+      const confirmed = await confirm({
+        title: t("settings:data.confirmTitle"),
+        body: sentences.filter(Boolean).join(" "),
+        confirmLabel: t("deleteData.confirm"),
+        destructive: true,
+      });
+      if (confirmed) await session.deleteLocalData().catch(showFailure);
+    },
+    async deleteAccount() {
+      const confirmed = await confirm({
+        title: t("deleteAccount.title"),
+        body: t("deleteAccount.body"),
+        confirmLabel: t("deleteAccount.confirm"),
+        destructive: true,
+      });
+      if (!confirmed) return;
+      try {
+        await sendQueued();
+        await api.call(deleteAccountEndpoint, {});
+        await session.deleteLocalData();
+        showNotice(t("deleteAccount.done"));
+      } catch (error) {
+        showFailure(error);
+      }
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { meetingStatuses } from "@minutewell/domain/meeting/meetingSchema";
+import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import type { SavedSignIn } from "@minutewell/ports/credentialStore";
+import type { DevicePorts } from "@minutewell/ports/devicePorts";
+import { openReplica } from "@minutewell/sync/replica/replica";
+
+import { type Profiles, readProfiles } from "./profiles";
+import type { Workspace } from "./WorkspaceContext";
+
+/** Whether an account's records may stay for a new sign-in: renewed, or moved to another company. */
+export async function continuesWith(
+  { account, replica }: Workspace,
+  { user, company }: SavedSignIn,
+): Promise<boolean> {
+  if (account?.userId !== user.id) return false;
+  if (account.companyId === company.id) return true;
+  if (account.sync.status.getState().bringing) return true;
+  // Records belong to their company, so only its sole member takes them along.
+  const previous = await replica.reader.get("company", account.companyId);
+  return previous?.memberIds.every((id) => id === user.id) ?? false;
+}
+
+async function holdsMeetings(reader: RecordReader): Promise<boolean> {
+  const found = await Promise.all(
+    meetingStatuses.map((key) =>
+      reader.list("meetingsWithStatus", { key, limit: 1 }),
+    ),
+  );
+  return found.flat().length > 0;
+}
+
+/** Whether a local user has left meetings on this device. */
+export async function hasLocalMeetings(
+  ports: DevicePorts,
+  open?: Workspace | null,
+): Promise<boolean> {
+  if (open && !open.account) return holdsMeetings(open.replica.reader);
+  const { local } = await readProfiles(ports.keyValues);
+  if (!local) return false;
+  const { reader, close } = await openReplica(ports, local);
+  return holdsMeetings(reader).finally(close);
+}
+
+/** Gives the user a store: the one they have, the local user's if that is to be uploaded, or a new one. */
+export function admitUser(
+  { account, local, discarded = account?.storeName }: Profiles,
+  user: SavedSignIn["user"],
+  { upload, newStoreName }: { upload: boolean; newStoreName: string },
+): Profiles {
+  const setAside = local && { ...local, inUse: false };
+  if (account?.userId === user.id) return { account, local: setAside };
+  if (local && upload) {
+    const { storeName, personId } = local;
+    return { account: { storeName, personId, userId: user.id }, discarded };
+  }
+  return {
+    account: {
+      storeName: newStoreName,
+      personId: user.personId,
+      userId: user.id,
+    },
+    local: setAside,
+    discarded,
+  };
+}
