@@ -22,6 +22,8 @@ export type MemoryTables = MemoryStore & {
   transaction<Result>(
     work: (store: MemoryStore) => Promise<Result>,
   ): Promise<Result>;
+  /** Returns the function that puts every table back as it is now. */
+  backUp(): () => void;
 };
 
 export function createMemoryTables(): MemoryTables {
@@ -84,5 +86,16 @@ export function createMemoryTables(): MemoryTables {
     afterCommit: (effect) => effect(),
     snapshot: transaction,
     transaction,
+    backUp() {
+      const saved = new Map(
+        [...tables].map(([name, rows]) => [name, [...rows]]),
+      );
+      return () => {
+        for (const [name, rows] of tables) {
+          rows.clear();
+          for (const [key, row] of saved.get(name) ?? []) rows.set(key, row);
+        }
+      };
+    },
   };
 }

@@ -1,0 +1,59 @@
+import { createMemoryDatabase } from "@minutewell/dev/memory/server/memoryDatabase";
+import { createMemoryTables } from "@minutewell/dev/memory/server/memoryTables";
+import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
+import { editNote } from "@minutewell/domain/note/noteCommands";
+import { endMeeting } from "@minutewell/domain/timer/endMeeting";
+import { startMeeting } from "@minutewell/domain/timer/startMeeting";
+import { expect, test } from "vitest";
+
+import { closing, openScene, planMeeting } from "../testing/syncScene";
+
+test("after a restore each user is offered their own missing work", async () => {
+  const tables = createMemoryTables();
+  const database = createMemoryDatabase(tables);
+  const scene = await openScene(openMemoryBackend({ database }));
+  const { ana, ben, meetingId, write, notes } = scene;
+  const id = await write(ana, "In the backup");
+  await ana.syncNow();
+  const restore = tables.backUp();
+
+  await ana.edit(async (editor) => {
+    await editNote(
+      editor,
+      { id, revision: null },
+      { kind: "note", body: "Corrected" },
+    );
+    await startMeeting(editor, meetingId);
+    await endMeeting(editor, meetingId);
+  });
+  await write(ana, "Ana's");
+  await write(ben, "Ben's");
+  const later = await planMeeting(ana, [ben.personId]);
+  for (const device of [ben, ana, ben]) await device.syncNow();
+
+  for (const { ports } of [ana, ben]) ports.network.setOnline(false);
+  await later.write(ana, "Queued meanwhile");
+  restore();
+  await database.clocks.renewEpochs();
+  for (const device of [ana, ben]) {
+    device.ports.network.setOnline(true);
+    await device.until(({ step }) => step === "offer");
+  }
+
+  await ben.answerOffer(false);
+  await ben.syncNow();
+  expect(await notes(ben)).toEqual(["In the backup"]);
+  expect(await ben.reader.get("meeting", later.meetingId)).toBeUndefined();
+
+  const restarted = await closing(ana.restart());
+  await restarted.answerOffer(true);
+  for (const device of [restarted, ben]) {
+    expect(await device.syncNow()).toBe(true);
+    expect(await notes(device)).toEqual(["Corrected", "Ana's"]);
+    expect(await later.notes(device)).toEqual(["Queued meanwhile"]);
+    expect(await device.reader.get("meeting", meetingId)).toMatchObject({
+      status: "ended",
+    });
+    expect(device.status.getState().refused).toBe(0);
+  }
+});
