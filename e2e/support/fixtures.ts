@@ -61,6 +61,14 @@ export const test = base.extend({
 async function signedInState({ ports: { database }, sessions, url }, member) {
   const user = await database.users.find(member.user.id);
   const signIn = { ...(await sessions.open(database, user)), serverUrl: url };
-  const localStorage = [{ name: "signIn", value: JSON.stringify(signIn) }];
+  const account = {
+    storeName: "account",
+    personId: user.personId,
+    userId: user.id,
+  };
+  const localStorage = [
+    { name: "signIn", value: JSON.stringify(signIn) },
+    { name: "profiles", value: JSON.stringify({ account }) },
+  ];
   return { cookies: [], origins: [{ origin: url, localStorage }] };
 }

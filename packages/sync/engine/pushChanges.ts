@@ -10,6 +10,7 @@ import type {
 import type { Ledger } from "../ledger/ledger";
 import { receive } from "../ledger/receive";
 import { refusalsAmong } from "../ledger/refusals";
+import { maySend } from "../ledger/syncState";
 import type { SyncServer } from "../server/syncServer";
 
 // A character is at most three bytes, and four once those are sealed.
@@ -64,8 +65,12 @@ export async function pushQueued(exchange: Exchange): Promise<void> {
   const { sent, reply } = await pushSome(exchange, changes);
 
   const madeByUser = sent.filter(({ editedAt }) => editedAt > 0);
-  await receive(ledger, reply, (current) => ({
-    next: { ...current, answered: sent.at(-1)?.sequence ?? upTo },
-    refusals: refusalsAmong(madeByUser, reply.results),
-  }));
+  await receive(ledger, reply, (current) => {
+    // A restored server may refuse now what it will take after the upload.
+    if (!maySend(current)) return null;
+    return {
+      next: { ...current, answered: sent.at(-1)?.sequence ?? upTo },
+      refusals: refusalsAmong(madeByUser, reply.results),
+    };
+  });
 }

@@ -85,6 +85,7 @@ export function startSyncLoop(
 
   function fail(side: "sending" | "receiving", error: unknown): void {
     const problem = problemOf(error);
+    if (problem === "cannotStore") console.error(error);
     report({ [side]: problem });
     if (isFinal(problem)) stop();
   }

@@ -1,8 +1,10 @@
-import { expect, test, vi } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 
 import { closing, openScene } from "../testing/syncScene";
 
 const full = new Error("The disk is full");
+
+beforeEach(() => void vi.spyOn(console, "error").mockReturnValue());
 
 test("a change survives the app being killed between the queue and the store", async () => {
   const { ana, ben, write, notes } = await openScene();
