@@ -54,6 +54,24 @@ export async function removeNote(
   return editor.require("noteBlock", seen.id);
 }
 
+export async function switchNoteKind(
+  editor: Editor,
+  noteId: string,
+  kind: NoteBlock["kind"],
+): Promise<void> {
+  const note = await editor.require("noteBlock", noteId);
+  if (note.removed) throw new RuleError("recordGone");
+  await editNote(editor, note, { kind, body: note.body });
+}
+
+export async function moveNote(
+  editor: Editor,
+  noteId: string,
+  topicId: string | null,
+): Promise<void> {
+  await editor.change([update("noteBlock", noteId, { topicId })]);
+}
+
 export async function setNoteParked(
   editor: Editor,
   noteId: string,

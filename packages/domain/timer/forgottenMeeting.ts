@@ -25,12 +25,12 @@ export async function readLastActivity(
   );
 }
 
-/** Silent for hours, and not because a long topic is still within its time. */
+/** Silent for hours since the last activity, and since the running topic's time ran out. */
 export function seemsForgotten(
   position: TimerPosition,
   lastActivity: number,
   now: number,
 ): boolean {
-  const withinTime = !position.timer.paused && now < timeUpAt(position);
-  return !withinTime && now - lastActivity >= SILENCE;
+  const due = position.timer.paused ? 0 : timeUpAt(position);
+  return now - Math.max(lastActivity, due) >= SILENCE;
 }

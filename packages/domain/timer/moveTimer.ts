@@ -25,8 +25,9 @@ async function moveTimer(
   const position = await readTimerPosition(editor, meeting);
   const { topic, paused = false } = targetOf(position);
   const stays = topic === position.topic;
-  if (topic === undefined || (stays && paused === position.timer.paused))
-    return;
+  const isStored = position.timer === meeting.timer;
+  if (topic === undefined) return;
+  if (stays && isStored && paused === position.timer.paused) return;
 
   const timer = { ...timerOn(meeting, topic, at), paused };
   if (stays) timer.bankedSeconds = elapsedSeconds(position.timer, at);
@@ -96,4 +97,12 @@ export async function leaveTopic(
     return { topic, paused: timer.paused };
   });
   return wasCurrent;
+}
+
+/** Stores a handover that so far was only worked out, so that the old topic's return does not reverse it. */
+export function holdTimer(editor: Editor, meetingId: string): Promise<void> {
+  return moveTimer(editor, meetingId, ({ topic, timer }) => ({
+    topic,
+    paused: timer.paused,
+  }));
 }

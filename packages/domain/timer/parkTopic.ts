@@ -1,6 +1,6 @@
 import { update } from "../change/change";
 import type { Editor } from "../change/editor";
-import { jumpToTopic, leaveTopic } from "./moveTimer";
+import { holdTimer, jumpToTopic, leaveTopic } from "./moveTimer";
 
 /** The result is what `bringTopicBack` takes to undo it. */
 export async function parkTopic(
@@ -17,6 +17,8 @@ export async function bringTopicBack(
   topicId: string,
   { wasCurrent } = { wasCurrent: false },
 ): Promise<void> {
+  const { meetingId } = await editor.require("agendaTopic", topicId);
+  await holdTimer(editor, meetingId);
   await editor.change([update("agendaTopic", topicId, { parked: false })]);
   if (wasCurrent) await jumpToTopic(editor, topicId);
 }

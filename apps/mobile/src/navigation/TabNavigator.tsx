@@ -15,6 +15,7 @@ import { ItemsPage } from "../components/items/ItemsPage";
 import { KpisPage } from "../components/kpis/KpisPage";
 import { MeetingsPage } from "../components/meetings/MeetingsPage";
 import { SettingsPage } from "../components/settings/SettingsPage";
+import { ReturnBar } from "../components/timer/ReturnBar";
 import { useIsWide } from "../hooks/useIsWide";
 import { useKeyboardOpen } from "../hooks/useKeyboardOpen";
 import type { TabName, TabRoutes } from "./routes";
@@ -60,10 +61,13 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const typing = useKeyboardOpen();
   if (wide || typing) return null;
   return (
-    <TabList
-      current={state.routeNames[state.index] as TabName}
-      onOpen={(name) => navigation.navigate(name)}
-    />
+    <>
+      <ReturnBar />
+      <TabList
+        current={state.routeNames[state.index] as TabName}
+        onOpen={(name) => navigation.navigate(name)}
+      />
+    </>
   );
 }
 

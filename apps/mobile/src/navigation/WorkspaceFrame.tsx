@@ -3,6 +3,8 @@ import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
 import { SyncBars } from "../components/sync/SyncBars";
+import { ReturnBar } from "../components/timer/ReturnBar";
+import { TimerCues } from "../components/timer/TimerCues";
 import { useIsWide } from "../hooks/useIsWide";
 import { ListPaneContext } from "./ListPaneContext";
 import type { TabName } from "./routes";
@@ -18,12 +20,17 @@ type Props = { routes: readonly Route<string>[]; children: ReactNode };
 export function WorkspaceFrame({ routes, children }: Props): ReactNode {
   const navigation = useNavigation();
   const route = routes.at(-1) ?? null;
-  const section = useIsWide() && route ? sectionOf(route) : undefined;
+  const wide = useIsWide();
+  const section = wide && route ? sectionOf(route) : undefined;
   const ListPane = section && listPanes[section];
+  // On a phone's tabs it sits above the tab bar instead.
+  const hasReturnBar = route?.name === "Tabs" ? wide : route?.name !== "Live";
 
   return (
     <View className="flex-1">
       <SyncBars />
+      {hasReturnBar && <ReturnBar />}
+      <TimerCues />
       <View className="flex-1 flex-row">
         {section && (
           <TabList

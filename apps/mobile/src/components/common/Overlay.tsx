@@ -11,6 +11,8 @@ type Props = {
   onClose(): void;
   /** Places the content in the window. */
   className: string;
+  /** The content clears the home bar by itself. */
+  toBottomEdge?: boolean;
   children: ReactNode;
 };
 
@@ -19,6 +21,7 @@ export function Overlay({
   label,
   onClose,
   className,
+  toBottomEdge,
   children,
 }: Props): ReactNode {
   const { top, bottom } = initialWindowMetrics?.insets ?? {};
@@ -35,7 +38,11 @@ export function Overlay({
       <KeyboardAvoidingView
         behavior="padding"
         pointerEvents="box-none"
-        style={{ flex: 1, marginTop: top, marginBottom: bottom }}
+        style={{
+          flex: 1,
+          marginTop: top,
+          marginBottom: toBottomEdge ? 0 : bottom,
+        }}
       >
         <View
           pointerEvents="box-none"

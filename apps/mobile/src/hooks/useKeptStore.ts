@@ -1,0 +1,32 @@
+import { createJSONStorage, persist } from "zustand/middleware";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { useWorkspace } from "../session/WorkspaceContext";
+import { useShowFailure } from "./useShowFailure";
+
+const storesOfReplica = new WeakMap<object, Map<string, unknown>>();
+
+/** State that screens share by name. It survives a restart, and goes with the workspace's records. */
+export function useKeptStore<State extends object>(
+  name: string,
+  initial: State,
+): StoreApi<State> {
+  const { replica, keyValues } = useWorkspace();
+  const showFailure = useShowFailure();
+  const stores = storesOfReplica.get(replica) ?? new Map<string, unknown>();
+  storesOfReplica.set(replica, stores);
+
+  if (!stores.has(name)) {
+    const untouched = JSON.stringify({ state: initial, version: 0 });
+    const storage = createJSONStorage<State>(() => ({
+      ...keyValues,
+      setItem: (key, value) =>
+        (value === untouched
+          ? keyValues.removeItem(key)
+          : keyValues.setItem(key, value)
+        ).catch(showFailure),
+    }));
+    stores.set(name, createStore(persist(() => initial, { name, storage })));
+  }
+  return stores.get(name) as StoreApi<State>;
+}
