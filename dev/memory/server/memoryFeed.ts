@@ -10,7 +10,7 @@ import {
 } from "@minutewell/domain/record/entityDefinition";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import { idsIn } from "@minutewell/domain/record/references";
-import { toWireRecord } from "@minutewell/protocol/sync/wireRecords";
+import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
 
 import { clockTable, recordTable } from "./memoryRecords";
 import type { MemoryStore, MemoryTable } from "./memoryTables";
@@ -73,10 +73,9 @@ export function createMemoryFeed(store: MemoryStore): FeedRepository {
         page.removals.push({ entity, id, updatedAt: entry.stamp });
         continue;
       }
-      const sent = toWireRecord(entity, { ...record, updatedAt: entry.stamp });
+      const sent = toWireJson(entity, { ...record, updatedAt: entry.stamp });
       const earlier = page.recordsJson[entity];
-      page.recordsJson[entity] =
-        (earlier ? `${earlier},` : "") + JSON.stringify(sent);
+      page.recordsJson[entity] = (earlier ? `${earlier},` : "") + sent;
     }
     return { ...page, next: null };
   };

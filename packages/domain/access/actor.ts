@@ -1,6 +1,6 @@
 import type { EntityName } from "../record/entityDefinition";
 import { type AnyRecord, recordKey } from "../record/entityRegistry";
-import { createAudiences, type Room, roomOf } from "./audience";
+import { audienceOf, audienceOfRoom, type Room, roomOf } from "./audience";
 import { canBeBorrowed } from "./borrowing";
 import type { CompanyState } from "./companyState";
 
@@ -18,6 +18,7 @@ export function createActor(
   { companyId, records, holders }: CompanyState,
   { userId, personId }: Member,
 ): Actor {
+  const view = { companyId, reader: records };
   // Being in a meeting is settled once for all of the actor's changes.
   const entered = new Set<string>();
 
@@ -31,17 +32,17 @@ export function createActor(
     if (entered.has(key)) return true;
     const found =
       (await is((await records.get(room.entity, room.id))?.creatorId)) ||
-      (await createAudiences(records, companyId).ofRoom(room)).has(userId);
+      (await audienceOfRoom(view, room)).has(userId);
     if (found && room.entity === "meeting") entered.add(key);
     return found;
   }
 
   async function sees(entity: EntityName, record: AnyRecord): Promise<boolean> {
+    if (record.userId === userId) return true;
     const room = roomOf(entity, record);
-    const audiences = createAudiences(records, companyId);
     const inOwnRight = room
       ? await isIn(room)
-      : (await audiences.of(entity, record)).has(userId);
+      : (await audienceOf(view, entity, record)).has(userId);
     if (inOwnRight || !canBeBorrowed(entity)) return inOwnRight;
     const found = await holders(entity, [record.id]);
     return found.get(record.id)?.has(userId) ?? false;

@@ -40,58 +40,58 @@ async function usersAmong(
   return [...people.values()].flatMap(({ userId }) => userId ?? []);
 }
 
-/** Who sees what in their own right. `borrowing.ts` adds those who see more by reference. */
-export type Audiences = {
-  ofRoom(room: Room): Promise<Audience>;
-  of(entity: EntityName, record: AnyRecord | undefined): Promise<Audience>;
+/** A state of one company. With `rooms`, each is worked out once, so `reader` must not change. */
+export type View = {
+  companyId: string;
+  reader: RecordReader;
+  rooms?: Map<string, Promise<Audience>>;
 };
 
-/** Remembers each room, so it holds only while `reader` does not change. */
-export function createAudiences(
+async function readRoom(
   reader: RecordReader,
-  companyId: string,
-): Audiences {
-  const rooms = new Map<string, Promise<Audience>>();
+  { entity, id }: Room,
+): Promise<Audience> {
+  const room = await reader.get(entity, id);
+  if (!room) return NOBODY;
+  const invited = await reader.list(peopleOfRoom[entity], { key: id });
+  const personIds = invited
+    .filter(({ removed }) => !removed)
+    .map(({ personId }) => personId);
+  return new Set(await usersAmong(reader, [room.creatorId, ...personIds]));
+}
 
-  async function readRoom({ entity, id }: Room): Promise<Audience> {
-    const room = await reader.get(entity, id);
-    if (!room) return NOBODY;
-    const invited = await reader.list(peopleOfRoom[entity], { key: id });
-    const personIds = invited.flatMap(({ personId, removed }) =>
-      removed ? [] : personId,
-    );
-    return new Set(await usersAmong(reader, [room.creatorId, ...personIds]));
+export function audienceOfRoom(
+  { reader, rooms }: View,
+  room: Room,
+): Promise<Audience> {
+  const key = recordKey(room.entity, room.id);
+  const audience = rooms?.get(key) ?? readRoom(reader, room);
+  rooms?.set(key, audience);
+  return audience;
+}
+
+/** Who sees a record in their own right. `borrowing.ts` adds those who see it by reference. */
+export async function audienceOf(
+  view: View,
+  entity: EntityName,
+  record: AnyRecord | undefined,
+): Promise<Audience> {
+  if (!record) return NOBODY;
+  const { companyId, reader } = view;
+  const room = roomOf(entity, record);
+  if (room) return audienceOfRoom(view, room);
+  if (entity === "company" || (entity === "person" && !record.creatorId)) {
+    return new Set((await reader.get("company", companyId))?.memberIds);
   }
 
-  function ofRoom(room: Room): Promise<Audience> {
-    const key = recordKey(room.entity, room.id);
-    const audience = rooms.get(key) ?? readRoom(room);
-    rooms.set(key, audience);
-    return audience;
-  }
-
-  async function of(
-    entity: EntityName,
-    record: AnyRecord | undefined,
-  ): Promise<Audience> {
-    if (!record) return NOBODY;
-    const room = roomOf(entity, record);
-    if (room) return ofRoom(room);
-    if (entity === "company" || (entity === "person" && !record.creatorId)) {
-      return new Set((await reader.get("company", companyId))?.memberIds);
-    }
-
-    // An action item, a guest or a task link: whoever it names, and its meetings' people.
-    const named = [...idsIn(record, "creatorId"), ...idsIn(record, "ownerId")];
-    const groups = await Promise.all([
-      idsIn(record, "userId"),
-      usersAmong(reader, named),
-      ...idsIn(record, "meetingIds").map((id) =>
-        ofRoom({ entity: "meeting", id }),
-      ),
-    ]);
-    return new Set(groups.flatMap((group) => [...group]));
-  }
-
-  return { ofRoom, of };
+  // An action item, a guest or a task link: whoever it names, and its meetings' people.
+  const named = [...idsIn(record, "creatorId"), ...idsIn(record, "ownerId")];
+  const groups = await Promise.all([
+    idsIn(record, "userId"),
+    usersAmong(reader, named),
+    ...idsIn(record, "meetingIds").map((id) =>
+      audienceOfRoom(view, { entity: "meeting", id }),
+    ),
+  ]);
+  return new Set(groups.flatMap((group) => [...group]));
 }

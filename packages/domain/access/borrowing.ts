@@ -1,6 +1,6 @@
 import type { EntityName } from "../record/entityDefinition";
 import { idsIn, type Reference } from "../record/references";
-import { type Audience, createAudiences, NOBODY, without } from "./audience";
+import { type Audience, audienceOf, NOBODY, without } from "./audience";
 import type { CompanyState } from "./companyState";
 import { differ, type Shift } from "./shifts";
 
@@ -70,7 +70,7 @@ async function shiftsOf(
       .map((reference) => state.holdersOfReferrers(reference, inDoubt)),
   ]);
 
-  const audiences = createAudiences(state.records, state.companyId);
+  const view = { companyId: state.companyId, reader: state.records };
   return Promise.all(
     [...changed].map(async ([id, { gained, lost }]) => {
       const after = current.get(id);
@@ -80,7 +80,7 @@ async function shiftsOf(
         ? new Set([
             ...without(was, lost),
             ...gained,
-            ...(await audiences.of(target, after)),
+            ...(await audienceOf(view, target, after)),
             ...stillNamed.flatMap((found) => [...(found.get(id) ?? [])]),
           ])
         : NOBODY;

@@ -1,7 +1,8 @@
 import { applyChange, type ChangeOutcome } from "../change/applyChange";
 import type { Change } from "../change/change";
-import { createWorkingSet, type WorkingSet } from "../change/workingSet";
-import { type Actor, createActor, type Member } from "./actor";
+import { createWorkingSet } from "../change/workingSet";
+import { createActor, type Member } from "./actor";
+import { amend } from "./amend";
 import type { CompanyState } from "./companyState";
 import { checkNaming } from "./naming";
 import { checkPermission } from "./permissions";
@@ -10,33 +11,20 @@ import { createQuotaCounter } from "./quotas";
 /** Applies a member's change if they may make it; a RuleError leaves no trace. */
 export type Gate = (change: Change) => Promise<ChangeOutcome>;
 
-// Corrects what an honest device can get wrong, where refusing would lose its work.
-async function amend(draft: WorkingSet, actor: Actor): Promise<void> {
-  for (const { entity, before, after } of draft.edits()) {
-    const topicId = after?.topicId as string | null | undefined;
-    if (after && topicId && !(await draft.get("agendaTopic", topicId))) {
-      await draft.putAny(entity, { ...after, topicId: null });
-    }
-    if (entity === "person" && !before && after?.userId) {
-      const { name, email } = await draft.require("person", actor.personId);
-      await draft.putAny(entity, { ...after, name, email });
-    }
-  }
-}
-
 /** For one member's changes in a row, with nobody else's between them. */
 export function createGate(state: CompanyState, member: Member): Gate {
   const { records } = state;
   const actor = createActor(state, member);
+  const draft = createWorkingSet(records.source);
   const countQuotas = createQuotaCounter(records);
 
   return async (change) => {
     for (const write of change.writes) {
       await checkPermission(state, actor, write);
     }
-    const draft = createWorkingSet(records.source);
+    draft.reset();
     const outcome = await applyChange(draft, change, actor.personId);
-    await amend(draft, actor);
+    await amend(draft, member);
 
     const edits = draft.edits();
     const written = new Set(change.writes.map(({ id }) => id));

@@ -1,4 +1,7 @@
+import type { ActionItem } from "../actionItem/actionItemSchema";
+import { mayReassign } from "../actionItem/mayReassign";
 import type { Write } from "../change/change";
+import { readOwnPersonIds } from "../people/identity";
 import type { EntityName } from "../record/entityDefinition";
 import {
   type AnyFields,
@@ -53,10 +56,11 @@ const reservedUpdates: {
     return actor.is((await state.records.get("meeting", meetingId))?.creatorId);
   },
 
-  actionItem: async ({ actor, record, alters }) =>
-    !alters("ownerId") ||
-    (await actor.is(record.creatorId)) ||
-    actor.is(record.ownerId),
+  async actionItem({ state, actor, record, alters }) {
+    if (!alters("ownerId")) return true;
+    const ownIds = await readOwnPersonIds(state.records, actor.personId);
+    return mayReassign(record as ActionItem, (id) => ownIds.includes(id));
+  },
 
   async person(attempt) {
     const { actor, record, alters } = attempt;

@@ -5,10 +5,12 @@ import { recordIndexes } from "../record/recordIndexes";
 import { references } from "../record/references";
 import {
   type Audience,
-  createAudiences,
+  audienceOf,
+  audienceOfRoom,
   peopleOfRoom,
   type Room,
   roomOf,
+  type View,
   without,
 } from "./audience";
 import type { CompanyState, Delivery } from "./companyState";
@@ -32,72 +34,91 @@ export function deliveriesOf(shifts: Shift[]): Delivery[] {
     .filter(({ sentTo, takenFrom }) => sentTo.length + takenFrom.length > 0);
 }
 
+type Search = {
+  state: CompanyState;
+  earlier: View;
+  later: View;
+  affected: Map<string, RecordEdit>;
+};
+
+function include(
+  { affected }: Search,
+  entity: EntityName,
+  records: AnyRecord[],
+): void {
+  for (const record of records) {
+    const { id } = record;
+    const key = recordKey(entity, id);
+    if (affected.has(key)) continue;
+    affected.set(key, { entity, id, before: record, after: record });
+  }
+}
+
+async function includeReferrers(
+  search: Search,
+  target: EntityName,
+  named: { id: string }[],
+): Promise<void> {
+  if (named.length === 0) return;
+  const ids = named.map(({ id }) => id);
+  for (const reference of references) {
+    if (reference.target !== target) continue;
+    const referrers = await search.state.referrers(reference, ids);
+    include(search, reference.entity, referrers);
+  }
+}
+
+async function includeChangedRooms(
+  search: Search,
+  entity: Room["entity"],
+): Promise<void> {
+  const { state, earlier, later, affected } = search;
+  const invitation = recordIndexes[peopleOfRoom[entity]].entity;
+  const ids = [...affected.values()]
+    .filter((edit) => edit.entity === entity || edit.entity === invitation)
+    .flatMap(
+      ({ entity, before, after = before }) =>
+        (after && roomOf(entity, after)?.id) || [],
+    );
+  if (ids.length === 0) return;
+
+  const changed: AnyRecord[] = [];
+  await Promise.all(
+    [...(await state.stored.getMany(entity, ids))].map(async ([id, room]) => {
+      const was = await audienceOfRoom(earlier, { entity, id });
+      const is = await audienceOfRoom(later, { entity, id });
+      if (differ(was, is)) changed.push(room);
+    }),
+  );
+  include(search, entity, changed);
+  await includeReferrers(search, entity, changed);
+}
+
 /** The edited records, and all others whose audience the edits may have changed. */
 export async function findShifts(state: CompanyState): Promise<Shift[]> {
   const { companyId, records, stored } = state;
-  const earlier = createAudiences(stored, companyId);
-  const later = createAudiences(records, companyId);
+  const earlier: View = { companyId, reader: stored, rooms: new Map() };
+  const later: View = { companyId, reader: records, rooms: new Map() };
   const affected = new Map(
     records.edits().map((edit) => [recordKey(edit.entity, edit.id), edit]),
   );
-
-  function include(entity: EntityName, found: Iterable<AnyRecord>): void {
-    for (const record of found) {
-      const { id } = record;
-      const key = recordKey(entity, id);
-      if (affected.has(key)) continue;
-      affected.set(key, { entity, id, before: record, after: record });
-    }
-  }
-
-  async function includeReferrers(
-    target: EntityName,
-    ids: string[],
-  ): Promise<void> {
-    if (ids.length === 0) return;
-    for (const reference of references) {
-      if (reference.target !== target) continue;
-      include(reference.entity, await state.referrers(reference, ids));
-    }
-  }
-
-  async function includeChangedRooms(entity: Room["entity"]): Promise<void> {
-    const deciding = [entity, recordIndexes[peopleOfRoom[entity]].entity];
-    const ids = [...affected.values()].flatMap((edit) => {
-      const record = edit.after ?? edit.before;
-      const decides = record && deciding.some((name) => name === edit.entity);
-      return (decides && roomOf(edit.entity, record)?.id) || [];
-    });
-    const changed: AnyRecord[] = [];
-    for (const [id, room] of await stored.getMany(entity, ids)) {
-      const was = await earlier.ofRoom({ entity, id });
-      if (differ(was, await later.ofRoom({ entity, id }))) changed.push(room);
-    }
-    include(entity, changed);
-    await includeReferrers(
-      entity,
-      changed.map(({ id }) => id),
-    );
-  }
+  const search = { state, earlier, later, affected };
 
   if (records.editsOf("company").length > 0) {
-    include("person", await stored.list("people"));
+    include(search, "person", await stored.list("people"));
   }
   const relinked = records
     .editsOf("person")
     .filter(({ before, after }) => before && before.userId !== after?.userId);
-  await includeReferrers(
-    "person",
-    relinked.map(({ id }) => id),
-  );
-  await includeChangedRooms("meeting");
-  await includeChangedRooms("series");
+  await includeReferrers(search, "person", relinked);
+  await includeChangedRooms(search, "meeting");
+  await includeChangedRooms(search, "series");
 
   return Promise.all(
-    [...affected.values()].map(async (edit) => ({
-      ...edit,
-      was: await earlier.of(edit.entity, edit.before),
-      is: await later.of(edit.entity, edit.after),
-    })),
+    [...affected.values()].map(async ({ entity, id, before, after }) => {
+      const was = await audienceOf(earlier, entity, before);
+      const is = await audienceOf(later, entity, after);
+      return { entity, id, before, after, was, is };
+    }),
   );
 }

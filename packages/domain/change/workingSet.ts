@@ -1,9 +1,5 @@
 import type { EntityName } from "../record/entityDefinition";
-import {
-  type AnyRecord,
-  type RecordOf,
-  recordKey,
-} from "../record/entityRegistry";
+import type { AnyRecord, RecordOf } from "../record/entityRegistry";
 import { selectByIndex } from "../record/indexKeys";
 import { recordIndexes } from "../record/recordIndexes";
 import {
@@ -30,28 +26,39 @@ export type WorkingSet = RecordReader & {
   source: RecordSource;
   edits(): RecordEdit[];
   editsOf<E extends EntityName>(entity: E): RecordEdit<RecordOf<E>>[];
+  /** Forgets the edits, and all that was read. */
+  reset(): void;
 };
 
-export function createWorkingSet(source: RecordSource): WorkingSet {
-  const stored = new Map<string, AnyRecord | undefined>();
-  const edited = new Map<EntityName, Map<string, RecordEdit>>();
+type Shelf = {
+  stored: Map<string, AnyRecord | undefined>;
+  edits: Map<string, RecordEdit>;
+};
 
-  function editsTo(entity: EntityName): Map<string, RecordEdit> {
-    const edits = edited.get(entity) ?? new Map<string, RecordEdit>();
-    edited.set(entity, edits);
-    return edits;
+function latest({ stored, edits }: Shelf, id: string): AnyRecord | undefined {
+  const edit = edits.get(id);
+  return edit ? edit.after : stored.get(id);
+}
+
+export function createWorkingSet(source: RecordSource): WorkingSet {
+  const shelves = new Map<EntityName, Shelf>();
+
+  function shelfOf(entity: EntityName): Shelf {
+    let shelf = shelves.get(entity);
+    if (!shelf) {
+      shelf = { stored: new Map(), edits: new Map() };
+      shelves.set(entity, shelf);
+    }
+    return shelf;
   }
 
   async function load(
     entity: EntityName,
     ids: readonly string[],
   ): Promise<void> {
-    const missing = ids.filter((id) => !stored.has(recordKey(entity, id)));
-    if (missing.length === 0) return;
-    const records = await source.getMany(entity, missing);
-    for (const [place, id] of missing.entries()) {
-      stored.set(recordKey(entity, id), records[place]);
-    }
+    const records = await source.getMany(entity, ids);
+    const { stored } = shelfOf(entity);
+    for (const [place, id] of ids.entries()) stored.set(id, records[place]);
   }
 
   async function set(
@@ -59,31 +66,27 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
     id: string,
     after: AnyRecord | undefined,
   ): Promise<void> {
-    await load(entity, [id]);
-    const before = stored.get(recordKey(entity, id));
-    if (before === after) editsTo(entity).delete(id);
-    else editsTo(entity).set(id, { entity, id, before, after });
+    const { stored, edits } = shelfOf(entity);
+    if (!stored.has(id)) await load(entity, [id]);
+    const before = stored.get(id);
+    if (before === after) edits.delete(id);
+    else edits.set(id, { entity, id, before, after });
   }
 
   const withEdits: RecordSource = {
     async getMany(entity, ids) {
-      await load(entity, ids);
-      const edits = editsTo(entity);
-      return ids.map((id) =>
-        edits.has(id)
-          ? edits.get(id)?.after
-          : stored.get(recordKey(entity, id)),
-      );
+      const shelf = shelfOf(entity);
+      const missing = ids.filter((id) => !shelf.stored.has(id));
+      if (missing.length > 0) await load(entity, missing);
+      return ids.map((id) => latest(shelf, id));
     },
     async list(index, query) {
       const { entity } = recordIndexes[index];
-      const edits = editsTo(entity);
+      const { stored, edits } = shelfOf(entity);
       // Each edit may take one stored record off the page.
       const limit = query.limit && query.limit + edits.size;
       const records = await source.list(index, { ...query, limit });
-      for (const record of records) {
-        stored.set(recordKey(entity, record.id), record);
-      }
+      for (const record of records) stored.set(record.id, record);
       if (edits.size === 0) return records;
       return selectByIndex(index, query, [
         ...records.filter(({ id }) => !edits.has(id)),
@@ -98,8 +101,10 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
     put: (entity, record) => set(entity, record.id, record),
     putAny: (entity, record) => set(entity, record.id, record),
     erase: (entity, id) => set(entity, id, undefined),
-    edits: () => [...edited.values()].flatMap((edits) => [...edits.values()]),
+    edits: () =>
+      [...shelves.values()].flatMap(({ edits }) => [...edits.values()]),
     editsOf: <E extends EntityName>(entity: E) =>
-      [...editsTo(entity).values()] as RecordEdit<RecordOf<E>>[],
+      [...shelfOf(entity).edits.values()] as RecordEdit<RecordOf<E>>[],
+    reset: () => shelves.clear(),
   };
 }

@@ -4,19 +4,18 @@ import type {
   AnyRecord,
 } from "@minutewell/domain/record/entityRegistry";
 
-function renameBody(note: AnyFields, from: string, to: string): AnyFields {
-  const { [from]: body, ...renamed } = note;
-  renamed[to] = body;
-  if (Array.isArray(note.replaced)) {
-    renamed.replaced = note.replaced.map((old) => renameBody(old, from, to));
-  }
-  return renamed;
+/** A record as it is sent and stored. A note's `body` must be sealed already. */
+export function toWireJson(entity: EntityName, record: AnyRecord): string {
+  const json = JSON.stringify(record);
+  // Quotes inside a value are escaped, so this matches keys alone.
+  return entity === "noteBlock"
+    ? json.replaceAll('"body":', '"bodyCiphertext":')
+    : json;
 }
 
-/** A record as it is sent and stored. A note's `body` must be sealed already. */
-export function toWireRecord(entity: EntityName, record: AnyRecord): AnyRecord {
-  if (entity !== "noteBlock") return record;
-  return renameBody(record, "body", "bodyCiphertext") as AnyRecord;
+function withBody({ bodyCiphertext, ...version }: AnyFields): AnyFields {
+  version.body = bodyCiphertext;
+  return version;
 }
 
 /** A record as the rules know it. A note's `body` is still sealed. */
@@ -25,5 +24,6 @@ export function fromWireRecord(
   record: AnyRecord,
 ): AnyRecord {
   if (entity !== "noteBlock") return record;
-  return renameBody(record, "bodyCiphertext", "body") as AnyRecord;
+  const replaced = (record.replaced as AnyFields[]).map(withBody);
+  return withBody({ ...record, replaced }) as AnyRecord;
 }

@@ -12,7 +12,7 @@ import type { IndexQuery } from "@minutewell/domain/record/recordReader";
 import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
 import {
   fromWireRecord,
-  toWireRecord,
+  toWireJson,
 } from "@minutewell/protocol/sync/wireRecords";
 
 import {
@@ -72,12 +72,13 @@ export function createRecordRepository(run: RunStatement): RecordRepository {
       const deletes: [string, unknown][] = [];
       for (const entity of entityNames) {
         const own = edits.filter((edit) => edit.entity === entity);
+        if (own.length === 0) continue;
         const kept = own.flatMap(({ after }) =>
-          after ? [toWireRecord(entity, after)] : [],
+          after ? toWireJson(entity, after) : [],
         );
         const erased = own.flatMap(({ id, after }) => (after ? [] : id));
         if (kept.length > 0) {
-          upserts.push([upsertStatement(entity), JSON.stringify(kept)]);
+          upserts.push([upsertStatement(entity), `[${kept}]`]);
         }
         if (erased.length > 0)
           deletes.unshift([deleteStatement(entity), erased]);

@@ -76,6 +76,17 @@ describe.each(testBackends)("on $name", ({ open }) => {
     },
   );
 
+  test("an occurrence generated before the creator left goes to their heir", async () => {
+    const series = sample.series(ben);
+    await ben.write(series, sample.invitee(series, cleo));
+    const next = sample.meeting(ben, { seriesId: series.id });
+    await remove(ana, ben);
+    await cleo.write(next);
+    expect(await cleo.get("meeting", next.id)).toMatchObject({
+      creatorId: cleo.personId,
+    });
+  });
+
   test("only the admin removes, and only others of the same company", async () => {
     const [eve] = await createSyncTeam(backend, ["Eve"]);
     await expect(remove(ben, cleo)).rejects.toThrow("adminOnly");

@@ -5,7 +5,7 @@ import type {
   RecordBatch,
   Removal,
 } from "@minutewell/protocol/sync/syncMessages";
-import { toWireRecord } from "@minutewell/protocol/sync/wireRecords";
+import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
 
 import type { FeedPage } from "../record/feedPage";
 
@@ -14,10 +14,6 @@ export type Parcel = {
   records: { [Entity in EntityName]?: string[] };
   removals: Removal[];
 };
-
-export function recordJson(entity: EntityName, record: AnyRecord): string {
-  return JSON.stringify(toWireRecord(entity, record));
-}
 
 function addRecord(parcel: Parcel, entity: EntityName, json: string): void {
   parcel.records[entity] ??= [];
@@ -41,7 +37,7 @@ export function parcelsByUser(
       parcelOf(userId).removals.push({ entity, id, updatedAt: stamp });
     }
     if (!record || sentTo.length === 0) continue;
-    const json = recordJson(entity, { ...record, updatedAt: stamp });
+    const json = toWireJson(entity, { ...record, updatedAt: stamp });
     for (const userId of sentTo) addRecord(parcelOf(userId), entity, json);
   }
   return parcels;

@@ -9,7 +9,7 @@ import {
   deleteAccountEndpoint,
   removeMemberEndpoint,
 } from "@minutewell/protocol/roster/rosterEndpoints";
-import { toWireRecord } from "@minutewell/protocol/sync/wireRecords";
+import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
 import { walkEntity } from "@minutewell/sync/replica/storeSource";
 import { createNoteSeal } from "@minutewell/sync/server/noteSeal";
 import fc from "fast-check";
@@ -134,7 +134,9 @@ async function expectSightOf(device, user, { companyId, credentials }, stored) {
   );
   const expected = {};
   for (const [key, record] of expectedSight(stored, user)) {
-    const records = { noteBlock: [toWireRecord("noteBlock", record)] };
+    const records = {
+      noteBlock: [JSON.parse(toWireJson("noteBlock", record))],
+    };
     const plain =
       "body" in record
         ? (await notes.open({ records })).records.noteBlock[0]

@@ -1,9 +1,10 @@
 import type { CompanyState } from "@minutewell/domain/access/companyState";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import { groupIds } from "@minutewell/domain/record/groupIds";
+import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
 
 import type { Push } from "./applyPush";
-import { type Parcel, recordJson } from "./batchJson";
+import type { Parcel } from "./batchJson";
 
 async function unchangedJson(
   { records, holders }: CompanyState,
@@ -22,7 +23,7 @@ async function unchangedJson(
   );
   return unchanged
     .filter(({ id }) => audiences.get(id)?.has(userId))
-    .map((record) => recordJson(entity, record));
+    .map((record) => toWireJson(entity, record));
 }
 
 /** The caller's parcel, and the records that their changes named but left as they were. */
