@@ -2,6 +2,7 @@ import type { z } from "zod";
 
 import { create, update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
+import { requireMeeting } from "../meeting/requireMeeting";
 import type { NoteBlock } from "../note/noteBlockSchema";
 import { readOwnPersonIds } from "../people/identity";
 import { RuleError } from "../ruleError";
@@ -22,8 +23,7 @@ async function createItem(
   item: NewItem,
   alongWith: Write[],
 ): Promise<string> {
-  const meeting = await editor.require("meeting", item.meetingId);
-  if (meeting.deleted) throw new RuleError("meetingDeleted");
+  const meeting = await requireMeeting(editor, item.meetingId);
   const id = editor.newId();
   await editor.change([
     create("actionItem", id, {

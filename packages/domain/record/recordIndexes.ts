@@ -66,6 +66,22 @@ export const recordIndexes = {
     sort: "dueDate",
     where: { status: ["open"], removed: [false] },
   },
+  openItems: {
+    entity: "actionItem",
+    sort: "dueDate",
+    where: { status: ["open"], removed: [false] },
+  },
+  doneItemsOfOwner: {
+    entity: "actionItem",
+    by: "ownerId",
+    sort: "doneAt",
+    where: { status: ["done"], removed: [false] },
+  },
+  doneItems: {
+    entity: "actionItem",
+    sort: "doneAt",
+    where: { status: ["done"], removed: [false] },
+  },
   openItemsOfSeries: {
     entity: "actionItem",
     by: "seriesId",

@@ -11,6 +11,7 @@ import { Icon } from "../components/common/Icon";
 import { Logo } from "../components/common/Logo";
 import { Touchable } from "../components/common/Touchable";
 import { textClasses } from "../components/common/tones";
+import { useDueBadge } from "../components/items/useDueBadge";
 import { useBottomInset } from "../hooks/useBottomInset";
 import type { TabName } from "./routes";
 
@@ -30,6 +31,7 @@ type Props = {
 
 export function TabList({ current, onOpen, rail }: Props): ReactNode {
   const { t } = useTranslation();
+  const dueBadge = useDueBadge();
   return (
     <View
       role="navigation"
@@ -44,6 +46,7 @@ export function TabList({ current, onOpen, rail }: Props): ReactNode {
       <View role="tablist" className={rail ? "w-full gap-1 px-1" : "flex-row"}>
         {tabs.map(({ name, label, icon }) => {
           const tone = name === current ? "accent" : "muted";
+          const badge = name === "Items" ? dueBadge : null;
           return (
             <Touchable
               key={name}
@@ -58,8 +61,12 @@ export function TabList({ current, onOpen, rail }: Props): ReactNode {
               // As in the system's own tab bars, large text shows on a long press.
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(label)}
+              {...badge?.tabProps}
             >
-              <Icon icon={icon} tone={tone} size={22} />
+              <View>
+                <Icon icon={icon} tone={tone} size={22} />
+                {badge?.mark}
+              </View>
               <Text
                 maxFontSizeMultiplier={1.2}
                 className={clsx("text-[11px] font-semibold", textClasses[tone])}

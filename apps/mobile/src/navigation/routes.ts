@@ -1,9 +1,10 @@
+import type { ItemFilter } from "@minutewell/domain/actionItem/readItemList";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabRoutes = {
   Meetings: undefined;
-  Items: undefined;
+  Items: Partial<ItemFilter> | undefined;
   Kpis: undefined;
   Settings: undefined;
 };

@@ -1,4 +1,5 @@
 import { identityOf } from "@minutewell/domain/people/identity";
+import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 
@@ -38,11 +39,7 @@ export async function readPossibleOwners(
 ): Promise<Person[]> {
   const [likely, everyone] = await Promise.all([
     readLikelyOwners(reader, meetingId, personId),
-    reader.list("people"),
+    readKnownPeople(reader),
   ]);
-  everyone.sort(
-    (a, b) =>
-      Number(!a.userId) - Number(!b.userId) || a.name.localeCompare(b.name),
-  );
   return distinctPeople([...likely, ...everyone]);
 }

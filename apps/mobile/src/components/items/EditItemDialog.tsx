@@ -4,6 +4,7 @@ import {
   type ItemInput,
 } from "@minutewell/domain/actionItem/itemCommands";
 import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
+import { changedFields } from "@minutewell/domain/change/changedFields";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -25,11 +26,8 @@ export function EditItemDialog({ item, onClose }: Props): ReactNode {
   const { title, ownerId, dueDate } = item;
 
   async function save(input: ItemInput): Promise<boolean> {
-    const changed = Object.entries(input).filter(
-      ([field, value]) => value !== item[field as keyof ItemInput],
-    );
-    if (changed.length === 0) return true;
-    const fields = Object.fromEntries(changed);
+    const fields = changedFields(item, input);
+    if (!fields) return true;
     return (await run((editor) => editItem(editor, item.id, fields))) !== null;
   }
 

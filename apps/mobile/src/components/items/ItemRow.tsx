@@ -2,10 +2,12 @@ import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema"
 import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsWide } from "../../hooks/useIsWide";
 import { Avatar } from "../common/Avatar";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -23,19 +25,25 @@ type Props = {
   item: ActionItem;
   /** Follows the owner's name. */
   caption?: string;
+  /** Outside its meeting, the row leads there, and a long press edits it. */
+  onOpen?(): void;
 };
 
 // The item is kept with its dialog, because a long list hands a row to other items.
 type OpenDialog = { Dialog: typeof EditItemDialog; item: ActionItem };
 
-export function ItemRow({ item, caption }: Props): ReactNode {
+export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
   const { t } = useTranslation(["items", "rules"]);
   const { toggleDone } = useItemActions(item);
   const isMe = useIsMe();
   const name = usePerson(item.ownerId)?.name ?? "";
   const [open, setOpen] = useState<OpenDialog | null>(null);
   const { title } = item;
+  const wide = useIsWide();
+  const shownName = onOpen && isMe(item.ownerId) ? "" : name;
   const done = item.status === "done";
+
+  const edit = (): void => setOpen({ Dialog: EditItemDialog, item });
 
   function reassign(): void {
     if (mayReassign(item, isMe)) setOpen({ Dialog: ReassignDialog, item });
@@ -54,9 +62,11 @@ export function ItemRow({ item, caption }: Props): ReactNode {
       />
       <View className="flex-1 flex-row flex-wrap items-center">
         <Touchable
-          aria-label={t("row.edit", { title })}
+          role={onOpen ? "link" : "button"}
+          aria-label={onOpen ? undefined : t("row.edit", { title })}
           className="min-h-11 shrink grow basis-28 justify-center py-2.5"
-          onPress={() => setOpen({ Dialog: EditItemDialog, item })}
+          onPress={onOpen ?? edit}
+          onLongPress={edit}
         >
           <Text
             tone={done ? "muted" : "ink"}
@@ -65,7 +75,7 @@ export function ItemRow({ item, caption }: Props): ReactNode {
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {[name, caption].filter(Boolean).join(" · ") || " "}
+            {[shownName, caption].filter(Boolean).join(" · ") || " "}
           </Text>
         </Touchable>
         <View className="max-w-full flex-row items-center">
@@ -82,6 +92,15 @@ export function ItemRow({ item, caption }: Props): ReactNode {
           />
         </View>
       </View>
+      {onOpen && wide && (
+        <IconButton
+          icon={Pencil}
+          tone="muted"
+          label={t("row.edit", { title })}
+          className="-mr-2 ml-1"
+          onPress={edit}
+        />
+      )}
       {open && <open.Dialog item={open.item} onClose={() => setOpen(null)} />}
     </View>
   );

@@ -1,5 +1,6 @@
-import { create } from "@minutewell/domain/change/change";
+import { matchPeople } from "@minutewell/domain/people/knownPeople";
 import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
+import { findOrCreatePerson } from "@minutewell/domain/people/personCommands";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
@@ -14,7 +15,7 @@ import { Dialog } from "../common/Dialog";
 import { ListRow } from "../common/ListRow";
 import { Loaded } from "../common/Loaded";
 import { TextField } from "../common/TextField";
-import { matchPeople, PersonChoices } from "./PersonChoices";
+import { PersonChoices } from "./PersonChoices";
 
 type Props = {
   title: string;
@@ -51,17 +52,7 @@ export function OwnerDialog({
     if (!entry || entries.length + invalid.length > 1) {
       return setError(t("owner.onePerson"));
     }
-    const added = await run(async (editor) => {
-      const id = editor.newId();
-      await editor.change([
-        create("person", id, {
-          name: entry.name ?? entry.email ?? "",
-          email: entry.email,
-          creatorId: editor.personId,
-        }),
-      ]);
-      return editor.require("person", id);
-    });
+    const added = await run((editor) => findOrCreatePerson(editor, entry));
     if (added) pick(added.result);
   }
 

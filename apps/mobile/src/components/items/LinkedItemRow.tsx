@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ListedItem } from "../../repositories/itemRepository";
+import { ItemRow } from "./ItemRow";
+
+const screens = {
+  scheduled: "Meeting",
+  live: "Live",
+  ended: "Minutes",
+} as const;
+
+export const LinkedItemRow = memo(function LinkedItemRow({
+  item,
+  meeting,
+}: ListedItem): ReactNode {
+  const { t } = useTranslation("items");
+  const navigation = useNavigation();
+  if (!meeting) return <ItemRow item={item} />;
+
+  const count = item.meetingIds.length - 1;
+  const carried = t(count === 2 ? "row.carriedTwice" : "row.carried", {
+    count,
+  });
+  return (
+    <ItemRow
+      item={item}
+      caption={count > 0 ? `${meeting.title} · ${carried}` : meeting.title}
+      onOpen={() =>
+        navigation.navigate(screens[meeting.status], { meetingId: meeting.id })
+      }
+    />
+  );
+});

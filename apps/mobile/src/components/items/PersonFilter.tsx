@@ -1,0 +1,75 @@
+import { identityOf } from "@minutewell/domain/people/identity";
+import {
+  matchPeople,
+  readKnownPeople,
+} from "@minutewell/domain/people/knownPeople";
+import type { Person } from "@minutewell/domain/people/personSchema";
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useRecords } from "../../hooks/useRecords";
+import { Icon } from "../common/Icon";
+import { TextField } from "../common/TextField";
+import { ChoiceRow, PersonChoices } from "./PersonChoices";
+import { useIsMe } from "./useIsMe";
+import type { ItemsView } from "./useItemsPage";
+import { usePerson } from "./usePerson";
+
+const FEW_PEOPLE = 8;
+
+/** Those with the most open items come first. */
+export function PersonFilter({ filter, counts, refine }: ItemsView): ReactNode {
+  const { t } = useTranslation("items");
+  const [text, setText] = useState("");
+  const isMe = useIsMe();
+  const { data: known = [] } = useRecords(["knownPeople"], readKnownPeople);
+
+  const countOf = (person: Person): number =>
+    counts[filter.side]?.byPerson[identityOf(person)] ?? 0;
+  const others = known
+    .filter(({ id }) => !isMe(id))
+    .sort((a, b) => countOf(b) - countOf(a));
+
+  return (
+    <>
+      {others.length > FEW_PEOPLE && (
+        <TextField
+          labelInside
+          label={t("people.search")}
+          className="pt-1.5"
+          value={text}
+          autoCorrect={false}
+          onChangeText={setText}
+        />
+      )}
+      <View
+        role="radiogroup"
+        aria-label={t("people.filter")}
+        className="-mx-3.5"
+      >
+        <ChoiceRow
+          title={t("people.everyone")}
+          selected={!filter.otherId}
+          leading={
+            <View className="w-7 items-center">
+              <Icon icon={Users} tone="muted" />
+            </View>
+          }
+          onPress={() => refine({ otherId: undefined })}
+        />
+        <PersonChoices
+          people={matchPeople(others, text)}
+          current={usePerson(filter.otherId ?? null)}
+          describe={(person) =>
+            countOf(person) > 0
+              ? t("people.open", { count: countOf(person) })
+              : person.email
+          }
+          onPick={({ id }) => refine({ otherId: id })}
+        />
+      </View>
+    </>
+  );
+}
