@@ -10,6 +10,7 @@ import {
   type CompanyRecords,
   createCompanyRecords,
 } from "./feature/record/companyRecords";
+import { addReminderFeatures } from "./feature/reminderFeatures";
 import { addDepartureRoutes } from "./feature/roster/departureRoute";
 import { createDepartureUsecase } from "./feature/roster/departureUsecase";
 import { createRoster, type Roster } from "./feature/roster/roster";
@@ -54,17 +55,23 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
     pull: createPullUsecase(ports),
     streams,
   });
+  const reminders = addReminderFeatures(api, ports, {
+    records,
+    streams,
+    appUrl: config.APP_URL,
+  });
 
   return {
     ...accounts,
     app: createHttpApp({ api, config, logger: ports.logger, sessions }),
-    jobs: [...accounts.jobs, ...roster.jobs],
+    jobs: [...accounts.jobs, ...roster.jobs, ...reminders.jobs],
     records,
     roster,
     sessions,
     async close() {
       await streams.close();
       await relay.close();
+      await reminders.close();
     },
   };
 }

@@ -3,10 +3,12 @@ import type { ChallengeRepository } from "../feature/challenge/challengeReposito
 import type { CompanyRepository } from "../feature/company/companyRepository";
 import type { InvitationRepository } from "../feature/invitation/invitationRepository";
 import type { ProviderSignInRepository } from "../feature/providerSignIn/providerSignInRepository";
+import type { PushRepository } from "../feature/push/pushRepository";
 import type { RateLimitRepository } from "../feature/rateLimit/rateLimitRepository";
 import type { ClockRepository } from "../feature/record/clockRepository";
 import type { FeedRepository } from "../feature/record/feedRepository";
 import type { RecordRepository } from "../feature/record/recordRepository";
+import type { ReminderRepository } from "../feature/reminder/reminderRepository";
 import type { SessionRepository } from "../feature/session/sessionRepository";
 import type { ReceiptRepository } from "../feature/sync/receiptRepository";
 import type { JobQueue } from "./jobs";
@@ -20,9 +22,11 @@ export type Repositories = {
   invitations: InvitationRepository;
   jobs: JobQueue;
   providerSignIns: ProviderSignInRepository;
+  push: PushRepository;
   rateLimits: RateLimitRepository;
   receipts: ReceiptRepository;
   records: RecordRepository;
+  reminders: ReminderRepository;
   sessions: SessionRepository;
   signals: Signals;
   users: UserRepository;

@@ -8,6 +8,8 @@ export type JobType<Payload> = {
   maxAttempts?: number;
   /** A crontab pattern in UTC. One process runs each tick; its payload is an object. */
   cron?: string;
+  /** Comes in thousands, and so lets all other jobs go first. */
+  isBulk?: boolean;
 };
 
 export type JobOptions = {

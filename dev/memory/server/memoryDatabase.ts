@@ -15,6 +15,7 @@ import {
   createMemoryReceipts,
   createMemoryRecords,
 } from "./memoryRecords";
+import { createMemoryPush, createMemoryReminders } from "./memoryReminders";
 import {
   createMemoryChallenges,
   createMemoryProviderSignIns,
@@ -34,9 +35,11 @@ export function createMemoryDatabase(tables: MemoryTables): Database {
       invitations: createMemoryInvitations(store),
       jobs: createMemoryJobs(store),
       providerSignIns: createMemoryProviderSignIns(store),
+      push: createMemoryPush(store),
       rateLimits: createMemoryRateLimits(store),
       receipts: createMemoryReceipts(store),
       records: createMemoryRecords(store),
+      reminders: createMemoryReminders(store),
       sessions: createMemorySessions(store),
       signals: {
         send: async (channel, payload) =>

@@ -218,6 +218,28 @@ CREATE TABLE "task_links" (
 	CONSTRAINT "task_links_id_company_id_pk" PRIMARY KEY("id","company_id")
 );
 --> statement-breakpoint
+CREATE TABLE "push_devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	"chosen_at" bigint NOT NULL,
+	"digests" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_messages" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"reminder" jsonb NOT NULL,
+	"expires_at" bigint NOT NULL,
+	"taken_by" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "push_messages_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "reminded_owners" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"last_reminder_at" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "kpis" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -369,6 +391,9 @@ ALTER TABLE "company_records" ADD CONSTRAINT "company_records_company_id_compani
 ALTER TABLE "people" ADD CONSTRAINT "people_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "people" ADD CONSTRAINT "people_creator_fk" FOREIGN KEY ("creator_id","company_id") REFERENCES "public"."people"("id","company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_links" ADD CONSTRAINT "task_links_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminded_owners" ADD CONSTRAINT "reminded_owners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "kpis" ADD CONSTRAINT "kpis_series_fk" FOREIGN KEY ("series_id","company_id") REFERENCES "public"."series"("id","company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_creator_fk" FOREIGN KEY ("creator_id","company_id") REFERENCES "public"."people"("id","company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series_invitees" ADD CONSTRAINT "series_invitees_series_fk" FOREIGN KEY ("series_id","company_id") REFERENCES "public"."series"("id","company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -2,8 +2,9 @@ import { z } from "zod";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import { handleJob, type JobHandler } from "../../port/jobs";
-import { type Mail, MailError } from "../../port/mailer";
+import type { Mail } from "../../port/mailer";
 import { composeMail, mailText } from "../mail/composeMail";
+import { sendUnlessRefused } from "../mail/sendUnlessRefused";
 import type { OpenInvitation } from "./invitationRepository";
 
 export const INVITATION_DAYS = 30;
@@ -38,18 +39,16 @@ function invitationMail(invitation: OpenInvitation, appUrl: string): Mail {
 }
 
 export function handleInvitationMail(
-  { clock, database, logger, mailer }: BackendPorts,
+  ports: BackendPorts,
   appUrl: string,
 ): JobHandler {
+  const { clock, database } = ports;
   return handleJob(invitationMailJob, async (invited) => {
     const [invitation] = await database.invitations.listOpen(
       invited,
       clock.now(),
     );
     if (!invitation) return;
-    await mailer.send(invitationMail(invitation, appUrl)).catch((err) => {
-      if (!(err instanceof MailError && err.isPermanent)) throw err;
-      logger.warn({ err, invitationId: invitation.id }, "invitation refused");
-    });
+    await sendUnlessRefused(ports, invitationMail(invitation, appUrl));
   });
 }

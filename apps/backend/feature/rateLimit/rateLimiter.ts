@@ -12,6 +12,7 @@ const allowances = {
   codeTriesPerAccount: { most: 30, per: DAY },
   signInsPerClient: { most: 2_000, per: 15 * MINUTE },
   strangerMailsPerClient: { most: 200, per: HOUR },
+  noticeMailsPerCompany: { most: 1_000, per: DAY },
   invitationsPerCompany: { most: 200, per: DAY },
 };
 

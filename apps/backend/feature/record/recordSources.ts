@@ -12,7 +12,7 @@ import type { FeedOwner } from "./feedRepository";
 import type { RecordCache } from "./recordCache";
 
 export function companySource(
-  { records }: Repositories,
+  { records }: Pick<Repositories, "records">,
   companyId: string,
 ): RecordSource {
   return {

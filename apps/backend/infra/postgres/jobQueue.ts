@@ -12,6 +12,7 @@ export function createJobQueue(db: Queries): JobQueue {
         queue_name := ${queue ?? null},
         run_at := to_timestamp(${runAt ?? null}::float8 / 1000),
         max_attempts := ${type.maxAttempts ?? null},
+        priority := ${type.isBulk ? 1 : 0},
         job_key := ${key ?? null}
       )`);
     },

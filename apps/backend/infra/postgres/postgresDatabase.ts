@@ -7,10 +7,12 @@ import { createChallengeRepository } from "../../feature/challenge/challengeRepo
 import { createCompanyRepository } from "../../feature/company/companyRepository";
 import { createInvitationRepository } from "../../feature/invitation/invitationRepository";
 import { createProviderSignInRepository } from "../../feature/providerSignIn/providerSignInRepository";
+import { createPushRepository } from "../../feature/push/pushRepository";
 import { createRateLimitRepository } from "../../feature/rateLimit/rateLimitRepository";
 import { createClockRepository } from "../../feature/record/clockRepository";
 import { createFeedRepository } from "../../feature/record/feedRepository";
 import { createRecordRepository } from "../../feature/record/recordRepository";
+import { createReminderRepository } from "../../feature/reminder/reminderRepository";
 import { createSessionRepository } from "../../feature/session/sessionRepository";
 import { createReceiptRepository } from "../../feature/sync/receiptRepository";
 import type { Database, Repositories } from "../../port/database";
@@ -26,9 +28,11 @@ function createRepositories(db: Queries): Repositories {
     invitations: createInvitationRepository(db),
     jobs: createJobQueue(db),
     providerSignIns: createProviderSignInRepository(db),
+    push: createPushRepository(db),
     rateLimits: createRateLimitRepository(db),
     receipts: createReceiptRepository(run),
     records: createRecordRepository(run),
+    reminders: createReminderRepository(run),
     sessions: createSessionRepository(db),
     signals: {
       async send(channel, payload) {
