@@ -17,6 +17,8 @@ export const ruleCodes = [
   "passwordTooLong",
   "codeIncomplete",
   "tooManyInvitations",
+  "serverUrlInvalid",
+  "serverUrlInsecure",
   "endBeforeStart",
   "repeatEndsTooSoon",
   "repeatCountRange",

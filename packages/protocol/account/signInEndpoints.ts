@@ -17,6 +17,8 @@ import { receivedInvitationSchema } from "./invitationEndpoints";
 
 const signedInSchema = credentialsSchema.extend({
   status: z.literal("signedIn"),
+  /** The account did not exist before this call. */
+  created: z.boolean(),
   invitations: z.array(receivedInvitationSchema),
 });
 

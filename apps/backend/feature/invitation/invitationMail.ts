@@ -26,7 +26,7 @@ function invitationMail(invitation: OpenInvitation, appUrl: string): Mail {
       // The link holds no secret: only the address's verified owner can accept.
       link: {
         label: mailText("invitation.open"),
-        url: `${appUrl}/welcome?${new URLSearchParams({ invited: email })}`,
+        url: `${appUrl}/invitation?${new URLSearchParams({ invited: email })}`,
       },
       footnote: mailText("invitation.footnote", {
         email,

@@ -42,7 +42,7 @@ export function createProviderSignInUsecase(
   dependencies: SignInDependencies,
   config: Config,
 ): ProviderSignInUsecase {
-  const { challenges, clock, database, enrolment, secrets } = dependencies;
+  const { challenges, clock, database, secrets } = dependencies;
   const { providerSignIns, users } = database;
   const redirectUri = config.PUBLIC_URL + CALLBACK_PATH;
   const returnUrls = {
@@ -68,8 +68,8 @@ export function createProviderSignInUsecase(
     if (!identity.ownsEmail || (await users.findByEmail(email))?.twoFactor) {
       return challenges.issue(email, { kind: "link", ...link });
     }
-    return admit(dependencies, (tx) =>
-      linkProvider(tx, enrolment, email, link),
+    return admit(dependencies, (tx, register) =>
+      linkProvider(tx, register, email, link),
     );
   }
 

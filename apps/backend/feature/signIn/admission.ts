@@ -5,7 +5,7 @@ import type { Repositories } from "../../port/database";
 import type { User } from "../account/userRepository";
 import type { ProviderLink } from "../challenge/challengeRepository";
 import type { ChallengeUsecase } from "../challenge/challengeUsecase";
-import type { Enrolment } from "../company/enrolment";
+import type { Enrolment, NewUser } from "../company/enrolment";
 import { isFreeToJoin, listReceived } from "../invitation/joinUsecase";
 import type { SessionUsecase } from "../session/sessionUsecase";
 
@@ -15,18 +15,25 @@ export type SignInDependencies = BackendPorts & {
   sessions: SessionUsecase;
 };
 
-/** The last step of every way in: opens a session for the user that `identify` finds or creates. */
+export type Register = (newcomer: NewUser) => Promise<User>;
+
+/** The last step of every way in: opens a session for the user that `identify` finds or registers. */
 export function admit(
-  { clock, database, sessions }: SignInDependencies,
-  identify: (tx: Repositories) => Promise<User>,
+  { clock, database, enrolment, sessions }: SignInDependencies,
+  identify: (tx: Repositories, register: Register) => Promise<User>,
 ): Promise<SignedIn> {
   return database.transaction(async (tx) => {
-    const user = await identify(tx);
+    let created = false;
+    const user = await identify(tx, (newcomer) => {
+      created = true;
+      return enrolment.found(tx, newcomer);
+    });
     const received = await listReceived(tx, user, clock.now());
     const canJoin = received.length > 0 && (await isFreeToJoin(tx, user));
     return {
       status: "signedIn",
       ...(await sessions.open(tx, user)),
+      created,
       invitations: canJoin ? received : [],
     };
   });
@@ -35,13 +42,13 @@ export function admit(
 /** Ties a provider's account to the owner of a verified address, who may be new. */
 export async function linkProvider(
   tx: Repositories,
-  enrolment: Enrolment,
+  register: Register,
   email: string,
   { provider, subject, name, timeZone }: ProviderLink,
 ): Promise<User> {
   const user =
     (await tx.users.findByEmail(email)) ??
-    (await enrolment.found(tx, {
+    (await register({
       email,
       name,
       timeZone,

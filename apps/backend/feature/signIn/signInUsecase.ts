@@ -17,7 +17,12 @@ import type { Answer } from "../challenge/challengeUsecase";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
 import type { Caller } from "../session/caller";
 import { endSession } from "../session/endSessions";
-import { admit, linkProvider, type SignInDependencies } from "./admission";
+import {
+  admit,
+  linkProvider,
+  type Register,
+  type SignInDependencies,
+} from "./admission";
 
 type Login = { email: string; password: string };
 type Applicant = Login & { name: string; timeZone: string };
@@ -36,20 +41,21 @@ export type SignInUsecase = {
 export function createSignInUsecase(
   dependencies: SignInDependencies,
 ): SignInUsecase {
-  const { challenges, clock, database, enrolment } = dependencies;
+  const { challenges, clock, database } = dependencies;
   const limiter = createRateLimiter(database, clock);
 
   async function fulfil(
     tx: Repositories,
+    register: Register,
     { email, intent }: Challenge,
   ): Promise<User> {
     if (intent.kind === "link")
-      return linkProvider(tx, enrolment, email, intent);
+      return linkProvider(tx, register, email, intent);
     const user = await tx.users.findByEmail(email);
     if (intent.kind !== "signUp" && user) return user;
     if (intent.kind === "signUp" && !user) {
       const { kind: _kind, ...founder } = intent;
-      return enrolment.found(tx, {
+      return register({
         ...founder,
         email,
         authProvider: "password",
@@ -89,7 +95,9 @@ export function createSignInUsecase(
         "signUp",
         "link",
       ]);
-      return admit(dependencies, (tx) => fulfil(tx, challenge));
+      return admit(dependencies, (tx, register) =>
+        fulfil(tx, register, challenge),
+      );
     },
 
     async resendCode(challenge, client) {
@@ -106,8 +114,12 @@ export function createSignInUsecase(
       const challenge = await challenges.redeem(answer, ["reset"]);
       const passwordHash = await hashPassword(password);
       await limiter.restore("passwordsPerAccount", challenge.email);
-      return admit(dependencies, async (tx) =>
-        replacePassword(tx, await fulfil(tx, challenge), passwordHash),
+      return admit(dependencies, async (tx, register) =>
+        replacePassword(
+          tx,
+          await fulfil(tx, register, challenge),
+          passwordHash,
+        ),
       );
     },
 

@@ -6,7 +6,10 @@ const prefixes = ["minutewell://"];
 
 export const welcomeLinking: LinkingOptions<Routes> = {
   prefixes,
-  config: { initialRouteName: "Welcome", screens: { Welcome: "" } },
+  config: {
+    initialRouteName: "Welcome",
+    screens: { Welcome: { path: "", alias: ["invitation"] } },
+  },
 };
 
 export const workspaceLinking: LinkingOptions<Routes> = {
@@ -19,7 +22,7 @@ export const workspaceLinking: LinkingOptions<Routes> = {
           Meetings: "meetings",
           Items: "items",
           Kpis: "kpis",
-          Settings: "settings",
+          Settings: { path: "settings", alias: ["invitation"] },
         },
       },
       Live: "meetings/:meetingId/live",

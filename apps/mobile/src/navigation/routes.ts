@@ -12,7 +12,7 @@ export type TabRoutes = {
 export type TabName = keyof TabRoutes;
 
 export type Routes = {
-  Welcome: undefined;
+  Welcome: { invited?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Meeting: { meetingId: string };
   /** Without an id, a new meeting. */

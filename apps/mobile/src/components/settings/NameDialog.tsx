@@ -1,33 +1,44 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { update } from "@minutewell/domain/change/change";
-import { personEntity } from "@minutewell/domain/people/personSchema";
+import { nameSchema } from "@minutewell/domain/record/fieldSchemas";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
-import { useTranslation } from "react-i18next";
+import { z } from "zod";
 
-import { useCommand } from "../../hooks/useCommand";
+import { useDescribeFailure } from "../../hooks/useDescribeFailure";
 import { FormDialog } from "../common/FormDialog";
 import { FormField } from "../common/FormField";
 
-const resolver = zodResolver(personEntity.fields.pick({ name: true }));
+const resolver = zodResolver(z.object({ name: nameSchema }));
 
-type Props = { name: string; onClose(): void };
+type Props = {
+  title: string;
+  label: string;
+  hint: string;
+  name: string;
+  onSave(fields: { name: string }): Promise<unknown>;
+  onClose(): void;
+};
 
-export function NameDialog({ name, onClose }: Props): ReactNode {
-  const { t } = useTranslation("settings");
-  const run = useCommand();
+export function NameDialog({
+  title,
+  label,
+  hint,
+  name,
+  onSave,
+  onClose,
+}: Props): ReactNode {
+  const describe = useDescribeFailure();
   const form = useForm({ resolver, defaultValues: { name } });
 
-  const save = form.handleSubmit(async (fields) => {
-    const saved = await run((editor) =>
-      editor.change([update("person", editor.personId, fields)]),
-    );
-    if (saved) onClose();
-  });
+  const save = form.handleSubmit((fields) =>
+    onSave(fields).then(onClose, (error) =>
+      form.setError("name", { message: describe(error) }),
+    ),
+  );
 
   return (
     <FormDialog
-      title={t("profile.heading")}
+      title={title}
       dirty={form.formState.isDirty}
       onSubmit={save}
       onClose={onClose}
@@ -35,9 +46,8 @@ export function NameDialog({ name, onClose }: Props): ReactNode {
       <FormField
         control={form.control}
         name="name"
-        label={t("profile.name")}
-        hint={t("profile.hint")}
-        autoComplete="name"
+        label={label}
+        hint={hint}
         autoCapitalize="words"
         autoFocus
         selectTextOnFocus

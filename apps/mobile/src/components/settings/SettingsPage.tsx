@@ -1,18 +1,26 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useWorkspace } from "../../session/WorkspaceContext";
+import { AccountSection } from "../account/AccountSection";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { SyncSection } from "../sync/SyncSection";
+import { ReceivedInvitations } from "../team/ReceivedInvitations";
+import { TeamSection } from "../team/TeamSection";
 import { DataSection } from "./DataSection";
 import { ProfileSection } from "./ProfileSection";
 import { ThemeSection } from "./ThemeSection";
 
 export function SettingsPage(): ReactNode {
   const { t } = useTranslation();
+  const { account } = useWorkspace();
   return (
     <Screen header={<TitleHeader title={t("tabs.settings")} />}>
+      {account && <ReceivedInvitations />}
       <ProfileSection />
+      {account && <AccountSection />}
+      {account && <TeamSection />}
       <SyncSection />
       <ThemeSection />
       <DataSection />

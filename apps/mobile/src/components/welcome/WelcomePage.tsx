@@ -1,37 +1,43 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import {
+  type Credentials,
+  credentialsSchema,
+} from "@minutewell/protocol/account/credentials";
+import { type ReactNode, useState } from "react";
 
 import { useShowFailure } from "../../hooks/useShowFailure";
+import type { PageProps } from "../../navigation/routes";
 import { useSession } from "../../session/SessionProvider";
-import { Button } from "../common/Button";
-import { Logo } from "../common/Logo";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
+import { JoinView } from "./JoinView";
+import { SignInView } from "./SignInView";
+import type { Admission } from "./useSignIn";
 
-export function WelcomePage(): ReactNode {
-  const { t } = useTranslation(["welcome", "common"]);
-  const { startWithoutAccount } = useSession();
+export function WelcomePage({ route }: PageProps<"Welcome">): ReactNode {
+  const { signIn } = useSession();
   const showFailure = useShowFailure();
-  return (
-    <Screen>
-      <View className="w-full max-w-[400px] grow gap-3 self-center px-2 pt-12">
-        <Logo size={56} />
-        <Text variant="title" level={1}>
-          {t("common:appName")}
-        </Text>
-        <Text variant="lead" tone="muted" className="grow">
-          {t("tagline")}
-        </Text>
-        <Button
-          variant="secondary"
-          label={t("withoutAccount")}
-          onPress={() => startWithoutAccount().catch(showFailure)}
-        />
-        <Text variant="caption" tone="muted" className="text-center">
-          {t("withoutAccountHint")}
-        </Text>
-      </View>
-    </Screen>
+  const [invitee, setInvitee] = useState<Admission>();
+
+  function enter(
+    admission: Admission,
+    credentials: Credentials = admission,
+  ): Promise<void> {
+    const { serverUrl, created } = admission;
+    const saved = { ...credentialsSchema.parse(credentials), serverUrl };
+    return signIn(saved, { created }).catch(showFailure);
+  }
+
+  return invitee ? (
+    <JoinView
+      admission={invitee}
+      onEnter={(credentials) => enter(invitee, credentials)}
+    />
+  ) : (
+    <SignInView
+      invited={route.params?.invited}
+      onAdmitted={(admission) =>
+        admission.invitations.length > 0
+          ? setInvitee(admission)
+          : enter(admission)
+      }
+    />
   );
 }

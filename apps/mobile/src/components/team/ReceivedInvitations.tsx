@@ -1,0 +1,61 @@
+import {
+  acceptInvitationEndpoint,
+  declineInvitationEndpoint,
+  receivedInvitationsEndpoint,
+} from "@minutewell/protocol/account/invitationEndpoints";
+import { ApiError } from "@minutewell/protocol/apiError";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useServerData } from "../../hooks/useServerData";
+import { useShowFailure } from "../../hooks/useShowFailure";
+import { useSession } from "../../session/SessionProvider";
+import { useReadOnly } from "../../session/useSyncStatus";
+import { useAccount } from "../../session/WorkspaceContext";
+import { Section } from "../common/Section";
+import { showNotice } from "../common/toast";
+import { InvitationCard } from "./InvitationCard";
+
+export function ReceivedInvitations(): ReactNode {
+  const { t } = useTranslation("account");
+  const { signIn } = useSession();
+  const account = useAccount();
+  const readOnly = useReadOnly();
+  const showFailure = useShowFailure();
+  const { data: invitations = [], refetch } = useServerData(
+    receivedInvitationsEndpoint,
+  );
+  if (invitations.length === 0) return null;
+
+  async function accept(id: string): Promise<void> {
+    // Edits that an ended trial holds back go out after the move.
+    if (!(await account.sync.syncNow()) && !readOnly)
+      throw new ApiError("unreachable");
+    const joined = await account.api.call(acceptInvitationEndpoint, {
+      params: { id },
+    });
+    await signIn({ ...joined, serverUrl: account.signIn.serverUrl });
+    showNotice(t("received.joined", { company: joined.company.name }));
+  }
+
+  async function decline(id: string): Promise<void> {
+    await account.api.call(declineInvitationEndpoint, { params: { id } });
+    await refetch();
+  }
+
+  return (
+    <Section title={t("received.heading")} tone="accent">
+      <View className="gap-3">
+        {invitations.map((invitation) => (
+          <InvitationCard
+            key={invitation.id}
+            invitation={invitation}
+            onAccept={() => accept(invitation.id).catch(showFailure)}
+            onDecline={() => decline(invitation.id).catch(showFailure)}
+          />
+        ))}
+      </View>
+    </Section>
+  );
+}
