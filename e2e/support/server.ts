@@ -1,3 +1,4 @@
+import { createLogger } from "@minutewell/backend/infra/logger";
 import { startDevBackend } from "@minutewell/dev/server/devBackend";
 import { createTestDatabase } from "@minutewell/dev/testing/testDatabase";
 import { createApiClient } from "@minutewell/sync/api/apiClient";
@@ -13,17 +14,27 @@ export async function startServer() {
       offset = new Date(time).getTime() - Date.now();
     },
   };
+  const logLines: string[] = [];
+  const logger = createLogger("trace", {
+    write(line) {
+      logLines.push(line);
+      if (JSON.parse(line).level >= logger.levels.values.warn)
+        console.warn(line);
+    },
+  });
   const backend = await startDevBackend({
     environment: {
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: "5",
       WEB_ROOT: "dev/dist",
     },
-    standIns: { clock },
+    standIns: { logger, clock },
   });
   return {
     ...backend,
     clock,
+    logLines,
+    dumpDatabase: database.dump,
     client: (token?: string) =>
       createApiClient({ serverUrl: backend.url, token }),
     async stop() {

@@ -26,10 +26,13 @@ export function useLeaveActions(): LeaveActions {
   /** Sends what is queued, and returns how many changes could not be. */
   async function sendQueued(): Promise<number> {
     if (sync.status.getState().unsent === 0) return 0;
-    await Promise.race([
-      sync.syncNow(),
-      new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT)),
-    ]);
+    await new Promise((resolve) => {
+      const timeout = setTimeout(resolve, LONGEST_WAIT);
+      void sync
+        .syncNow()
+        .then(resolve)
+        .finally(() => clearTimeout(timeout));
+    });
     return sync.status.getState().unsent;
   }
 
