@@ -7,7 +7,9 @@ import type { Haptics } from "./haptics";
 import type { Ids } from "./ids";
 import type { KeyValueStore } from "./keyValueStore";
 import type { Network } from "./network";
+import type { Notifier } from "./notifier";
 import type { ProviderWindow } from "./providerWindow";
+import type { PushGateway, PushLink } from "./pushGateway";
 import type { RecordStores } from "./recordStore";
 import type { Region } from "./region";
 import type { ScreenWake } from "./screenWake";
@@ -26,6 +28,8 @@ export type DevicePorts = {
   ids: Ids;
   keyValues: KeyValueStore;
   network: Network;
+  notifier: Notifier;
+  openPushGateway(link: PushLink): PushGateway;
   providerWindow: ProviderWindow;
   recordStores: RecordStores;
   region: Region;

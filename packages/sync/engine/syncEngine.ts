@@ -56,6 +56,8 @@ export type SyncEngine = {
   syncNow(): Promise<boolean>;
   /** Waits, through any time offline, until the server has every edit so far. */
   whenSent(): Promise<void>;
+  /** The push events of the stream, which only the syncing tab gets. */
+  onPush(listener: (data: string) => void): () => void;
   readRefusals(limit: number): Promise<Refusal[]>;
   dismissRefusals(ids: string[]): Promise<void>;
   /** Says whether to upload the user's work that a restored server lacks. */
@@ -84,7 +86,15 @@ export async function openSyncEngine(
     userId: account.user.id,
   });
   const clock = createServerClock(ports.clock, ledger);
-  const server = createSyncServer(account, { network, notes, clock });
+  const pushListeners = new Set<(data: string) => void>();
+  const server = createSyncServer(account, {
+    network,
+    notes,
+    clock,
+    onPush(data) {
+      for (const listener of pushListeners) listener(data);
+    },
+  });
   const loop = shareSyncLoop(ports, storeName, (report) =>
     startSyncLoop({ ledger, server, clock, ids }, report),
   );
@@ -130,6 +140,10 @@ export async function openSyncEngine(
     status,
     syncNow: loop.syncNow,
     whenSent: () => whenSent(ledger),
+    onPush(listener) {
+      pushListeners.add(listener);
+      return () => pushListeners.delete(listener);
+    },
     readRefusals: (limit) => readRefusals(ledger, limit),
     dismissRefusals: (refusalIds) => dismissRefusals(ledger, refusalIds),
     answerOffer: (upload) => answerOffer(ledger, upload),

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from "@minutewell/domain/time/duration";
 import type { Network } from "@minutewell/ports/network";
+import { PUSH_EVENT } from "@minutewell/protocol/push/pushEndpoints";
 import {
   pullEndpoint,
   pushEndpoint,
@@ -41,9 +42,14 @@ export type SyncServer = {
 
 export function createSyncServer(
   { serverUrl, token }: { serverUrl: string; token: string },
-  parts: { network: Network; notes: NoteSeal; clock: ServerClock },
+  parts: {
+    network: Network;
+    notes: NoteSeal;
+    clock: ServerClock;
+    onPush(data: string): void;
+  },
 ): SyncServer {
-  const { network, notes, clock } = parts;
+  const { network, notes, clock, onPush } = parts;
   const api = createApiClient({
     serverUrl,
     token,
@@ -83,6 +89,7 @@ export function createSyncServer(
         signal,
         onOpen,
         async onMessage({ event, data }) {
+          if (event === PUSH_EVENT) onPush(data);
           if (event !== RECORDS_EVENT) return;
           await onEvent(await notes.open(JSON.parse(data)));
         },

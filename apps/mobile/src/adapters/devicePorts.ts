@@ -8,7 +8,9 @@ import { createForeground } from "./foreground";
 import { createHaptics } from "./haptics";
 import { createIds } from "./ids";
 import { createNetwork } from "./network";
+import { createNotifier } from "./notifier";
 import { createProviderWindow } from "./providerWindow/providerWindow";
+import { createStreamGateway } from "./pushGateway";
 import { createRecordStores } from "./recordStore/recordStores";
 import { createRegion } from "./region";
 import { createScreenWake } from "./screenWake";
@@ -27,6 +29,8 @@ export function createDevicePorts(): DevicePorts {
     ids: createIds(),
     keyValues: AsyncStorage,
     network: createNetwork(),
+    notifier: createNotifier(),
+    openPushGateway: (link) => createStreamGateway(link, createIds()),
     providerWindow: createProviderWindow(),
     recordStores: createRecordStores(),
     region: createRegion(),

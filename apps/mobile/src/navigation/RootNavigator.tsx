@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { RemindersProvider } from "../components/reminders/RemindersProvider";
 import { WelcomePage } from "../components/welcome/WelcomePage";
 import { useSession } from "../session/SessionProvider";
 import { useTheme } from "../theme/ThemeProvider";
@@ -43,7 +44,9 @@ export function RootNavigator(): ReactNode {
           }}
         >
           {workspace ? (
-            <WorkspaceNavigator />
+            <RemindersProvider>
+              <WorkspaceNavigator />
+            </RemindersProvider>
           ) : (
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Welcome" component={WelcomePage} />

@@ -2,6 +2,7 @@ import { type Route, useNavigation } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
+import { ReminderBar } from "../components/reminders/ReminderBar";
 import { SyncBars } from "../components/sync/SyncBars";
 import { ReturnBar } from "../components/timer/ReturnBar";
 import { TimerCues } from "../components/timer/TimerCues";
@@ -29,6 +30,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
   return (
     <View className="flex-1">
       <SyncBars />
+      <ReminderBar />
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
       <View className="flex-1 flex-row">

@@ -2,6 +2,7 @@ import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
 import { eraseStore, releaseStore } from "@minutewell/sync/ledger/closedStores";
 
+import { clearReminders } from "../reminders/clearReminders";
 import { type Profiles, writeProfiles } from "./profiles";
 import type { Workspace } from "./WorkspaceContext";
 
@@ -22,7 +23,7 @@ const forgetSignIn: CleanUp = async ({ credentials }, { account }) => {
   await credentials.clear();
 };
 
-const cleanUps: CleanUp[] = [forgetSignIn];
+const cleanUps: CleanUp[] = [forgetSignIn, clearReminders];
 
 /** Gives up a closed workspace, and returns the profiles that remain. */
 export async function leaveWorkspace(

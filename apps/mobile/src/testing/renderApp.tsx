@@ -1,4 +1,6 @@
+import { createFakePush } from "@minutewell/dev/app/fakePush";
 import { createMemoryCredentials } from "@minutewell/dev/memory/memoryCredentials";
+import { createMemoryNotifier } from "@minutewell/dev/memory/memoryNotifier";
 import { createTestPorts } from "@minutewell/dev/testing/testDevice";
 import { render } from "@testing-library/react-native";
 
@@ -9,6 +11,8 @@ export function renderApp(overrides = {}) {
   const ports = {
     ...createTestPorts(),
     appUpdates: null,
+    notifier: createMemoryNotifier(),
+    openPushGateway: () => createFakePush().open(),
     credentials: createMemoryCredentials(),
     providerWindow: { returnTo: "phone", open: async () => "cancelled" },
     serverAddress: { preset: "http://localhost:3000", canChange: true },
