@@ -1,0 +1,31 @@
+import { startSmtpInbox } from "@minutewell/dev/server/inbox/smtpInbox";
+import { afterAll, expect, test } from "vitest";
+
+import { createSmtpMailer } from "./smtpMailer";
+
+const inbox = await startSmtpInbox();
+afterAll(inbox.close);
+const mailer = createSmtpMailer(inbox.smtpUrl, "minutewell@example.com");
+const mail = {
+  to: "ana@example.com",
+  subject: "Café",
+  text: "Grüße",
+  html: "<p>Grüße</p>",
+};
+
+test("a subject cannot add a recipient", async () => {
+  await mailer.send({ ...mail, subject: "Café\r\nBcc: ben@example.com" });
+  expect(inbox.mails).toMatchObject([
+    { ...mail, subject: "Café Bcc: ben@example.com" },
+  ]);
+});
+
+test.each([
+  [450, false],
+  [550, true],
+])("a refusal with %d is permanent: %s", async (status, isPermanent) => {
+  inbox.refusals.set("cleo@example.com", status);
+  await expect(
+    mailer.send({ ...mail, to: "cleo@example.com" }),
+  ).rejects.toMatchObject({ isPermanent });
+});
