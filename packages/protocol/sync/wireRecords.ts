@@ -4,13 +4,16 @@ import type {
   AnyRecord,
 } from "@minutewell/domain/record/entityRegistry";
 
+function withCiphertext(version: AnyFields): AnyFields {
+  return { ...version, body: undefined, bodyCiphertext: version.body };
+}
+
 /** A record as it is sent and stored. A note's `body` must be sealed already. */
 export function toWireJson(entity: EntityName, record: AnyRecord): string {
-  const json = JSON.stringify(record);
-  // Quotes inside a value are escaped, so this matches keys alone.
-  return entity === "noteBlock"
-    ? json.replaceAll('"body":', '"bodyCiphertext":')
-    : json;
+  if (entity !== "noteBlock") return JSON.stringify(record);
+  const note = withCiphertext(record);
+  note.replaced = (record.replaced as AnyFields[]).map(withCiphertext);
+  return JSON.stringify(note);
 }
 
 function withBody({ bodyCiphertext, ...version }: AnyFields): AnyFields {

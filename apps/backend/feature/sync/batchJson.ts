@@ -1,6 +1,5 @@
 import type { Delivery } from "@minutewell/domain/access/companyState";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
-import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import type {
   RecordBatch,
   Removal,

@@ -79,6 +79,21 @@ describe.each(testBackends)("on $name", ({ open }) => {
     });
   });
 
+  test("an earlier edit that arrives later is the one kept aside", async () => {
+    const note = sample.note(meeting, ana);
+    const edit = (body) =>
+      update("noteBlock", note.id, { body }, { from: null });
+    await ana.write(note, edit("Launch July"));
+    await ben.attempt([edit("Launch June")], {
+      editedAt: backend.clock.now() - MINUTE,
+    });
+    expect(await ana.get("noteBlock", note.id)).toMatchObject({
+      bodyCiphertext: sealed("Launch July"),
+      replaced: [{ bodyCiphertext: sealed("Launch June") }],
+      editTimes: { body: backend.clock.now() },
+    });
+  });
+
   test("two people pressing Next move one topic", async () => {
     const topic = sample.topic(meeting);
     await ana.write(topic);
