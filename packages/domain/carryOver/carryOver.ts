@@ -1,4 +1,5 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
+import { createdIn } from "../change/createdIn";
 import type { RecordEdit, WorkingSet } from "../change/workingSet";
 import type { Meeting } from "../meeting/meetingSchema";
 import { routeOf } from "./itemRoute";
@@ -62,9 +63,7 @@ function wasJustCompleted({ status, removed, editTimes }: ActionItem): boolean {
 
 // Items belong to their meeting's series, also where it began to repeat after they were made.
 async function joinSeries(records: WorkingSet): Promise<void> {
-  const items = records
-    .editsOf("actionItem")
-    .flatMap(({ before, after }) => (!before && after) || []);
+  const items = createdIn(records, "actionItem");
   for (const { id, before, after } of records.editsOf("meeting")) {
     if (before && before.seriesId !== after?.seriesId) {
       items.push(...(await records.list("itemsOfMeeting", { key: id })));

@@ -1,6 +1,6 @@
 import { carryOver } from "../carryOver/carryOver";
 import { clearDeletedMeetings } from "../meeting/clearDeletedMeetings";
-import { alignNewOccurrences } from "../series/alignOccurrences";
+import { alignGenerated } from "../series/alignOccurrences";
 import type { WorkingSet } from "./workingSet";
 
 /**
@@ -8,7 +8,7 @@ import type { WorkingSet } from "./workingSet";
  * after each action, the server after each push, and the server's result stands.
  */
 export async function settle(records: WorkingSet): Promise<void> {
-  await alignNewOccurrences(records);
+  await alignGenerated(records);
   await clearDeletedMeetings(records);
   await carryOver(records);
 }

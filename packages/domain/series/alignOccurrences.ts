@@ -1,4 +1,5 @@
 import type { Change } from "../change/change";
+import { createdIn } from "../change/createdIn";
 import type { WorkingSet } from "../change/workingSet";
 import type { Meeting } from "../meeting/meetingSchema";
 import { participantId } from "../people/participantSchema";
@@ -54,23 +55,30 @@ export async function alignFollowing(
   }
 }
 
-/** Corrects occurrences that a device generated before it knew of a change to their series. */
-export async function alignNewOccurrences(records: WorkingSet): Promise<void> {
-  const created = records
-    .editsOf("meeting")
-    .flatMap(({ before, after }) => (!before && after?.slot ? after : []));
-  const seriesIds = created.flatMap(({ seriesId }) => seriesId ?? []);
+/** Corrects what a device generated before it knew of a change to the series. */
+export async function alignGenerated(records: WorkingSet): Promise<void> {
+  const created = createdIn(records, "meeting");
+  const copies = [
+    ...createdIn(records, "participant"),
+    ...createdIn(records, "agendaTopic").filter((topic) => topic.seriesTopicId),
+  ];
+  const touched = await records.getMany("meeting", [
+    ...created.map(({ id }) => id),
+    ...copies.map(({ meetingId }) => meetingId),
+  ]);
+  const meetings = [...touched.values()];
+  const seriesIds = meetings.flatMap(({ seriesId }) => seriesId ?? []);
 
   for (const [key, series] of await records.getMany("series", seriesIds)) {
-    const meetings = created.filter(({ seriesId }) => seriesId === key);
+    const inSeries = ({ seriesId }: Meeting): boolean => seriesId === key;
     const sources = {
       series,
       invitees: await records.list("inviteesOfSeries", { key }),
       topics: await records.list("topicsOfSeries", { key }),
     };
-    await passOn(records, sources, meetings.filter(isWaiting));
-    const [firstSlot] = meetings.flatMap(({ slot }) => slot ?? []).sort();
-    await alignSchedule(records, series, firstSlot);
+    await passOn(records, sources, meetings.filter(inSeries).filter(isWaiting));
+    const slots = created.filter(inSeries).flatMap(({ slot }) => slot ?? []);
+    if (slots.length > 0) await alignSchedule(records, series, slots.sort()[0]);
   }
 }
 

@@ -1,8 +1,7 @@
 import { update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import type { Meeting } from "../meeting/meetingSchema";
-import { readOwnPersonIds } from "../people/identity";
-import { RuleError } from "../ruleError";
+import { requireOwnMeeting } from "../meeting/requireMeeting";
 import { addDays } from "../time/calendarDate";
 import { hasRule, placeOf, readWaiting } from "./occurrence";
 import { datesOf, joinRule, ruleParts, untilEndOf } from "./recurrence";
@@ -14,11 +13,8 @@ export async function deleteFollowing(
   editor: Editor,
   meetingId: string,
 ): Promise<void> {
-  const meeting = await editor.require("meeting", meetingId);
+  const meeting = await requireOwnMeeting(editor, meetingId);
   const series = await requireOwnSeries(editor, meeting);
-  const ownIds = await readOwnPersonIds(editor, editor.personId);
-  if (!ownIds.includes(meeting.creatorId)) throw new RuleError("notAllowed");
-
   const later = await readWaiting(editor, series.id, meeting.startAt + 1);
   await editor.change([
     ...endBefore(series, meeting),

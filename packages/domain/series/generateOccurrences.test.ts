@@ -160,3 +160,20 @@ test("days of an outdated rule go, unless a meeting was prepared on them", async
     "03-16T10:00",
   ]);
 });
+
+test("an outdated device cannot put a removed invitee into a week that exists", async () => {
+  const server = await openTestSeries();
+  const outdated = goOffline(server);
+  const week = await server.on("02-08");
+  await server.changeFollowing(week, [
+    update("participant", participantId(week, ben), { removed: true }),
+  ]);
+  for (const device of [server, outdated]) {
+    device.setClock("2027-02-08T08:00Z");
+    await device.generate();
+  }
+
+  await server.receive(outdated.changes);
+
+  expect(await server.people(await server.on("03-08"))).toEqual([ana]);
+});

@@ -26,10 +26,6 @@ export function timesOn(
   return { startAt, endAt: startAt + lengthMinutes * MINUTE };
 }
 
-export function lengthInMinutes({ startAt, endAt }: Meeting): number {
-  return Math.ceil((endAt - startAt) / MINUTE);
-}
-
 /** A meeting's place among the rule's dates, also where it has no slot. */
 export function placeOf(meeting: Meeting, { timeZone }: Series): string {
   return meeting.slot ?? dateAt(meeting.startAt, timeZone);

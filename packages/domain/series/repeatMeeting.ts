@@ -1,6 +1,7 @@
+import { readTopics } from "../agenda/agenda";
 import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
-import { readOwnPersonIds } from "../people/identity";
+import { requireOwnMeeting } from "../meeting/requireMeeting";
 import { derivedId } from "../record/derivedId";
 import { RuleError } from "../ruleError";
 import { generateOccurrences } from "./generateOccurrences";
@@ -17,14 +18,10 @@ export async function repeatMeeting(
   repeat: Repeat,
   timeZone: string,
 ): Promise<string> {
-  const meeting = await editor.require("meeting", meetingId);
-  const { title, creatorId } = meeting;
-  const ownIds = await readOwnPersonIds(editor, editor.personId);
-  if (meeting.deleted) throw new RuleError("meetingDeleted");
-  if (meeting.seriesId || !ownIds.includes(creatorId)) {
-    throw new RuleError("notAllowed");
-  }
+  const meeting = await requireOwnMeeting(editor, meetingId);
+  if (meeting.seriesId) throw new RuleError("notAllowed");
 
+  const { title, creatorId } = meeting;
   const seriesId = derivedId("series", meetingId);
   const schedule = scheduleOf(meeting, repeat, timeZone);
   const slot = firstDateOf(schedule);
@@ -35,7 +32,7 @@ export async function repeatMeeting(
       ? { slot, ...times }
       : { slot: times.startAt <= meeting.startAt ? slot : null };
   const people = await editor.list("participantsOfMeeting", { key: meetingId });
-  const topics = await editor.list("topicsOfMeeting", { key: meetingId });
+  const topics = await readTopics(editor, meetingId);
   const personIds = new Set([
     creatorId,
     ...people.flatMap(({ personId, removed }) => (removed ? [] : personId)),
@@ -56,20 +53,18 @@ export async function repeatMeeting(
       }),
     ),
     update("meeting", meetingId, { seriesId, ...place }),
-    ...topics
-      .filter(({ removed }) => !removed)
-      .flatMap(({ id, order, title, plannedMinutes }) => {
-        const seriesTopicId = derivedId("seriesTopic", id);
-        return [
-          create("seriesTopic", seriesTopicId, {
-            seriesId,
-            order,
-            title,
-            plannedMinutes,
-          }),
-          update("agendaTopic", id, { seriesTopicId }),
-        ];
-      }),
+    ...topics.flatMap(({ id, order, title, plannedMinutes }) => {
+      const seriesTopicId = derivedId("seriesTopic", id);
+      return [
+        create("seriesTopic", seriesTopicId, {
+          seriesId,
+          order,
+          title,
+          plannedMinutes,
+        }),
+        update("agendaTopic", id, { seriesTopicId }),
+      ];
+    }),
   ]);
   await generateOccurrences(editor, seriesId);
   return seriesId;

@@ -1,7 +1,8 @@
+import { scheduledMinutes } from "../agenda/agenda";
 import type { Meeting } from "../meeting/meetingSchema";
 import { RuleError } from "../ruleError";
 import { wallClockAt } from "../time/wallClock";
-import { lengthInMinutes, type Schedule } from "./occurrence";
+import type { Schedule } from "./occurrence";
 import { checkRepeat, type Repeat, toRecurrence } from "./repeat";
 
 /** The schedule that repeats a meeting at its time of day and length. */
@@ -15,6 +16,6 @@ export function scheduleOf(
   if (broken) throw new RuleError(broken);
   return {
     ...toRecurrence(repeat, start, timeZone),
-    lengthMinutes: lengthInMinutes(meeting),
+    lengthMinutes: scheduledMinutes(meeting),
   };
 }

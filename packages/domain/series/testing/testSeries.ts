@@ -1,15 +1,18 @@
 import { v7 } from "uuid";
 
+import { addItem, setItemDone } from "../../actionItem/itemCommands";
+import { addTopics } from "../../agenda/agendaCommands";
 import { readCarriedItems } from "../../carryOver/readCarriedItems";
 import { create, update, type Write } from "../../change/change";
 import { participantId } from "../../people/participantSchema";
 import { MINUTE } from "../../time/duration";
 import { instantAt, wallClockAt } from "../../time/wallClock";
+import { endMeeting } from "../../timer/endMeeting";
+import { startMeeting } from "../../timer/startMeeting";
 import { editFollowing } from "../editFollowing";
 import { generateOccurrences } from "../generateOccurrences";
 import { type Repeat, repeatEvery } from "../repeat";
 import { repeatMeeting } from "../repeatMeeting";
-import { editStandingAgenda } from "../standingAgenda";
 import { createTestStore, type TestStore } from "./testStore";
 
 export const ZONE = "Europe/Berlin";
@@ -92,80 +95,32 @@ export function driveSeries(store: TestStore, seriesId: string) {
       edit((editor) =>
         editFollowing(editor, id, () => editor.change(writes), repeat),
       ),
-    start: (id: string) =>
-      edit((editor) =>
-        editor.change([
-          update(
-            "meeting",
-            id,
-            {
-              status: "live",
-              startedAt: editor.now,
-              timer: {
-                topicId: null,
-                startedAt: editor.now,
-                bankedSeconds: 0,
-                paused: false,
-              },
-            },
-            { from: null },
-          ),
-        ]),
-      ),
-    end: (id: string) =>
-      edit((editor) =>
-        editor.change([
-          update("meeting", id, { status: "ended", endedAt: editor.now }),
-        ]),
-      ),
+    start: (id: string) => edit((editor) => startMeeting(editor, id)),
+    end: (id: string) => edit((editor) => endMeeting(editor, id)),
     async hold(id: string) {
       await this.start(id);
       await this.end(id);
     },
     remove: (id: string) => change(update("meeting", id, { deleted: true })),
     addTopic: (meetingId: string, title: string) =>
-      edit((editor) =>
-        editStandingAgenda(editor, meetingId, async () => {
-          const id = editor.newId();
-          const order = (
-            await editor.list("topicsOfMeeting", { key: meetingId })
-          ).length;
-          await editor.change([
-            create("agendaTopic", id, {
-              meetingId,
-              title,
-              order,
-              plannedMinutes: 5,
-            }),
-          ]);
-          return id;
-        }),
+      edit(async (editor) =>
+        String(
+          await addTopics(editor, meetingId, [{ title, plannedMinutes: 5 }]),
+        ),
       ),
     addItem: (meetingId: string, title: string) =>
-      edit(async (editor) => {
-        const id = editor.newId();
-        await editor.change([
-          create("actionItem", id, {
-            meetingId,
-            originMeetingId: meetingId,
-            meetingIds: [meetingId],
-            title,
-            ownerId: ben,
-            creatorId: ana,
-            createdAt: editor.now,
-            dueDate: "2027-02-12",
-          }),
-        ]);
-        return id;
-      }),
-    complete: (id: string) =>
       edit((editor) =>
-        editor.change([
-          update("actionItem", id, { status: "done", doneAt: editor.now }),
-        ]),
+        addItem(editor, {
+          meetingId,
+          topicId: null,
+          title,
+          ownerId: ben,
+          dueDate: "2027-02-12",
+        }),
       ),
-    reopen: (id: string) =>
-      change(update("actionItem", id, { status: "open", doneAt: null })),
+    complete: (id: string) =>
+      edit((editor) => setItemDone(editor, id, editor.now)),
+    reopen: (id: string) => edit((editor) => setItemDone(editor, id, null)),
     agenda: async (key: string) =>
       (await reader.list("topicsOfMeeting", { key })).flatMap(
         ({ title, removed }) => (removed ? [] : title),

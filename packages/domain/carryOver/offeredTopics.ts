@@ -1,4 +1,6 @@
+import { addTopics } from "../agenda/agendaCommands";
 import type { AgendaTopic } from "../agenda/agendaTopicSchema";
+import type { Editor } from "../change/editor";
 import type { Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
 import { readPreviousEnded } from "../series/neighbours";
@@ -29,4 +31,16 @@ export async function readOfferedTopics(
       !planned.has(title) &&
       !planned.has(seriesTopicId ?? title),
   );
+}
+
+/** Adds it to this agenda only, and only once. */
+export async function takeOfferedTopic(
+  editor: Editor,
+  meetingId: string,
+  topicId: string,
+): Promise<void> {
+  const meeting = await editor.require("meeting", meetingId);
+  const offered = await readOfferedTopics(editor, meeting, editor.now);
+  const taken = offered.filter(({ id }) => id === topicId);
+  await addTopics(editor, meetingId, taken, false);
 }

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { update } from "../change/change";
 import { openTestSeries } from "../series/testing/testSeries";
-import { readOfferedTopics } from "./readOfferedTopics";
+import { readOfferedTopics, takeOfferedTopic } from "./offeredTopics";
 
 test("the next agenda is offered what was parked or never reached, until it has it", async () => {
   const series = await openTestSeries();
@@ -20,7 +20,7 @@ test("the next agenda is offered what was parked or never reached, until it has 
   await series.start(first);
   const sales = await series.addTopic(first, "Sales");
   const hiring = await series.addTopic(first, "Hiring");
-  await series.addTopic(first, "Office");
+  const office = await series.addTopic(first, "Office");
   await series.change(
     update("agendaTopic", sales, { actualSeconds: 90 }),
     update("agendaTopic", hiring, { actualSeconds: 20, parked: true }),
@@ -31,7 +31,10 @@ test("the next agenda is offered what was parked or never reached, until it has 
   expect(await offeredTo(second)).toEqual(["Hiring", "Office"]);
   expect(await offeredTo(await series.on("02-15"))).toEqual([]);
 
-  await series.addTopic(second, "Office");
+  for (let tap = 0; tap < 2; tap++) {
+    await series.edit((editor) => takeOfferedTopic(editor, second, office));
+  }
+  expect(await series.agenda(second)).toEqual(["Standing", "Office"]);
   expect(await offeredTo(second)).toEqual(["Hiring"]);
   expect(await series.agenda(first)).toEqual([
     "Standing",
