@@ -6,17 +6,25 @@ import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";
 
-type Question = {
+export type Question = {
   title: string;
   body: string;
-  confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
 };
 
-type Confirm = (question: Question) => Promise<boolean>;
+/** Gives null if the user cancels. */
+type Choose = <Value>(
+  question: Question,
+  choices: readonly { value: Value; label: string }[],
+) => Promise<Value | null>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+type Asked = Question & {
+  buttons: { label: string; onPress(): void }[];
+  cancel(): void;
+};
+
+const ConfirmContext = createContext<Choose | null>(null);
 
 export function ConfirmProvider({
   children,
@@ -24,40 +32,53 @@ export function ConfirmProvider({
   children: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
-  const [asked, setAsked] = useState<
-    Question & { resolve(yes: boolean): void }
-  >();
-  const confirm = useCallback<Confirm>(
-    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
+  const [asked, setAsked] = useState<Asked>();
+  const choose = useCallback<Choose>(
+    (question, choices) =>
+      new Promise((resolve) => {
+        const answer: typeof resolve = (value) => {
+          setAsked(undefined);
+          resolve(value);
+        };
+        setAsked({
+          ...question,
+          buttons: choices.map(({ value, label }) => ({
+            label,
+            onPress: () => answer(value),
+          })),
+          cancel: () => answer(null),
+        });
+      }),
     [],
   );
-
-  function answer(yes: boolean): void {
-    setAsked(undefined);
-    asked?.resolve(yes);
-  }
+  const isYesOrNo = asked?.buttons.length === 1;
+  const calm = isYesOrNo ? "primary" : "secondary";
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={choose}>
       {children}
       {asked && (
         <Dialog
           title={asked.title}
-          onClose={() => answer(false)}
+          onClose={asked.cancel}
           footer={
             <>
-              <Button
-                variant="secondary"
-                className="grow"
-                label={asked.cancelLabel ?? t("cancel")}
-                onPress={() => answer(false)}
-              />
-              <Button
-                variant={asked.destructive ? "danger" : "primary"}
-                className="grow"
-                label={asked.confirmLabel}
-                onPress={() => answer(true)}
-              />
+              {isYesOrNo && (
+                <Button
+                  variant="secondary"
+                  className="grow"
+                  label={asked.cancelLabel ?? t("cancel")}
+                  onPress={asked.cancel}
+                />
+              )}
+              {asked.buttons.map((button) => (
+                <Button
+                  key={button.label}
+                  variant={asked.destructive ? "danger" : calm}
+                  className="grow"
+                  {...button}
+                />
+              ))}
             </>
           }
         >
@@ -68,8 +89,19 @@ export function ConfirmProvider({
   );
 }
 
-export function useConfirm(): Confirm {
+export function useChoose(): Choose {
   return useRequiredContext(ConfirmContext);
+}
+
+export function useConfirm(): (
+  question: Question & { confirmLabel: string },
+) => Promise<boolean> {
+  const choose = useChoose();
+  return useCallback(
+    async ({ confirmLabel: label, ...question }) =>
+      (await choose(question, [{ value: true, label }])) ?? false,
+    [choose],
+  );
 }
 
 export function useConfirmDiscard(): () => Promise<boolean> {

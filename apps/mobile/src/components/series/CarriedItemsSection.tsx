@@ -1,0 +1,40 @@
+import { readCarriedItems } from "@minutewell/domain/carryOver/readCarriedItems";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormats } from "../../contexts/FormatsContext";
+import { ListCard } from "../common/Card";
+import { Section } from "../common/Section";
+import { ItemRow } from "../items/ItemRow";
+import { useOccurrenceRead } from "./useOccurrenceRead";
+
+export function CarriedItemsSection({
+  meetingId,
+}: {
+  meetingId: string;
+}): ReactNode {
+  const { t } = useTranslation("series");
+  const { shortDate } = useFormats();
+  const carried = useOccurrenceRead(
+    "carriedItems",
+    meetingId,
+    readCarriedItems,
+  );
+  if (!carried?.length) return null;
+
+  return (
+    <Section title={t("carried.title", { count: carried.length })}>
+      <ListCard role="group" aria-label={t("carried.label")}>
+        {carried.map(({ item, origin }) => (
+          <ItemRow
+            key={item.id}
+            item={item}
+            caption={t("carried.from", {
+              date: shortDate(origin?.startAt ?? item.createdAt),
+            })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
