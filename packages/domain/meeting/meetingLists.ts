@@ -1,0 +1,67 @@
+import type { IndexQuery, RecordReader } from "../record/recordReader";
+import type { Meeting } from "./meetingSchema";
+
+export type MeetingPage = { meetings: Meeting[]; hasMore: boolean };
+
+/** The first meetings of several ranges of the status index, as one list by start. */
+async function readMerged(
+  reader: RecordReader,
+  ranges: (IndexQuery & { key: Meeting["status"] })[],
+  { limit, descending }: { limit: number; descending?: boolean },
+): Promise<MeetingPage> {
+  const lists = await Promise.all(
+    ranges.map((range) =>
+      reader.list("meetingsWithStatus", {
+        ...range,
+        descending,
+        limit: limit + 1,
+      }),
+    ),
+  );
+  const all = lists.flat();
+  all.sort((a, b) => (a.startAt - b.startAt) * (descending ? -1 : 1));
+  return { meetings: all.slice(0, limit), hasMore: all.length > limit };
+}
+
+/** Live meetings, and those from today on that have not begun. */
+export function readUpcoming(
+  reader: RecordReader,
+  startOfToday: number,
+  limit: number,
+): Promise<MeetingPage> {
+  return readMerged(
+    reader,
+    [{ key: "live" }, { key: "scheduled", from: startOfToday }],
+    { limit },
+  );
+}
+
+/** Ended meetings, and those from before today that were never held; the latest first. */
+export function readPast(
+  reader: RecordReader,
+  startOfToday: number,
+  limit: number,
+): Promise<MeetingPage> {
+  return readMerged(
+    reader,
+    [{ key: "ended" }, { key: "scheduled", before: startOfToday }],
+    { limit, descending: true },
+  );
+}
+
+/** Meetings that have begun or are due by this instant; the latest first. */
+export function readUpTo(
+  reader: RecordReader,
+  instant: number,
+  limit: number,
+): Promise<MeetingPage> {
+  return readMerged(
+    reader,
+    [
+      { key: "ended" },
+      { key: "live" },
+      { key: "scheduled", before: instant + 1 },
+    ],
+    { limit, descending: true },
+  );
+}
