@@ -5,6 +5,7 @@ export const limits = {
   shortestPassword: 8,
   passwordLength: 256,
   invitationsAtOnce: 100,
+  meetingHours: 24,
   topicMinutes: 240,
   topicsPerMeeting: 200,
   participantsPerMeeting: 500,

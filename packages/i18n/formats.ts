@@ -12,6 +12,10 @@ type DateOrInstant = string | number;
 export type Formats = {
   /** 10:45 */
   time(instant: number): string;
+  /** The same for `HH:mm`. */
+  timeOfDay(time: string): string;
+  /** Whether times are shown with AM and PM. */
+  twelveHours: boolean;
   /** 8 Feb */
   shortDate(value: DateOrInstant): string;
   /** Mon 8 Feb */
@@ -58,8 +62,13 @@ export function createFormats(settings: FormatSettings): Formats {
     clock.hourCycle = uses24HourClock ? "h23" : "h12";
   }
 
+  const timeOfDay = (time: string): string =>
+    dateWith(`2000-01-01T${time}:00Z`, clock);
+
   return {
     time: (instant) => dateWith(instant, clock),
+    timeOfDay,
+    twelveHours: timeOfDay("23:00").includes("11"),
     shortDate: (value) => nearDate(value, short),
     weekdayDate: (value) => nearDate(value, { weekday: "short", ...short }),
     longDate: (value) => nearDate(value, long),

@@ -52,8 +52,11 @@ export async function findOrCreatePerson(
 }
 
 /** Members keep their own details; a guest's are up to whoever added them. */
-export function canCorrect(person: Person, ownIds: readonly string[]): boolean {
-  return !person.userId && ownIds.includes(person.creatorId ?? "");
+export function canCorrect(
+  person: Person,
+  isMe: (personId: string) => boolean,
+): boolean {
+  return !person.userId && isMe(person.creatorId ?? "");
 }
 
 export async function correctGuest(
@@ -62,7 +65,8 @@ export async function correctGuest(
   { name, email }: Pick<Person, "name" | "email">,
 ): Promise<void> {
   const guest = await editor.require("person", personId);
-  if (!canCorrect(guest, await readOwnPersonIds(editor, editor.personId))) {
+  const ownIds = await readOwnPersonIds(editor, editor.personId);
+  if (!canCorrect(guest, (id) => ownIds.includes(id))) {
     throw new RuleError("notAllowed");
   }
   const moved = (emailSchema.safeParse(email).data ?? email) !== guest.email;
@@ -87,7 +91,10 @@ async function readGuestsByName(editor: Editor): Promise<Map<string, string>> {
   const ownIds = await readOwnPersonIds(editor, editor.personId);
   return new Map(
     (await editor.list("people"))
-      .filter((person) => !person.email && canCorrect(person, ownIds))
+      .filter(
+        (person) =>
+          !person.email && canCorrect(person, (id) => ownIds.includes(id)),
+      )
       .map(({ id, name }) => [nameKey(name), id]),
   );
 }

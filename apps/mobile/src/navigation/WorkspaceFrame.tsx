@@ -2,6 +2,7 @@ import { type Route, useNavigation } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
+import { MeetingsPane } from "../components/meetings/MeetingsPane";
 import { ReminderBar } from "../components/reminders/ReminderBar";
 import { SyncBars } from "../components/sync/SyncBars";
 import { ReturnBar } from "../components/timer/ReturnBar";
@@ -13,7 +14,9 @@ import { sectionOf } from "./sections";
 import { TabList } from "./TabList";
 
 /** The lists that stay beside their detail in a wide window. */
-const listPanes: Partial<Record<TabName, ComponentType>> = {};
+const listPanes: Partial<Record<TabName, ComponentType>> = {
+  Meetings: MeetingsPane,
+};
 
 type Props = { routes: readonly Route<string>[]; children: ReactNode };
 

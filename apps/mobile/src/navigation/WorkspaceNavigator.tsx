@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
 import { LivePage } from "../components/live/LivePage";
+import { MeetingPage } from "../components/meeting/MeetingPage";
+import { MeetingFormPage } from "../components/meetingForm/MeetingFormPage";
 import { MinutesPage } from "../components/minutes/MinutesPage";
 import type { Routes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -18,6 +20,8 @@ export function WorkspaceNavigator(): ReactNode {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Meeting" component={MeetingPage} />
+      <Stack.Screen name="MeetingForm" component={MeetingFormPage} />
       <Stack.Screen
         name="Live"
         component={LivePage}

@@ -25,6 +25,8 @@ export const workspaceLinking: LinkingOptions<Routes> = {
           Settings: { path: "settings", alias: ["invitation"] },
         },
       },
+      Meeting: "meetings/:meetingId",
+      MeetingForm: "plan/:meetingId?",
       Live: "meetings/:meetingId/live",
       Minutes: "meetings/:meetingId/minutes",
     },

@@ -16,7 +16,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Meeting: { meetingId: string };
   /** Without an id, a new meeting. */
-  MeetingForm: { meetingId?: string } | undefined;
+  MeetingForm: { meetingId?: string; focus?: "invitees" } | undefined;
   Live: { meetingId: string };
   Minutes: { meetingId: string };
 };

@@ -6,7 +6,10 @@ import {
 import type { Routes, TabName } from "./routes";
 
 /** The tab that a screen belongs to in a wide window. Other screens fill the window. */
-const sections: Partial<Record<keyof Routes, TabName>> = {};
+const sections: Partial<Record<keyof Routes, TabName>> = {
+  Meeting: "Meetings",
+  MeetingForm: "Meetings",
+};
 
 export function sectionOf(route: Route<string>): TabName | undefined {
   if (route.name !== "Tabs") return sections[route.name as keyof Routes];

@@ -11,6 +11,8 @@ type Props = TouchableProps & {
   label: string;
   tone?: TextTone;
   outlined?: boolean;
+  /** A quieter icon in the same target, for rows. */
+  small?: boolean;
 };
 
 export function IconButton({
@@ -18,6 +20,7 @@ export function IconButton({
   label,
   tone,
   outlined,
+  small,
   className,
   ...props
 }: Props): ReactNode {
@@ -31,7 +34,7 @@ export function IconButton({
       )}
       {...props}
     >
-      <Icon icon={icon} tone={tone} size={outlined ? 20 : 22} />
+      <Icon icon={icon} tone={tone} size={small ? 18 : outlined ? 20 : 22} />
     </Touchable>
   );
 }

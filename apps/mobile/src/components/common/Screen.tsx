@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode, RefObject } from "react";
+import { type ScrollView, View } from "react-native";
 
 import { useBottomInset } from "../../hooks/useBottomInset";
 import { ScrollArea } from "./ScrollArea";
@@ -11,6 +11,7 @@ type Props = {
   footer?: ReactNode;
   /** Off where the content scrolls itself, as a long list does; it then has no padding. */
   scrolls?: boolean;
+  scrollRef?: RefObject<ScrollView | null>;
   /** Uses all of a wide window rather than a readable column. */
   fullWidth?: boolean;
   children: ReactNode;
@@ -20,6 +21,7 @@ export function Screen({
   header,
   footer,
   scrolls = true,
+  scrollRef,
   fullWidth,
   children,
 }: Props): ReactNode {
@@ -31,7 +33,10 @@ export function Screen({
     >
       {header && <View className={clsx(column, "px-4")}>{header}</View>}
       {scrolls ? (
-        <ScrollArea contentContainerClassName={clsx(column, "grow px-4 pb-6")}>
+        <ScrollArea
+          ref={scrollRef}
+          contentContainerClassName={clsx(column, "grow px-4 pb-6")}
+        >
           {children}
         </ScrollArea>
       ) : (

@@ -4,7 +4,10 @@ import {
   ScrollView,
   type ScrollViewProps,
   TextInput,
+  type View,
 } from "react-native";
+
+import { FocusedPartContext } from "./KeepInView";
 
 // Leaves room for the field's error.
 const MARGIN = 40;
@@ -12,10 +15,16 @@ const MARGIN = 40;
 type Props = ScrollViewProps & { ref?: RefObject<ScrollView | null> };
 
 /** Scrolls, lets taps through an open keyboard, and keeps the focused field in view. */
-export function ScrollArea({ ref, onScroll, ...props }: Props): ReactNode {
+export function ScrollArea({
+  ref,
+  onScroll,
+  onContentSizeChange,
+  ...props
+}: Props): ReactNode {
   const ownRef = useRef<ScrollView>(null);
   const scroller = ref ?? ownRef;
   const offset = useRef(0);
+  const focusedPart = useRef<View>(null);
 
   useEffect(() => {
     const shown = Keyboard.addListener("keyboardDidShow", () => {
@@ -33,16 +42,37 @@ export function ScrollArea({ ref, onScroll, ...props }: Props): ReactNode {
     return () => shown.remove();
   }, [scroller]);
 
+  function revealFocusedPart(): void {
+    const area = scroller.current?.getNativeScrollRef();
+    focusedPart.current?.measureInWindow((_left, top, _partWidth, height) => {
+      area?.measureInWindow((_x, areaTop, _width, areaHeight) => {
+        const hidden = top - areaTop + Math.min(0, height - areaHeight);
+        if (hidden > 0) {
+          scroller.current?.scrollTo({
+            y: offset.current + hidden,
+            animated: false,
+          });
+        }
+      });
+    });
+  }
+
   return (
-    <ScrollView
-      ref={scroller}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
-      onScroll={(event) => {
-        offset.current = event.nativeEvent.contentOffset.y;
-        onScroll?.(event);
-      }}
-      {...props}
-    />
+    <FocusedPartContext value={focusedPart}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={(event) => {
+          offset.current = event.nativeEvent.contentOffset.y;
+          onScroll?.(event);
+        }}
+        onContentSizeChange={(width, height) => {
+          revealFocusedPart();
+          onContentSizeChange?.(width, height);
+        }}
+        {...props}
+      />
+    </FocusedPartContext>
   );
 }

@@ -16,6 +16,10 @@ export type TextFieldProps = TextInputProps & {
   label: string;
   /** Shows the label as the placeholder instead of above the field. */
   labelInside?: boolean;
+  /** Without a box of its own, for a field that is part of a row. */
+  bare?: boolean;
+  /** Keeps the line breaks of a paste, while Return still submits. */
+  takesLists?: boolean;
   hint?: string;
   /** A rule's code or a finished sentence. */
   error?: string;
@@ -29,6 +33,9 @@ export type TextFieldProps = TextInputProps & {
 export function TextField({
   label,
   labelInside,
+  bare,
+  takesLists,
+  multiline = takesLists,
   hint,
   error,
   trailing,
@@ -45,7 +52,7 @@ export function TextField({
 
   function handleKey(event: TextInputKeyPressEvent): void {
     onKeyPress?.(event);
-    if (onSubmit && props.multiline && isPlainEnter(event)) {
+    if (onSubmit && multiline && isPlainEnter(event)) {
       event.preventDefault();
       onSubmit();
     }
@@ -60,7 +67,8 @@ export function TextField({
       )}
       <View
         className={clsx(
-          "flex-row items-center rounded-[14px] border bg-card",
+          "flex-row items-center",
+          !bare && "rounded-[14px] border bg-card",
           error ? "border-red" : focused ? "border-accent" : "border-edge",
         )}
       >
@@ -71,11 +79,15 @@ export function TextField({
           placeholderTextColor={colors.muted}
           // Under 16 px, Safari zooms in on the focused field.
           className={clsx(
-            "max-h-40 min-h-[46px] w-0 grow px-3.5 py-3 text-[1rem] text-ink",
+            "max-h-40 min-h-[46px] w-0 grow py-3 text-[1rem] text-ink",
+            bare ? "px-0" : "px-3.5",
             inputClassName,
           )}
           blurOnSubmit={onSubmit ? false : undefined}
-          onSubmitEditing={() => props.multiline || onSubmit?.()}
+          multiline={multiline}
+          submitBehavior={takesLists ? "submit" : undefined}
+          {...(takesLists && Platform.OS === "web" && { rows: 1 })}
+          onSubmitEditing={() => (takesLists || !multiline) && onSubmit?.()}
           onKeyPress={handleKey}
           onFocus={(event) => {
             setFocused(true);

@@ -1,0 +1,73 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { editTopic } from "@minutewell/domain/agenda/agendaCommands";
+import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
+import { topicFormSchema } from "@minutewell/domain/agenda/topicForm";
+import { changedFields } from "@minutewell/domain/change/changedFields";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useCommand } from "../../hooks/useCommand";
+import { FormDialog } from "../common/FormDialog";
+import { FormField } from "../common/FormField";
+import { LengthChips } from "./LengthChips";
+
+const resolver = zodResolver(topicFormSchema);
+
+type Props = { topic: AgendaTopic; onClose(): void };
+
+export function TopicDialog({ topic, onClose }: Props): ReactNode {
+  const { t } = useTranslation("agenda");
+  const run = useCommand();
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver,
+    defaultValues: {
+      title: topic.title,
+      plannedMinutes: String(topic.plannedMinutes),
+    },
+  });
+  const minutes = useWatch({ control, name: "plannedMinutes" });
+
+  const save = handleSubmit(async (values) => {
+    const changes = changedFields(topic, values) ?? {};
+    if (await run((editor) => editTopic(editor, topic.id, changes))) onClose();
+  });
+
+  return (
+    <FormDialog
+      title={t("topic.edit")}
+      dirty={formState.isDirty}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="title"
+        label={t("topic.title")}
+        autoComplete="off"
+        autoFocus
+        onSubmit={save}
+      />
+      <FormField
+        control={control}
+        name="plannedMinutes"
+        label={t("topic.minutes")}
+        className="-mb-3"
+        autoComplete="off"
+        inputMode="numeric"
+        selectTextOnFocus
+        onSubmit={save}
+      />
+      <LengthChips
+        lengths={[5, 10, 15, 30]}
+        value={Number(minutes)}
+        onChange={(length) =>
+          setValue("plannedMinutes", String(length), {
+            shouldDirty: true,
+            shouldValidate: true,
+          })
+        }
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,54 @@
+import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import GripVertical from "lucide-react-native/icons/grip-vertical";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Sortable from "react-native-sortables";
+
+import { Badge } from "../common/Badge";
+import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+
+type Props = {
+  topic: AgendaTopic;
+  onEdit(topic: AgendaTopic): void;
+  onMenu(topic: AgendaTopic): void;
+};
+
+export function TopicRow({ topic, onEdit, onMenu }: Props): ReactNode {
+  const { t } = useTranslation(["agenda", "common"]);
+  const { title, parked, plannedMinutes } = topic;
+  const length = parked
+    ? t("topic.parked")
+    : t("common:minutes", { count: plannedMinutes });
+
+  return (
+    <View className="flex-row items-center border-b border-line bg-card">
+      <Sortable.Handle>
+        <View className="h-[52px] w-11 items-center justify-center">
+          <Icon icon={GripVertical} tone="muted" size={18} />
+        </View>
+      </Sortable.Handle>
+      <Touchable
+        aria-label={`${title}, ${length}`}
+        className="min-h-[52px] flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2.5"
+        onPress={() => onEdit(topic)}
+      >
+        <Text tone={parked ? "muted" : "ink"} className="min-w-[5.5rem] flex-1">
+          {title}
+        </Text>
+        <Badge label={length} />
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
+        tone="muted"
+        small
+        label={t("common:optionsFor", { name: title })}
+        onPress={() => onMenu(topic)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { useNavigation } from "@react-navigation/native";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MenuButton, type MenuItem } from "../common/Menu";
+import { useIsMe } from "../items/useIsMe";
+import { useDeleteMeeting } from "./useDeleteMeeting";
+
+type Props = {
+  meeting: Meeting;
+  /** A screen's own items, which come first. */
+  items?: readonly (MenuItem | false)[];
+};
+
+export function MeetingMenu({ meeting, items = [] }: Props): ReactNode {
+  const { t } = useTranslation("meetings");
+  const navigation = useNavigation();
+  const askToDelete = useDeleteMeeting(meeting);
+  const isMe = useIsMe();
+
+  return (
+    <MenuButton
+      title={meeting.title}
+      items={[
+        ...items,
+        {
+          label: t("form.editTitle"),
+          icon: Pencil,
+          onPress: () =>
+            navigation.navigate("MeetingForm", { meetingId: meeting.id }),
+        },
+        isMe(meeting.creatorId) && {
+          label: t("delete.action"),
+          icon: Trash,
+          destructive: true,
+          onPress: askToDelete,
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { type ScrollView, View } from "react-native";
+import { useAnimatedRef } from "react-native-reanimated";
+
+import { useFormats } from "../../contexts/FormatsContext";
+import type { PageProps } from "../../navigation/routes";
+import type { MeetingDetail } from "../../repositories/meetingRepository";
+import { AgendaSection } from "../agenda/AgendaSection";
+import { Screen } from "../common/Screen";
+import { BackHeader } from "../common/ScreenHeader";
+import { Text } from "../common/Text";
+import { AudienceRow } from "../people/AudienceRow";
+import { MainAction } from "./MainAction";
+import { MeetingMenu } from "./MeetingMenu";
+import { WithMeeting } from "./WithMeeting";
+
+export function MeetingPage({ route }: PageProps<"Meeting">): ReactNode {
+  const { meetingId } = route.params;
+  return <MeetingScreen key={meetingId} meetingId={meetingId} />;
+}
+
+/** At home beside the list, there is nothing to go back to. */
+type Place = { isHome?: boolean };
+
+export function MeetingScreen({
+  meetingId,
+  isHome,
+}: Place & { meetingId: string }): ReactNode {
+  return (
+    <WithMeeting meetingId={meetingId}>
+      {(detail) => <Detail {...detail} isHome={isHome} />}
+    </WithMeeting>
+  );
+}
+
+function Detail({
+  meeting,
+  topics,
+  people,
+  isHome,
+}: MeetingDetail & Place): ReactNode {
+  const { time, weekdayDate } = useFormats();
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const { title, startAt, endAt } = meeting;
+  const menu = <MeetingMenu meeting={meeting} />;
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        isHome ? (
+          <View className="-mx-2.5 items-end py-2">{menu}</View>
+        ) : (
+          <BackHeader>{menu}</BackHeader>
+        )
+      }
+      footer={<MainAction meeting={meeting} />}
+    >
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      <Text tone="muted" tabular className="pt-1">
+        {weekdayDate(startAt)} · {time(startAt)} – {time(endAt)}
+      </Text>
+      <AudienceRow meeting={meeting} people={people} />
+      <AgendaSection meeting={meeting} topics={topics} scrollRef={scrollRef} />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRecords } from "../../hooks/useRecords";
+import {
+  type MeetingDetail,
+  readMeetingDetail,
+} from "../../repositories/meetingRepository";
+import { EmptyState } from "../common/EmptyState";
+import { Loaded } from "../common/Loaded";
+import { Screen } from "../common/Screen";
+import { BackHeader } from "../common/ScreenHeader";
+
+type Props = {
+  meetingId: string;
+  children(detail: MeetingDetail): ReactNode;
+};
+
+/** The screen of a meeting that is loading, unreadable or gone; otherwise its children. */
+export function WithMeeting({ meetingId, children }: Props): ReactNode {
+  const { t } = useTranslation("meetings");
+  const query = useRecords(["meetingDetail", meetingId], (reader) =>
+    readMeetingDetail(reader, meetingId),
+  );
+  if (query.isSuccess && query.data) return children(query.data);
+  return (
+    <Screen
+      header={<BackHeader title={query.isPending ? "" : t("gone.header")} />}
+    >
+      <Loaded query={query}>
+        {() => (
+          <EmptyState
+            icon={CalendarX}
+            title={t("gone.title")}
+            body={t("gone.body")}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

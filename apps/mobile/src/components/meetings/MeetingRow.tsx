@@ -1,0 +1,63 @@
+import { scheduledMinutes } from "@minutewell/domain/agenda/agenda";
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useFormats } from "../../contexts/FormatsContext";
+import { useOpenDetail } from "../../navigation/ListPaneContext";
+import { Text } from "../common/Text";
+import { Touchable } from "../common/Touchable";
+import { MeetingStatus } from "./MeetingStatus";
+import { useMeetingSummary } from "./useMeetingSummary";
+import type { Period } from "./usePeriod";
+
+const screens = {
+  scheduled: "Meeting",
+  live: "Live",
+  ended: "Minutes",
+} as const;
+
+type Props = { meeting: Meeting; period: Period; isOpen: boolean };
+
+export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { time, twelveHours } = useFormats();
+  const { summary, agenda } = useMeetingSummary(meeting.id);
+  const open = useOpenDetail();
+
+  return (
+    <Touchable
+      aria-current={isOpen}
+      className={clsx(
+        "flex-row flex-wrap items-center gap-x-3 gap-y-1 px-3.5 py-3",
+        isOpen ? "bg-accent-tint" : "bg-card",
+      )}
+      onPress={() => open(screens[meeting.status], { meetingId: meeting.id })}
+    >
+      <View
+        className={clsx(
+          "self-start",
+          twelveHours ? "min-w-[4.5rem]" : "min-w-[3.25rem]",
+        )}
+      >
+        <Text variant="strong" tabular>
+          {time(meeting.startAt)}
+        </Text>
+        <Text variant="caption" tone="muted" tabular>
+          {t("minutes", { count: scheduledMinutes(meeting) })}
+        </Text>
+      </View>
+      <View className="min-w-[6rem] flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {meeting.title}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {agenda}
+        </Text>
+      </View>
+      <MeetingStatus meeting={meeting} period={period} summary={summary} />
+    </Touchable>
+  );
+}

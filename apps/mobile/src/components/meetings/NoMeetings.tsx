@@ -1,0 +1,32 @@
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import FileText from "lucide-react-native/icons/file-text";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "../common/EmptyState";
+import { Loaded } from "../common/Loaded";
+import { ScrollArea } from "../common/ScrollArea";
+import { useMeetingList } from "./useMeetingList";
+import type { Period } from "./usePeriod";
+
+export function NoMeetings({ period }: { period: Period }): ReactNode {
+  const { t } = useTranslation("meetings");
+  const { query } = useMeetingList("past");
+  return (
+    <Loaded query={query}>
+      {({ meetings }) => {
+        const isNewUser = period === "upcoming" && meetings.length === 0;
+        const state = isNewUser ? "first" : period;
+        return (
+          <ScrollArea contentContainerClassName="grow">
+            <EmptyState
+              icon={period === "past" ? FileText : CalendarPlus}
+              title={t(`empty.${state}.title`)}
+              body={t(`empty.${state}.body`)}
+            />
+          </ScrollArea>
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,23 @@
+import type { PersonChoice } from "@minutewell/domain/people/personCommands";
+import type { ReactNode } from "react";
+
+import { Avatar } from "../common/Avatar";
+import { ListRow, type ListRowProps } from "../common/ListRow";
+
+export function nameOf({ name, email }: PersonChoice): string {
+  return name ?? email ?? "";
+}
+
+type Props = Omit<ListRowProps, "title"> & { person: PersonChoice };
+
+export function PersonRow({ person, ...props }: Props): ReactNode {
+  const name = nameOf(person);
+  return (
+    <ListRow
+      title={name}
+      caption={person.email === name ? undefined : (person.email ?? undefined)}
+      leading={<Avatar name={name} />}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { matchPeople } from "@minutewell/domain/people/knownPeople";
+import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
+import { recognise } from "@minutewell/domain/people/personChoices";
+import type { PersonChoice } from "@minutewell/domain/people/personCommands";
+import type { Person } from "@minutewell/domain/people/personSchema";
+import { type RefObject, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
+
+import { useKnownPeople } from "./useKnownPeople";
+
+const MOST_SUGGESTIONS = 4;
+
+export type InviteeEntry = {
+  inputRef: RefObject<TextInput | null>;
+  text: string;
+  error: string | undefined;
+  /** Whom the text names as it stands. */
+  typed: PersonChoice[];
+  suggestions: Person[];
+  change(text: string): void;
+  pick(person: Person): Promise<unknown>;
+  /** False if something stays in the field to be corrected. */
+  addTyped(): Promise<boolean>;
+};
+
+/** The state of an "Invitees" field. `onAdd` says whether it took the people. */
+export function useInviteeEntry(
+  invitedIds: readonly (string | undefined)[],
+  onAdd: (choices: PersonChoice[]) => boolean | Promise<boolean>,
+): InviteeEntry {
+  const { t } = useTranslation("people");
+  const known = useKnownPeople();
+  const inputRef = useRef<TextInput>(null);
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string>();
+
+  // The field empties at once, so that the next name can follow; a failure puts the text back.
+  async function add(
+    choices: PersonChoice[],
+    from: string,
+    rest = "",
+  ): Promise<boolean> {
+    setText(rest);
+    const added = choices.length === 0 || (await onAdd(choices));
+    if (!added)
+      setText((since) => (since === rest ? from : `${from}\n${since}`));
+    return added;
+  }
+
+  async function addList(list: string): Promise<boolean> {
+    const { entries, invalid } = parseAddressList(list);
+    const [unread] = invalid;
+    if (!unread) setError(undefined);
+    else
+      setError(
+        unread.includes("@")
+          ? t("field.unread", { text: unread })
+          : "nameTooLong",
+      );
+    const added = await add(
+      recognise(entries, known),
+      list,
+      invalid.join("; "),
+    );
+    return added && !unread;
+  }
+
+  const suggestions = text.trim() === "" ? [] : matchPeople(known, text);
+  return {
+    inputRef,
+    text,
+    error,
+    typed: text === "" ? [] : recognise(parseAddressList(text).entries, known),
+    suggestions: suggestions
+      .filter(({ id }) => !invitedIds.includes(id))
+      .slice(0, MOST_SUGGESTIONS),
+    change(next) {
+      const isPastedList =
+        text === "" && parseAddressList(next).entries.length > 1;
+      setError(undefined);
+      if (isPastedList) void addList(next);
+      else setText(next);
+    },
+    pick(person) {
+      setError(undefined);
+      inputRef.current?.focus();
+      return add([person], text);
+    },
+    addTyped: () => addList(text),
+  };
+}

@@ -1,0 +1,60 @@
+import {
+  type Plan,
+  planOf,
+  readTopics,
+} from "@minutewell/domain/agenda/agenda";
+import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
+import { readCarriedItems } from "@minutewell/domain/carryOver/readCarriedItems";
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { readInvitees } from "@minutewell/domain/people/invitees";
+import type { Person } from "@minutewell/domain/people/personSchema";
+import type { RecordReader } from "@minutewell/domain/record/recordReader";
+
+export type MeetingDetail = {
+  meeting: Meeting;
+  topics: AgendaTopic[];
+  people: Person[];
+};
+
+export type MeetingSummary = { topics: number; carried: number; plan: Plan };
+
+export async function readMeetingPeople(
+  reader: RecordReader,
+  meetingId: string,
+): Promise<Person[]> {
+  return (await readInvitees(reader, meetingId)).map(({ person }) => person);
+}
+
+/** Null for a meeting that was deleted, or that this user may no longer see. */
+export async function readMeetingDetail(
+  reader: RecordReader,
+  meetingId: string,
+): Promise<MeetingDetail | null> {
+  const [meeting, topics, people] = await Promise.all([
+    reader.get("meeting", meetingId),
+    readTopics(reader, meetingId),
+    readMeetingPeople(reader, meetingId),
+  ]);
+  return meeting && !meeting.deleted ? { meeting, topics, people } : null;
+}
+
+export async function readMeetingSummary(
+  reader: RecordReader,
+  meetingId: string,
+  now: number,
+): Promise<MeetingSummary | null> {
+  const [meeting, topics] = await Promise.all([
+    reader.get("meeting", meetingId),
+    readTopics(reader, meetingId),
+  ]);
+  if (!meeting) return null;
+  const carried =
+    meeting.status === "ended"
+      ? []
+      : await readCarriedItems(reader, meeting, now);
+  return {
+    topics: topics.filter(({ parked }) => !parked).length,
+    carried: carried.length,
+    plan: planOf(meeting, topics),
+  };
+}
