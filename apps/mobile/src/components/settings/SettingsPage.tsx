@@ -5,6 +5,7 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 import { AccountSection } from "../account/AccountSection";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
+import { RemindersSection } from "../reminders/RemindersSection";
 import { SyncSection } from "../sync/SyncSection";
 import { ReceivedInvitations } from "../team/ReceivedInvitations";
 import { TeamSection } from "../team/TeamSection";
@@ -22,6 +23,7 @@ export function SettingsPage(): ReactNode {
       {account && <AccountSection />}
       {account && <TeamSection />}
       <SyncSection />
+      <RemindersSection />
       <ThemeSection />
       <DataSection />
     </Screen>
