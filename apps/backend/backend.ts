@@ -1,6 +1,7 @@
 import type { OpenAPIHono } from "@hono/zod-openapi";
 
 import type { Config } from "./config";
+import { adoptNames } from "./feature/account/adoptNames";
 import {
   type AccountFeatures,
   addAccountFeatures,
@@ -49,6 +50,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
   const api = createApi();
   addHealthRoute(api, ports.database);
   const accounts = addAccountFeatures(api, ports, config, sessions, roster);
+  records.onEdits(adoptNames);
   addDepartureRoutes(api, createDepartureUsecase(ports, records, roster));
   addSyncRoutes(api, {
     push: createPushUsecase(ports, records, relay),

@@ -6,6 +6,7 @@ import { SECOND } from "@minutewell/domain/time/duration";
 
 import { type Backend, createBackend } from "./backend";
 import type { Config } from "./config";
+import { checkMasterKey } from "./feature/company/checkMasterKey";
 import { startJobWorker } from "./infra/postgres/jobWorker";
 import { migrateDatabase } from "./infra/postgres/migrateDatabase";
 import type { BackendPorts } from "./port/backendPorts";
@@ -36,6 +37,7 @@ export async function startBackend(
 ): Promise<RunningBackend> {
   const { database, logger } = ports;
   await migrateDatabase(config.DATABASE_URL, logger);
+  await checkMasterKey(ports);
   const backend = createBackend(ports, config);
   const worker = await startJobWorker(
     config.DATABASE_URL,

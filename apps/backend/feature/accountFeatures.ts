@@ -59,7 +59,7 @@ export function addAccountFeatures(
 
   addSignInRoutes(api, createSignInUsecase(signIn));
   addProviderSignInRoutes(api, createProviderSignInUsecase(signIn, config));
-  addAccountRoutes(api, createAccountUsecase(ports, roster));
+  addAccountRoutes(api, createAccountUsecase(ports));
   addCompanyRoutes(api, companies);
   addInvitationRoutes(
     api,

@@ -29,3 +29,10 @@ test.each([
     mailer.send({ ...mail, to: "cleo@example.com" }),
   ).rejects.toMatchObject({ isPermanent });
 });
+
+test("a server that offers no TLS is not given the password", async () => {
+  const url = inbox.smtpUrl.replace("//", "//minutewell:secret@");
+  await expect(
+    createSmtpMailer(url, "minutewell@example.com").send(mail),
+  ).rejects.toThrow("STARTTLS");
+});

@@ -7,6 +7,8 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   // No pool: it would retry by itself, and only the job queue may.
   const transport = createTransport({
     url: smtpUrl,
+    // A password is never sent in the clear.
+    requireTLS: new URL(smtpUrl).password !== "",
     connectionTimeout: 8 * SECOND,
     greetingTimeout: 8 * SECOND,
     socketTimeout: 30 * SECOND,

@@ -18,7 +18,7 @@ export function createMemoryCompanies(store: MemoryStore): CompanyRepository {
   return {
     find: async (id) => companies.get(id),
     lock: async (id) => companies.get(id),
-    list: async () => companies.where(),
+    list: async (limit) => companies.where().slice(0, limit),
     insert: async (company) => companies.set(company.id, company),
     update: async (id, fields) => companies.update(id, fields),
     async delete(id) {

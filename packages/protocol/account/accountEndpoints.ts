@@ -1,4 +1,3 @@
-import { nameSchema } from "@minutewell/domain/record/fieldSchemas";
 import { z } from "zod";
 
 import { defineEndpoint } from "../endpoint";
@@ -19,11 +18,8 @@ export const readProfileEndpoint = defineEndpoint({
 export const updateProfileEndpoint = defineEndpoint({
   method: "patch",
   path: "/account",
-  summary: "Change the caller's name or time zone",
-  body: z
-    .object({ name: nameSchema, timeZone: timeZoneSchema })
-    .partial()
-    .refine(({ name, timeZone }) => name ?? timeZone),
+  summary: "Change the caller's time zone",
+  body: z.object({ timeZone: timeZoneSchema }),
   reply: profileSchema,
 });
 

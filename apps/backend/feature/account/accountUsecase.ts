@@ -2,21 +2,17 @@ import type { Profile } from "@minutewell/protocol/account/credentials";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
-import type { Roster } from "../roster/roster";
 import type { Caller } from "../session/caller";
 import { findByPassword, hashPassword, replacePassword } from "./passwords";
 import { profileOf } from "./profile";
 import { requireUser } from "./requireUser";
 import type { User } from "./userRepository";
 
-type Preferences = Partial<Pick<User, "name" | "timeZone" | "twoFactor">>;
+type Preferences = Partial<Pick<User, "timeZone" | "twoFactor">>;
 
 export type AccountUsecase = {
   read(caller: Caller): Promise<Profile>;
-  update(
-    caller: Caller,
-    fields: Omit<Preferences, "twoFactor">,
-  ): Promise<Profile>;
+  update(caller: Caller, fields: Pick<User, "timeZone">): Promise<Profile>;
   changePassword(caller: Caller, current: string, next: string): Promise<void>;
   setTwoFactor(
     caller: Caller,
@@ -25,10 +21,7 @@ export type AccountUsecase = {
   ): Promise<Profile>;
 };
 
-export function createAccountUsecase(
-  ports: BackendPorts,
-  roster: Roster,
-): AccountUsecase {
+export function createAccountUsecase(ports: BackendPorts): AccountUsecase {
   const { database } = ports;
 
   async function confirmPassword(user: User, password = ""): Promise<void> {
@@ -36,12 +29,9 @@ export function createAccountUsecase(
     if (!found) throw new ApiError("wrongPassword");
   }
 
-  function update(caller: Caller, fields: Preferences): Promise<Profile> {
-    return database.transaction(async (tx) => {
-      await tx.users.update(caller.userId, fields);
-      if (fields.name) await roster.publish(tx, caller.companyId);
-      return profileOf(await requireUser(tx, caller));
-    });
+  async function update(caller: Caller, fields: Preferences): Promise<Profile> {
+    await database.users.update(caller.userId, fields);
+    return profileOf(await requireUser(database, caller));
   }
 
   return {

@@ -9,7 +9,7 @@ export type CompanyRepository = {
   /** Like `find`, and makes other changes to the membership wait for this transaction. */
   lock(id: string): Promise<Company | undefined>;
   /** Oldest first. */
-  list(): Promise<Company[]>;
+  list(limit?: number): Promise<Company[]>;
   insert(company: Company): Promise<void>;
   update(id: string, fields: Partial<Company>): Promise<void>;
   delete(id: string): Promise<void>;
@@ -22,7 +22,10 @@ export function createCompanyRepository(db: Queries): CompanyRepository {
   return {
     find: async (id) => (await select(id))[0],
     lock: async (id) => (await select(id).for("no key update"))[0],
-    list: async () => db.select().from(companies).orderBy(companies.id),
+    async list(limit) {
+      const all = db.select().from(companies).orderBy(companies.id);
+      return limit ? all.limit(limit) : all;
+    },
     async insert(company) {
       await db.insert(companies).values(company);
     },

@@ -5,8 +5,8 @@ import {
 } from "@minutewell/dev/testing/sampleWrites";
 import { testBackends } from "@minutewell/dev/testing/testBackend";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
+import { update } from "@minutewell/domain/change/change";
 import { DAY } from "@minutewell/domain/time/duration";
-import { updateProfileEndpoint } from "@minutewell/protocol/account/accountEndpoints";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import { readStored } from "../sync/testing/expectedSight";
@@ -53,10 +53,8 @@ describe.each(testBackends)("on $name", ({ open }) => {
   });
 
   test("a member's new name reaches the team", async () => {
-    const joined = await gia.join(ana);
-    await joined.api.call(updateProfileEndpoint, {
-      body: { name: "Gia Conti" },
-    });
+    await gia.write(update("person", gia.personId, { name: "Gia Conti" }));
+    await gia.join(ana);
     expect(await ana.get("person", gia.personId)).toMatchObject({
       name: "Gia Conti",
     });

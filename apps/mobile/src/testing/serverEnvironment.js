@@ -1,13 +1,15 @@
 const { testEnvironment } = require("jest-expo/jest-preset");
 const { require: requireTypeScript } = require("tsx/cjs/api");
 
-/** Gives a test `openMemoryBackend`. The server is loaded by Node itself, outside the phone's sandbox. */
+/** Gives a test `openMemoryBackend` and `openFixedSignIn`. The server is loaded by Node itself, outside the phone's sandbox. */
 module.exports = class extends require(testEnvironment) {
   async setup() {
     await super.setup();
-    this.global.openMemoryBackend = requireTypeScript(
-      "@minutewell/dev/testing/testBackend",
-      __filename,
-    ).openMemoryBackend;
+    for (const name of ["testBackend", "fixedSignIn"]) {
+      Object.assign(
+        this.global,
+        requireTypeScript(`@minutewell/dev/testing/${name}`, __filename),
+      );
+    }
   }
 };

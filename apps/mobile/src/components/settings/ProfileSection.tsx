@@ -1,5 +1,4 @@
-import { update } from "@minutewell/domain/change/change";
-import { updateProfileEndpoint } from "@minutewell/protocol/account/accountEndpoints";
+import { renameSelf } from "@minutewell/domain/people/renameSelf";
 import Pencil from "lucide-react-native/icons/pencil";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -15,22 +14,13 @@ import { NameDialog } from "./NameDialog";
 
 export function ProfileSection(): ReactNode {
   const { t } = useTranslation("settings");
-  const { personId, account, replica } = useWorkspace();
+  const { personId, replica } = useWorkspace();
   const [editing, setEditing] = useState(false);
   const { data: me } = useRecords(
     ["ownPerson"],
     async (reader) => (await reader.get("person", personId)) ?? null,
   );
   if (!me) return null;
-
-  // An account's name is the server's, which copies it to the user's people.
-  function rename(body: { name: string }): Promise<unknown> {
-    return account
-      ? account.api.call(updateProfileEndpoint, { body })
-      : replica.edit((editor) =>
-          editor.change([update("person", personId, body)]),
-        );
-  }
 
   return (
     <Section title={t("profile.heading")}>
@@ -49,7 +39,9 @@ export function ProfileSection(): ReactNode {
           label={t("profile.name")}
           hint={t("profile.hint")}
           name={me.name}
-          onSave={rename}
+          onSave={({ name }) =>
+            replica.edit((editor) => renameSelf(editor, name))
+          }
           onClose={() => setEditing(false)}
         />
       )}

@@ -41,7 +41,6 @@ export function InviteField({ onInvite }: Props): ReactNode {
     <TextField
       label={t("invite.label")}
       hint={t("invite.hint")}
-      placeholder="name@example.com"
       // A one-line field would run a pasted column of addresses together.
       multiline
       inputMode="email"

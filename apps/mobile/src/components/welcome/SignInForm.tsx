@@ -101,7 +101,7 @@ function CodeFields({ flow: { step, form, submit } }: Props): ReactNode {
 
 function OtherErrands({ flow }: Props): ReactNode {
   const { t } = useTranslation(["welcome", "common"]);
-  const { step, errand, codeSentTo, begin } = flow;
+  const { step, codeSentTo, begin, back } = flow;
   const link = (label: string, onPress: () => unknown): ReactNode => (
     <Button variant="link" label={label} onPress={onPress} />
   );
@@ -110,8 +110,8 @@ function OtherErrands({ flow }: Props): ReactNode {
       {step === "signIn" && link(t("signUp.submit"), () => begin("signUp"))}
       {step === "signIn" && link(t("reset.title"), () => begin("reset"))}
       {(step === "signUp" || step === "reset") &&
-        link(t("signIn.instead"), () => begin("signIn"))}
-      {codeSentTo ? link(t("common:back"), () => begin(errand)) : null}
+        link(t("signIn.instead"), back)}
+      {codeSentTo ? link(t("common:back"), back) : null}
       {codeSentTo ? link(t("code.resend"), flow.resendCode) : null}
     </View>
   );

@@ -13,6 +13,7 @@ import { ServerDialog } from "./ServerDialog";
 import { SignInForm } from "./SignInForm";
 import { useServerUrl } from "./useServerUrl";
 import { type Admission, useSignIn } from "./useSignIn";
+import { useSystemBack } from "./useSystemBack";
 import { WelcomeFrame } from "./WelcomeFrame";
 
 type Props = {
@@ -35,9 +36,10 @@ export function SignInView({ invited, onAdmitted }: Props): ReactNode {
     askForServer: () => setChoosing(true),
     onAdmitted,
   });
+  const { step, codeSentTo } = flow;
+  useSystemBack(step === "signIn" ? signInPrompt?.cancel : flow.back);
   if (serverUrl === undefined) return null;
 
-  const { step, codeSentTo } = flow;
   const isFirstStep = step === "signIn" || step === "signUp";
   const serverLink = canChange && (
     <Touchable

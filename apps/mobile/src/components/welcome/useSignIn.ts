@@ -51,6 +51,7 @@ export type SignInFlow = {
   failures: { form?: string; provider?: string };
   busy: boolean;
   begin(errand: Errand): void;
+  back(): void;
   submit(): Promise<void>;
   resendCode(): Promise<void>;
   continueWith(provider: ProviderName): Promise<void>;
@@ -88,6 +89,17 @@ export function useSignIn(options: Options): SignInFlow {
     else setFailures({ form: message });
   }
 
+  function begin(next: Errand): void {
+    abandon();
+    form.reset({
+      ...form.getValues(),
+      ...(next === "reset" && { password: "" }),
+    });
+    setFailures({});
+    setAwaited(undefined);
+    setErrand(next);
+  }
+
   const sending = useSingleFlight(
     form.handleSubmit((values) => {
       const { timeZone } = ports.region.current();
@@ -108,17 +120,8 @@ export function useSignIn(options: Options): SignInFlow {
     failures,
     busy: sending.pending,
     submit: sending.run,
-
-    begin(next) {
-      abandon();
-      form.reset({
-        ...form.getValues(),
-        ...(next === "reset" && { password: "" }),
-      });
-      setFailures({});
-      setAwaited(undefined);
-      setErrand(next);
-    },
+    begin,
+    back: () => begin(awaited ? errand : "signIn"),
 
     resendCode: () =>
       attempt(

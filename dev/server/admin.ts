@@ -1,0 +1,4 @@
+import { devEnvironment } from "./devEnvironment";
+
+Object.assign(process.env, devEnvironment);
+await import("@minutewell/backend/admin");
