@@ -43,7 +43,7 @@ export function createActor(
     const inOwnRight = room
       ? await isIn(room)
       : (await audienceOf(view, entity, record)).has(userId);
-    if (inOwnRight || !canBeBorrowed(entity)) return inOwnRight;
+    if (inOwnRight || !canBeBorrowed(entity, record)) return inOwnRight;
     const found = await holders(entity, [record.id]);
     return found.get(record.id)?.has(userId) ?? false;
   }

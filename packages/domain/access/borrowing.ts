@@ -1,4 +1,5 @@
 import type { EntityName } from "../record/entityDefinition";
+import type { AnyRecord } from "../record/entityRegistry";
 import { idsIn, type Reference } from "../record/references";
 import { type Audience, audienceOf, NOBODY, without } from "./audience";
 import type { CompanyState } from "./companyState";
@@ -13,8 +14,12 @@ const lendingReferences: readonly Reference[] = [
 ];
 
 /** Whether more users may see it than do in their own right. A series brings its KPIs. */
-export function canBeBorrowed(entity: EntityName): boolean {
-  return entity === "person" || entity === "series" || entity === "kpi";
+export function canBeBorrowed(
+  entity: EntityName,
+  record: AnyRecord | undefined,
+): boolean {
+  if (entity === "person") return Boolean(record?.creatorId);
+  return entity === "series" || entity === "kpi";
 }
 
 /** Users who have gained a reason to see a record, and users who have lost one. */
@@ -55,16 +60,29 @@ async function shiftsOf(
   state: CompanyState,
   shifts: Shift[],
 ): Promise<Shift[]> {
-  const changed = changedReasons(target, shifts);
-  if (changed.size === 0) return [];
-  const ids = [...changed.keys()];
-  const inDoubt = [...changed].flatMap(([id, { gained, lost }]) =>
+  const reasons = changedReasons(target, shifts);
+  if (reasons.size === 0) return [];
+  const current = await state.records.getMany(target, reasons.keys());
+  const edits = new Map(
+    state.records.editsOf(target).map((edit) => [edit.id, edit]),
+  );
+  const changed = [...reasons]
+    .map(([id, { gained, lost }]) => {
+      const after = current.get(id);
+      const before = edits.has(id) ? edits.get(id)?.before : after;
+      return { id, before, after, gained, lost };
+    })
+    .filter(({ before, after }) => canBeBorrowed(target, after ?? before));
+  if (changed.length === 0) return [];
+
+  const inDoubt = changed.flatMap(({ id, gained, lost }) =>
     without(lost, gained).length > 0 ? id : [],
   );
-  const edits = new Map(state.records.editsOf(target).map((e) => [e.id, e]));
-  const [current, holders, ...stillNamed] = await Promise.all([
-    state.records.getMany(target, ids),
-    state.holders(target, ids),
+  const [holders, ...stillNamed] = await Promise.all([
+    state.holders(
+      target,
+      changed.map(({ id }) => id),
+    ),
     ...lendingReferences
       .filter((reference) => reference.target === target && inDoubt.length > 0)
       .map((reference) => state.holdersOfReferrers(reference, inDoubt)),
@@ -72,9 +90,7 @@ async function shiftsOf(
 
   const view = { companyId: state.companyId, reader: state.records };
   return Promise.all(
-    [...changed].map(async ([id, { gained, lost }]) => {
-      const after = current.get(id);
-      const before = edits.has(id) ? edits.get(id)?.before : after;
+    changed.map(async ({ id, before, after, gained, lost }) => {
       const was = holders.get(id) ?? NOBODY;
       const is = after
         ? new Set([

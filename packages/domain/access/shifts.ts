@@ -105,7 +105,9 @@ export async function findShifts(state: CompanyState): Promise<Shift[]> {
   const search = { state, earlier, later, affected };
 
   if (records.editsOf("company").length > 0) {
-    include(search, "person", await stored.list("people"));
+    const people = await stored.list("people");
+    const members = people.filter(({ creatorId }) => !creatorId);
+    include(search, "person", members);
   }
   const relinked = records
     .editsOf("person")

@@ -41,7 +41,9 @@ export async function saveState(
 
   const shifts = await findShifts(state);
   const own = deliveriesOf(
-    shifts.filter(({ entity }) => !canBeBorrowed(entity)),
+    shifts.filter(
+      ({ entity, before, after }) => !canBeBorrowed(entity, after ?? before),
+    ),
   );
   await Promise.all([
     tx.records.save(companyId, records.edits()),

@@ -21,3 +21,9 @@ test("beats while idle, until the reader leaves", async () => {
   stream.send("late", "ignored");
   expect(closed).toHaveBeenCalledOnce();
 });
+
+test("closes a stream that nobody reads", async () => {
+  const stream = createEventStream(1);
+  await new Promise(stream.onClose);
+  expect(await new Response(stream.body).text()).toBe(":\n\n");
+});

@@ -11,12 +11,13 @@ type EventStream = {
 /** Server-sent events that never make the sender wait for a slow reader. */
 export function createEventStream(heartbeat: number): EventStream {
   const closeListeners: (() => void)[] = [];
-  const beat = setInterval(() => write(":\n\n"), heartbeat).unref();
+  const pulse = setInterval(beat, heartbeat).unref();
   let queue: ReadableStreamDefaultController<Uint8Array> | null = null;
+  let writtenSinceBeat = 0;
 
   function release(): void {
     queue = null;
-    clearInterval(beat);
+    clearInterval(pulse);
     for (const listener of closeListeners.splice(0)) listener();
   }
 
@@ -25,9 +26,22 @@ export function createEventStream(heartbeat: number): EventStream {
     release();
   }
 
+  function unread(): number {
+    return MOST_UNREAD_BYTES - (queue?.desiredSize ?? 0);
+  }
+
   function write(text: string): void {
-    if ((queue?.desiredSize ?? 0) > 0) queue?.enqueue(Buffer.from(text));
+    const bytes = Buffer.from(text);
+    writtenSinceBeat += bytes.length;
+    if (unread() < MOST_UNREAD_BYTES) queue?.enqueue(bytes);
     else close();
+  }
+
+  // A device that left before its response began is noticed only by not reading.
+  function beat(): void {
+    if (unread() > writtenSinceBeat) close();
+    else write(":\n\n");
+    writtenSinceBeat = 0;
   }
 
   return {

@@ -57,7 +57,8 @@ export function createPushUsecase(
   ): Promise<Round> {
     const kept = caches.get(companyId);
     caches.delete(companyId);
-    const hoped = kept?.cache ?? createRecordCache();
+    let cache = kept?.cache ?? createRecordCache();
+    let state = openCompanyState(tx, companyId, cache);
     const now = clock.now();
     const changeKeys = pushes.flatMap(({ caller, changes }) =>
       changes.map(({ id }) => ({ userId: caller.userId, changeId: id })),
@@ -66,15 +67,15 @@ export function createPushUsecase(
     const [tick, receipts] = await Promise.all([
       tx.clocks.advance(companyId, now),
       tx.receipts.find(companyId, changeKeys),
-      preload(openCompanyState(tx, companyId, hoped).stored, pushes),
+      preload(state.stored, pushes),
     ]);
     if (!tick) throw new ApiError("conflict");
 
-    const isStale =
-      kept && (kept.stamp !== tick.previous || kept.epoch !== tick.epoch);
-    const cache = isStale ? createRecordCache() : hoped;
-    const state = openCompanyState(tx, companyId, cache);
-    if (isStale) await preload(state.stored, pushes);
+    if (kept && (kept.stamp !== tick.previous || kept.epoch !== tick.epoch)) {
+      cache = createRecordCache();
+      state = openCompanyState(tx, companyId, cache);
+      await preload(state.stored, pushes);
+    }
     return {
       state,
       cache,
