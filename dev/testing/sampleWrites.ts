@@ -131,6 +131,7 @@ export const sample = {
     }),
   value: (kpi: Named, meeting: Named) =>
     create("kpiValue", kpiValueId(kpi.id, meeting.id), {
+      meetingStartAt: START,
       kpiId: kpi.id,
       meetingId: meeting.id,
       value: "65.5",

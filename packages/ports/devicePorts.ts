@@ -2,6 +2,7 @@ import type { AppUpdates } from "./appUpdates";
 import type { Cipher } from "./cipher";
 import type { Clock } from "./clock";
 import type { CredentialStore } from "./credentialStore";
+import type { FileExporter } from "./fileExporter";
 import type { Foreground } from "./foreground";
 import type { Haptics } from "./haptics";
 import type { Ids } from "./ids";
@@ -25,6 +26,7 @@ export type DevicePorts = {
   credentials: CredentialStore;
   foreground: Foreground;
   haptics: Haptics;
+  fileExporter: FileExporter;
   ids: Ids;
   keyValues: KeyValueStore;
   network: Network;

@@ -99,6 +99,7 @@ CREATE TABLE "kpi_values" (
 	"edit_times" jsonb NOT NULL,
 	"kpi_id" uuid NOT NULL,
 	"meeting_id" uuid NOT NULL,
+	"meeting_start_at" bigint NOT NULL,
 	"value" text NOT NULL,
 	"band" "kpi_band" NOT NULL,
 	"removed" boolean NOT NULL,

@@ -1,6 +1,6 @@
 import { actionItemStatuses } from "@minutewell/domain/actionItem/actionItemSchema";
 import { attachmentKinds } from "@minutewell/domain/attachment/attachmentSchema";
-import { kpiBands } from "@minutewell/domain/kpi/kpiSchema";
+import { kpiBands } from "@minutewell/domain/kpi/kpiRules";
 import { noteKinds } from "@minutewell/domain/note/noteBlockSchema";
 import { sql } from "drizzle-orm";
 import {
@@ -127,6 +127,7 @@ export const kpiValues = pgTable(
     ...recordColumns,
     kpiId: uuid().notNull(),
     meetingId: uuid().notNull(),
+    meetingStartAt: instant().notNull(),
     value: text().notNull(),
     band: kpiBand().notNull(),
     removed: boolean().notNull(),

@@ -1,4 +1,4 @@
-import { kpiValueTypes } from "@minutewell/domain/kpi/kpiSchema";
+import { kpiValueTypes } from "@minutewell/domain/kpi/kpiRules";
 import { limits } from "@minutewell/domain/limits";
 import { meetingSources } from "@minutewell/domain/meeting/meetingSchema";
 import {

@@ -1,3 +1,4 @@
+import { checkKpiEdit } from "../kpi/checkKpiEdit";
 import type { EntityName } from "../record/entityDefinition";
 import {
   type AnyRecord,
@@ -50,7 +51,9 @@ export async function applyChange(
       : newRecord(write);
     if (!next) return "superseded";
 
-    const broken = check?.(next);
+    const broken =
+      check?.(next) ??
+      (await checkKpiEdit({ read, list: records.list }, entity, current, next));
     if (broken) throw new RuleError(broken);
     if (!current && partOf === "meeting" && entity !== "participant") {
       const meeting = await read("meeting", String(next.meetingId));

@@ -1,4 +1,5 @@
 import { carryOver } from "../carryOver/carryOver";
+import { alignKpiValues } from "../kpi/alignKpiValues";
 import { clearDeletedMeetings } from "../meeting/clearDeletedMeetings";
 import { alignGenerated } from "../series/alignOccurrences";
 import type { WorkingSet } from "./workingSet";
@@ -11,4 +12,5 @@ export async function settle(records: WorkingSet): Promise<void> {
   await alignGenerated(records);
   await clearDeletedMeetings(records);
   await carryOver(records);
+  await alignKpiValues(records);
 }

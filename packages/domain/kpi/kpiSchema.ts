@@ -6,11 +6,17 @@ import {
   countSchema,
   decimalSchema,
   idSchema,
+  instantSchema,
   nameSchema,
 } from "../record/fieldSchemas";
+import { failsWith } from "../ruleError";
+import { checkKpi, kpiBands, kpiValueTypes } from "./kpiRules";
 
-export const kpiValueTypes = ["number", "amount", "percent"] as const;
-export const kpiBands = ["red", "yellow", "green"] as const;
+export const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, failsWith("currencyRequired"));
 
 export const kpiEntity = defineEntity({
   fields: z.object({
@@ -18,10 +24,7 @@ export const kpiEntity = defineEntity({
     order: countSchema,
     name: nameSchema,
     valueType: z.enum(kpiValueTypes),
-    currency: z
-      .string()
-      .regex(/^[A-Z]{3}$/)
-      .nullable(),
+    currency: currencySchema.nullable(),
     yellowTarget: decimalSchema,
     greenTarget: decimalSchema,
     higherIsBetter: z.boolean(),
@@ -31,12 +34,15 @@ export const kpiEntity = defineEntity({
   references: { seriesId: "series" },
   partOf: "series",
   fixed: ["seriesId"],
+  check: checkKpi,
 });
 
 export const kpiValueEntity = defineEntity({
   fields: z.object({
     kpiId: idSchema,
     meetingId: idSchema,
+    /** A copy, so that a KPI's latest values are one range of an index. */
+    meetingStartAt: instantSchema,
     value: decimalSchema,
     band: z.enum(kpiBands),
     removed: z.boolean(),
@@ -49,6 +55,12 @@ export const kpiValueEntity = defineEntity({
 
 export type Kpi = Stored<typeof kpiEntity>;
 export type KpiValue = Stored<typeof kpiValueEntity>;
+
+/** What a user decides about a KPI. */
+export type KpiDefinition = Omit<
+  z.output<typeof kpiEntity.fields>,
+  "seriesId" | "order" | "archived"
+>;
 
 /** One value per KPI and meeting. */
 export function kpiValueId(kpiId: string, meetingId: string): string {

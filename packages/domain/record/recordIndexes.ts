@@ -22,7 +22,12 @@ export const recordIndexes = {
   topicsOfSeries: { entity: "seriesTopic", by: "seriesId", sort: "order" },
 
   kpisOfSeries: { entity: "kpi", by: "seriesId", sort: "order" },
-  valuesOfKpi: { entity: "kpiValue", by: "kpiId" },
+  valuesOfKpi: {
+    entity: "kpiValue",
+    by: "kpiId",
+    sort: "meetingStartAt",
+    where: { removed: [false] },
+  },
   valuesOfMeeting: { entity: "kpiValue", by: "meetingId" },
 
   meetingsWithStatus: {

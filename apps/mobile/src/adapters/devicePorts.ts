@@ -4,6 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAppUpdates } from "./appUpdates";
 import { createCipher } from "./cipher";
 import { createCredentialStore } from "./credentialStore";
+import { createFileExporter } from "./fileExporter";
 import { createForeground } from "./foreground";
 import { createHaptics } from "./haptics";
 import { createIds } from "./ids";
@@ -26,6 +27,7 @@ export function createDevicePorts(): DevicePorts {
     credentials: createCredentialStore(),
     foreground: createForeground(),
     haptics: createHaptics(),
+    fileExporter: createFileExporter(),
     ids: createIds(),
     keyValues: AsyncStorage,
     network: createNetwork(),

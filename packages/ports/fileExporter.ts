@@ -1,0 +1,12 @@
+export type ExportedFile = {
+  /** From `fileNameFor`. */
+  name: string;
+  mimeType: string;
+  /** Text is written as UTF-8. */
+  content: string | Uint8Array<ArrayBuffer>;
+};
+
+/** Hands a file to the user: the share sheet on a phone, a download in the browser. */
+export type FileExporter = {
+  offer(file: ExportedFile): Promise<void>;
+};
