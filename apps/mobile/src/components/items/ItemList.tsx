@@ -11,10 +11,10 @@ import { useRecords } from "../../hooks/useRecords";
 import { readListedItems } from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { CardSlice } from "../common/Card";
-import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
 import { ScrollArea } from "../common/ScrollArea";
 import { Section } from "../common/Section";
+import { NoRecords } from "../sync/NoRecords";
 import { LinkedItemRow } from "./LinkedItemRow";
 
 const PAGE_SIZE = 40;
@@ -45,7 +45,7 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
     const hint = status === "done" ? "doneHint" : side;
     return (
       <ScrollArea contentContainerClassName="grow">
-        <EmptyState
+        <NoRecords
           icon={CircleCheck}
           title={t(`empty.${status}`)}
           body={t(`empty.${otherId ? "filtered" : hint}`)}

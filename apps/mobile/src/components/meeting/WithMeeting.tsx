@@ -7,10 +7,10 @@ import {
   type MeetingDetail,
   readMeetingDetail,
 } from "../../repositories/meetingRepository";
-import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
+import { NoRecords } from "../sync/NoRecords";
 
 type Props = {
   meetingId: string;
@@ -30,7 +30,7 @@ export function WithMeeting({ meetingId, children }: Props): ReactNode {
     >
       <Loaded query={query}>
         {() => (
-          <EmptyState
+          <NoRecords
             icon={CalendarX}
             title={t("gone.title")}
             body={t("gone.body")}

@@ -3,9 +3,9 @@ import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
 import { ScrollArea } from "../common/ScrollArea";
+import { NoRecords } from "../sync/NoRecords";
 import { useMeetingList } from "./useMeetingList";
 import type { Period } from "./usePeriod";
 
@@ -19,7 +19,7 @@ export function NoMeetings({ period }: { period: Period }): ReactNode {
         const state = isNewUser ? "first" : period;
         return (
           <ScrollArea contentContainerClassName="grow">
-            <EmptyState
+            <NoRecords
               icon={period === "past" ? FileText : CalendarPlus}
               title={t(`empty.${state}.title`)}
               body={t(`empty.${state}.body`)}

@@ -11,7 +11,6 @@ import { View } from "react-native";
 import { useServerData } from "../../hooks/useServerData";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useSession } from "../../session/SessionProvider";
-import { useReadOnly } from "../../session/useSyncStatus";
 import { useAccount } from "../../session/WorkspaceContext";
 import { Section } from "../common/Section";
 import { showNotice } from "../common/toast";
@@ -21,7 +20,6 @@ export function ReceivedInvitations(): ReactNode {
   const { t } = useTranslation("account");
   const { signIn } = useSession();
   const account = useAccount();
-  const readOnly = useReadOnly();
   const showFailure = useShowFailure();
   const { data: invitations = [], refetch } = useServerData(
     receivedInvitationsEndpoint,
@@ -29,9 +27,13 @@ export function ReceivedInvitations(): ReactNode {
   if (invitations.length === 0) return null;
 
   async function accept(id: string): Promise<void> {
-    // Edits that an ended trial holds back go out after the move.
-    if (!(await account.sync.syncNow()) && !readOnly)
+    // Only what this device holds comes along. Edits that an ended trial
+    // holds back go out after the move.
+    await account.sync.syncNow();
+    const { step, problem } = account.sync.status.getState();
+    if (step || (problem && problem !== "trialExpired")) {
       throw new ApiError("unreachable");
+    }
     const joined = await account.api.call(acceptInvitationEndpoint, {
       params: { id },
     });
