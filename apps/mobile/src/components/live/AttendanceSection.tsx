@@ -1,0 +1,67 @@
+import { setAttendance } from "@minutewell/domain/attendance/attendance";
+import type { Invitee } from "@minutewell/domain/people/invitees";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCommand } from "../../hooks/useCommand";
+import { Button } from "../common/Button";
+import { ListCard } from "../common/Card";
+import { CheckRow } from "../common/CheckRow";
+import { Section } from "../common/Section";
+
+type Props = {
+  meetingId: string;
+  invitees: Invitee[];
+  /** In place of the count of those present. */
+  title?: string;
+};
+
+export function AttendanceSection({
+  meetingId,
+  invitees,
+  title,
+}: Props): ReactNode {
+  const { t } = useTranslation("live");
+  const run = useCommand();
+  const absentIds = invitees.flatMap(({ participant, person }) =>
+    participant.attended ? [] : person.id,
+  );
+  const total = invitees.length;
+
+  function mark(personIds: string[], attended: boolean): Promise<unknown> {
+    return run((editor) =>
+      setAttendance(editor, meetingId, personIds, attended),
+    );
+  }
+
+  return (
+    <Section
+      title={
+        title ??
+        t("people.heading", { present: total - absentIds.length, total })
+      }
+      trailing={
+        absentIds.length > 0 && (
+          <Button
+            variant="link"
+            className="-my-0.5"
+            label={t("people.everyone")}
+            onPress={() => mark(absentIds, true)}
+          />
+        )
+      }
+    >
+      <ListCard>
+        {invitees.map(({ participant, person }) => (
+          <CheckRow
+            key={person.id}
+            title={person.name}
+            caption={person.email ?? undefined}
+            checked={participant.attended}
+            onChange={(attended) => mark([person.id], attended)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

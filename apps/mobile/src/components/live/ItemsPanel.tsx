@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRecords } from "../../hooks/useRecords";
+import { readRaisedItems } from "../../repositories/liveRepository";
+import { ListCard } from "../common/Card";
+import { Loaded } from "../common/Loaded";
+import { Section } from "../common/Section";
+import { ItemRow } from "../items/ItemRow";
+import { PanelHint } from "./PanelHint";
+import type { PanelProps } from "./panel";
+
+export function ItemsPanel({ meeting }: PanelProps): ReactNode {
+  const { t } = useTranslation("live");
+  const query = useRecords(["raisedItems", meeting.id], (reader) =>
+    readRaisedItems(reader, meeting.id),
+  );
+  return (
+    <Section title={t("items.heading")}>
+      <Loaded query={query}>
+        {(items) =>
+          items.length === 0 ? (
+            <PanelHint text={t("items.empty")} />
+          ) : (
+            <ListCard>
+              {items.map((item) => (
+                <ItemRow key={item.id} item={item} />
+              ))}
+            </ListCard>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useGoBack } from "../../navigation/useGoBack";
+import { useReadOnly } from "../../session/useSyncStatus";
+import { Button } from "../common/Button";
+import { IconButton } from "../common/IconButton";
+import { Text } from "../common/Text";
+
+type Props = { meeting: Meeting; onEnd(): void; children: ReactNode };
+
+export function LiveHeader({ meeting, onEnd, children }: Props): ReactNode {
+  const { t } = useTranslation(["live", "common"]);
+  const readOnly = useReadOnly();
+  const goBack = useGoBack();
+  return (
+    <View className="min-h-16 flex-row items-center gap-1 py-2 pl-1.5 pr-4">
+      <IconButton
+        icon={ChevronDown}
+        label={t("common:back")}
+        onPress={goBack}
+      />
+      <Text variant="strong" level={1} numberOfLines={1} className="flex-1">
+        {meeting.title}
+      </Text>
+      {meeting.status === "live" && (
+        <>
+          {children}
+          <Button
+            variant="secondary"
+            className="ml-1 max-w-[55%]"
+            label={t("end")}
+            disabled={readOnly}
+            onPress={onEnd}
+          />
+        </>
+      )}
+    </View>
+  );
+}

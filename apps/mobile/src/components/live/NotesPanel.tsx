@@ -1,0 +1,23 @@
+import { readNotes } from "@minutewell/domain/note/readNotes";
+import type { ReactNode } from "react";
+
+import { useRecords } from "../../hooks/useRecords";
+import { readRaisedItems } from "../../repositories/liveRepository";
+import { Loaded } from "../common/Loaded";
+import { NoteStreamList } from "../notes/NoteStreamList";
+import type { PanelProps } from "./panel";
+
+export function NotesPanel({ meeting, position }: PanelProps): ReactNode {
+  const query = useRecords(["meetingEntries", meeting.id], async (reader) => {
+    const entries = await Promise.all([
+      readNotes(reader, meeting.id),
+      readRaisedItems(reader, meeting.id),
+    ]);
+    return entries.flat().sort((a, b) => a.createdAt - b.createdAt);
+  });
+  return (
+    <Loaded query={query}>
+      {(entries) => <NoteStreamList position={position} entries={entries} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,73 @@
+import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
+import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
+import { setNoteParked } from "@minutewell/domain/note/noteCommands";
+import { bringTopicBack } from "@minutewell/domain/timer/parkTopic";
+import CircleParking from "lucide-react-native/icons/circle-parking";
+import StickyNote from "lucide-react-native/icons/sticky-note";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCommand } from "../../hooks/useCommand";
+import { useRecords } from "../../hooks/useRecords";
+import { readParked } from "../../repositories/liveRepository";
+import { Button } from "../common/Button";
+import { ListCard } from "../common/Card";
+import { ListRow } from "../common/ListRow";
+import { Loaded } from "../common/Loaded";
+import { Section } from "../common/Section";
+import { excerptOf } from "../notes/excerptOf";
+import { PanelHint } from "./PanelHint";
+import type { PanelProps } from "./panel";
+
+export function ParkingPanel({ meeting }: PanelProps): ReactNode {
+  const { t } = useTranslation("live");
+  const query = useRecords(["parked", meeting.id], (reader) =>
+    readParked(reader, meeting.id),
+  );
+  return (
+    <Section title={t("panels.parking")}>
+      <Loaded query={query}>
+        {(parked) =>
+          parked.length === 0 ? (
+            <PanelHint text={t("parking.empty")} />
+          ) : (
+            <ListCard>
+              {parked.map((each) => (
+                <ParkedRow key={each.id} parked={each} />
+              ))}
+            </ListCard>
+          )
+        }
+      </Loaded>
+    </Section>
+  );
+}
+
+function ParkedRow({ parked }: { parked: AgendaTopic | NoteBlock }): ReactNode {
+  const { t } = useTranslation("live");
+  const run = useCommand();
+  const isTopic = "title" in parked;
+  return (
+    <ListRow
+      icon={isTopic ? CircleParking : StickyNote}
+      title={isTopic ? parked.title : parked.body}
+      trailing={
+        <Button
+          variant="link"
+          className="max-w-[40%]"
+          label={t("parking.bringBack")}
+          aria-label={t("parking.bringBackNamed", {
+            title: isTopic ? parked.title : excerptOf(parked),
+          })}
+          onPress={() =>
+            run((editor) =>
+              isTopic
+                ? bringTopicBack(editor, parked.id)
+                : setNoteParked(editor, parked.id, false),
+            )
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { setAttendance } from "@minutewell/domain/attendance/attendance";
+import { readInvitees } from "@minutewell/domain/people/invitees";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useRecords } from "../../hooks/useRecords";
+import { Loaded } from "../common/Loaded";
+import { InviteeEditor } from "../people/InviteeEditor";
+import { AttendanceSection } from "./AttendanceSection";
+import type { PanelProps } from "./panel";
+
+export function PeoplePanel({
+  meeting,
+}: Pick<PanelProps, "meeting">): ReactNode {
+  const { t } = useTranslation("live");
+  const query = useRecords(["invitees", meeting.id], (reader) =>
+    readInvitees(reader, meeting.id),
+  );
+  return (
+    <Loaded query={query}>
+      {(invitees) => (
+        <View className="gap-3">
+          <AttendanceSection meetingId={meeting.id} invitees={invitees} />
+          <InviteeEditor
+            meetingId={meeting.id}
+            label={t("people.add")}
+            onInvited={(editor, personIds) =>
+              setAttendance(editor, meeting.id, personIds, true)
+            }
+          />
+        </View>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { useStore } from "zustand";
+
+import { useIsWide } from "../../hooks/useIsWide";
+import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import { useDraft } from "../composer/useDraft";
+import type { Panel, PanelName } from "./panel";
+import { panels } from "./panels";
+
+const THREE_COLUMNS = 1024;
+// The heights below which the large timer would leave no room for notes.
+const ROOMY = 560;
+const ROOMY_WITH_CHIPS = 740;
+
+type LiveLayout = {
+  wide: boolean;
+  compactTimer: boolean;
+  tabs: Panel[];
+  left: Panel[];
+  right: Panel[];
+  /** On a phone, the panel that is shown in place of the notes. */
+  covering: Panel | undefined;
+  /** The keyboard is open for a field of that panel. */
+  composerHidden: boolean;
+  openPanel(name: PanelName): void;
+  revealNotes(): void;
+};
+
+export function useLiveLayout(meeting: Meeting): LiveLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const wide = useIsWide();
+  const typing = useKeyboardOpen();
+  const showsChips = useStore(
+    useDraft(meeting.id),
+    ({ kind }) => kind === "item",
+  );
+  const [open, setOpen] = useState<PanelName>("notes");
+
+  const shown = panels.filter(({ appliesTo }) => appliesTo?.(meeting) ?? true);
+  const left =
+    width < THREE_COLUMNS
+      ? []
+      : shown.filter(({ column }) => column === "left");
+  const covering = wide ? undefined : shown.find(({ name }) => name === open);
+  return {
+    wide,
+    compactTimer:
+      typing || height / fontScale < (showsChips ? ROOMY_WITH_CHIPS : ROOMY),
+    tabs: shown,
+    left,
+    right: wide ? shown.filter((panel) => !left.includes(panel)) : [],
+    covering,
+    composerHidden: typing && covering !== undefined,
+    openPanel: setOpen,
+    revealNotes: () => setOpen("notes"),
+  };
+}

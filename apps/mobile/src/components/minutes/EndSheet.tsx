@@ -1,0 +1,78 @@
+import type { TimerPosition } from "@minutewell/domain/timer/timerPosition";
+import PencilLine from "lucide-react-native/icons/pencil-line";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+
+import { useBottomInset } from "../../hooks/useBottomInset";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Loaded } from "../common/Loaded";
+import { Sheet } from "../common/Sheet";
+import { SwitchRow } from "../common/SwitchRow";
+import { useDraft } from "../composer/useDraft";
+import { EndSummary } from "./EndSummary";
+import { useEndSheet } from "./useEndSheet";
+
+type Props = { position: TimerPosition; onClose(): void };
+
+export function EndSheet({ position, onClose }: Props): ReactNode {
+  const { t } = useTranslation("minutes");
+  const { meeting } = position;
+  const { query, backdating, end } = useEndSheet(position);
+  const hasDraft = useStore(
+    useDraft(meeting.id),
+    ({ text }) => text.trim() !== "",
+  );
+
+  const warnings = (
+    <>
+      {hasDraft && (
+        <Banner
+          icon={PencilLine}
+          tone="amber"
+          message={t("end.draft")}
+          action={{ label: t("end.showDraft"), onPress: onClose }}
+        />
+      )}
+      {backdating && (
+        <Card>
+          <SwitchRow
+            title={t("end.atLastActivity")}
+            caption={backdating.time}
+            value={backdating.on}
+            onChange={backdating.set}
+          />
+        </Card>
+      )}
+    </>
+  );
+
+  return (
+    <Sheet label={t("end.title")} onClose={onClose}>
+      <View className="flex-1">
+        <Loaded query={query}>
+          {(minutes) =>
+            minutes && (
+              <EndSummary
+                minutes={minutes}
+                warnings={warnings}
+                onClose={onClose}
+              />
+            )
+          }
+        </Loaded>
+      </View>
+      <View
+        className="border-t border-line bg-card"
+        style={{ paddingBottom: useBottomInset() }}
+      >
+        <View className="gap-2.5 px-4 py-3">
+          <Button label={t("end.withoutSending")} onPress={end} />
+        </View>
+      </View>
+    </Sheet>
+  );
+}

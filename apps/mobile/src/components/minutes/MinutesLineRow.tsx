@@ -1,0 +1,80 @@
+import type {
+  MinutesLine,
+  MinutesSection,
+} from "@minutewell/i18n/minutes/wordedMinutes";
+import UserPen from "lucide-react-native/icons/user-pen";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "../common/Badge";
+import { IconButton } from "../common/IconButton";
+import { ListRow } from "../common/ListRow";
+import { Text } from "../common/Text";
+import { ItemRow } from "../items/ItemRow";
+import { NoteRow } from "../notes/NoteRow";
+
+type Props = {
+  kind: MinutesSection["kind"];
+  line: MinutesLine;
+  onCorrectAttendance(): void;
+};
+
+export function MinutesLineRow({
+  kind,
+  line,
+  onCorrectAttendance,
+}: Props): ReactNode {
+  const { t } = useTranslation("minutes");
+  const { text, detail, status, note, item, context } = line;
+  if (note)
+    return (
+      <NoteRow note={note} caption={context} unbadged={kind === "decisions"} />
+    );
+  if (item) return <ItemRow item={item} caption={context} />;
+  if (status) {
+    return (
+      <View className="min-h-[52px] flex-row flex-wrap content-center items-center gap-x-3 px-3.5 py-2.5">
+        <Text className="shrink grow basis-24">{text}</Text>
+        <Text variant="strong" tabular className="shrink">
+          {detail}
+        </Text>
+        <Badge {...status} className="min-w-16" />
+      </View>
+    );
+  }
+  return (
+    <ListRow
+      title={text}
+      caption={detail}
+      trailing={
+        kind === "attendees" && (
+          <IconButton
+            icon={UserPen}
+            tone="accent"
+            className="-mr-3"
+            label={t("correctAttendance")}
+            onPress={onCorrectAttendance}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function TopicHeading({
+  section,
+}: {
+  section: MinutesSection;
+}): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-baseline gap-x-3 bg-sunken px-3.5 py-2.5">
+      <Text variant="strong" level={3} className="shrink grow basis-32">
+        {section.heading}
+      </Text>
+      <Text variant="caption" tone="muted" tabular>
+        {section.detail}
+      </Text>
+    </View>
+  );
+}

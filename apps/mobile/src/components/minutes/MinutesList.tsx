@@ -1,0 +1,75 @@
+import type { Minutes } from "@minutewell/domain/minutes/readMinutes";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Badge } from "../common/Badge";
+import { CardSlice } from "../common/Card";
+import { Dialog } from "../common/Dialog";
+import { Section } from "../common/Section";
+import { Text } from "../common/Text";
+import { PeoplePanel } from "../live/PeoplePanel";
+import { MinutesLineRow, TopicHeading } from "./MinutesLineRow";
+import { type MinutesRow, minutesRows } from "./minutesRows";
+import { useWordedMinutes } from "./useMinutes";
+
+export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
+  const { t } = useTranslation("minutes");
+  const { title, when, outcome, sections } = useWordedMinutes(minutes);
+  const rows = useMemo(() => minutesRows(sections), [sections]);
+  const [correcting, setCorrecting] = useState(false);
+
+  function renderRow({ item: row }: { item: MinutesRow }): ReactElement {
+    const { kind, heading } = row.section;
+    if (row.type === "heading")
+      return (
+        <Section title={kind === "topic" ? t("sections.topic") : heading} />
+      );
+    return (
+      <CardSlice first={row.first} last={row.last}>
+        {row.type === "topic" ? (
+          <TopicHeading section={row.section} />
+        ) : (
+          <MinutesLineRow
+            kind={kind}
+            line={row.line}
+            onCorrectAttendance={() => setCorrecting(true)}
+          />
+        )}
+      </CardSlice>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        ListHeaderComponent={
+          <View className="gap-1">
+            <Text variant="title" level={2}>
+              {title}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {when}
+            </Text>
+            <Badge {...outcome} className="mt-1.5 self-start" />
+          </View>
+        }
+      />
+      {correcting && (
+        <Dialog
+          title={t("correctAttendance")}
+          onClose={() => setCorrecting(false)}
+        >
+          <PeoplePanel meeting={minutes.meeting} />
+        </Dialog>
+      )}
+    </>
+  );
+}

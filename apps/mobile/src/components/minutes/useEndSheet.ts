@@ -1,0 +1,43 @@
+import type { Minutes } from "@minutewell/domain/minutes/readMinutes";
+import { SECOND } from "@minutewell/domain/time/duration";
+import { endMeeting } from "@minutewell/domain/timer/endMeeting";
+import type { TimerPosition } from "@minutewell/domain/timer/timerPosition";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { useCommand } from "../../hooks/useCommand";
+import { useTick } from "../../hooks/useTick";
+import { useWorkspace } from "../../session/WorkspaceContext";
+import { useForgottenSince } from "../timer/useForgottenSince";
+import { useMinutes } from "./useMinutes";
+import { useShowMinutes } from "./useShowMinutes";
+
+const STEP = 10 * SECOND;
+
+export function useEndSheet(position: TimerPosition): {
+  query: UseQueryResult<Minutes | null>;
+  /** Offered for a meeting that was left running. */
+  backdating: { time: string; on: boolean; set(on: boolean): void } | null;
+  end(): Promise<void>;
+} {
+  const { id, endAt } = position.meeting;
+  const run = useCommand();
+  const showMinutes = useShowMinutes(id);
+  const forgotten = useForgottenSince(position);
+  const [on, set] = useState(true);
+  const backdatedTo = on ? forgotten?.at : undefined;
+
+  // The preview follows the clock in steps, one of which falls where the meeting turns late.
+  const late = endAt + 1;
+  const now = useTick(useWorkspace().clock, STEP, late);
+  const stepped = late + Math.floor((now - late) / STEP) * STEP;
+
+  return {
+    query: useMinutes(id, backdatedTo ?? stepped),
+    backdating: forgotten && { time: forgotten.time, on, set },
+    async end() {
+      if (await run((editor) => endMeeting(editor, id, backdatedTo)))
+        showMinutes();
+    },
+  };
+}

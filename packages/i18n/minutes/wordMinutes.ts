@@ -1,0 +1,169 @@
+import { formatKpiValue } from "@minutewell/domain/kpi/kpiText";
+import type {
+  Minutes,
+  MinutesTopic,
+} from "@minutewell/domain/minutes/readMinutes";
+import type { AuthoredNote } from "@minutewell/domain/note/readNotes";
+import type { TFunction } from "i18next";
+
+import type { Formats } from "../formats";
+import type {
+  MinutesLine,
+  MinutesSection,
+  Status,
+  WordedMinutes,
+} from "./wordedMinutes";
+
+type Wording = {
+  t: TFunction<["minutes", "kpis"]>;
+  formats: Formats;
+  locale: string;
+};
+type Length = Pick<Minutes, "plannedMinutes" | "actualSeconds">;
+
+export function wordMinutes(minutes: Minutes, wording: Wording): WordedMinutes {
+  const { t, formats } = wording;
+  const { meeting, startedAt, endedAt, topics } = minutes;
+  const discussed = topics.filter(
+    ({ parked, notes }) => !parked || notes.length > 0,
+  );
+
+  function section(
+    kind: Exclude<MinutesSection["kind"], "topic">,
+    lines: MinutesLine[],
+    heading: string = t(`sections.${kind}`),
+  ): MinutesSection[] {
+    return lines.length > 0 ? [{ key: kind, kind, heading, lines }] : [];
+  }
+
+  function decisionLine(note: AuthoredNote): MinutesLine {
+    const context = topics.find(({ id }) => id === note.topicId)?.title;
+    return { ...noteLine(note), detail: context, context };
+  }
+
+  return {
+    title: meeting.title,
+    when: join(
+      formats.fullDate(startedAt),
+      `${formats.time(startedAt)} – ${formats.time(endedAt)}`,
+    ),
+    outcome: outcomeOf(minutes, wording),
+    sections: [
+      ...section("attendees", attendeeLines(minutes, wording)),
+      ...section("decisions", minutes.decisions.map(decisionLine)),
+      ...section("items", itemLines(minutes, wording)),
+      ...section("kpis", kpiLines(minutes, wording)),
+      ...discussed.map((topic) => topicSection(topic, wording)),
+      ...section(
+        "notes",
+        minutes.otherNotes.map(noteLine),
+        t(discussed.length > 0 ? "otherNotes" : "sections.notes"),
+      ),
+      ...section("parking", [
+        ...topics.flatMap(({ id, title, parked }) =>
+          parked ? { key: id, text: title } : [],
+        ),
+        ...minutes.parkedNotes.map(noteLine),
+      ]),
+      ...section(
+        "attachments",
+        minutes.attachments.map(({ id, fileName }) => ({
+          key: id,
+          text: fileName,
+        })),
+      ),
+    ],
+  };
+}
+
+function join(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+function noteLine(note: AuthoredNote): MinutesLine {
+  return { key: note.id, text: note.body, note };
+}
+
+function lengthOf(
+  { plannedMinutes, actualSeconds }: Length,
+  { t }: Wording,
+): string {
+  const actual = Math.round(actualSeconds / 60);
+  return t(actual > 0 ? "length" : "shortLength", {
+    actual,
+    planned: plannedMinutes,
+  });
+}
+
+function outcomeOf(minutes: Minutes, wording: Wording): Status {
+  const { onTime, actualSeconds, plannedMinutes } = minutes;
+  const { t } = wording;
+  // Without the reason, "Ran over · 40 of 45 min" would read as a mistake.
+  const startedLate = !onTime && actualSeconds < plannedMinutes * 60;
+  return {
+    label: join(
+      t(onTime ? "onTime" : "ranOver"),
+      startedLate && t("startedLate"),
+      lengthOf(minutes, wording),
+    ),
+    tone: onTime ? "green" : "amber",
+  };
+}
+
+function topicSection(topic: MinutesTopic, wording: Wording): MinutesSection {
+  const { t } = wording;
+  return {
+    key: topic.id,
+    kind: "topic",
+    heading: topic.title,
+    detail: topic.reached
+      ? join(topic.parked && t("parked"), lengthOf(topic, wording))
+      : t("notReached"),
+    lines: topic.notes.map(noteLine),
+  };
+}
+
+function attendeeLines({ invitees }: Minutes, { t }: Wording): MinutesLine[] {
+  const [present, names] = [true, false].map((attended) =>
+    invitees
+      .filter(({ participant }) => participant.attended === attended)
+      .map(({ person }) => person.name)
+      .join(", "),
+  );
+  return [
+    {
+      key: "present",
+      text: present || t("noAttendees"),
+      detail: names ? t("absent", { names }) : undefined,
+    },
+  ];
+}
+
+function itemLines(
+  { items, meeting }: Minutes,
+  { t, formats }: Wording,
+): MinutesLine[] {
+  return items.map((item) => {
+    const context = join(item.originMeetingId !== meeting.id && t("carriedIn"));
+    const due = t("due", { date: formats.shortDate(item.dueDate) });
+    const detail = join(
+      item.ownerName,
+      due,
+      context,
+      item.status === "done" && t("done"),
+    );
+    return { key: item.id, text: item.title, detail, context, item };
+  });
+}
+
+function kpiLines({ kpis }: Minutes, { t, locale }: Wording): MinutesLine[] {
+  return kpis.map(({ kpi, value, band }) => ({
+    key: kpi.id,
+    text: kpi.name,
+    detail: formatKpiValue(kpi, value, locale),
+    status: {
+      label: t(`kpis:bands.${band}`),
+      tone: band === "yellow" ? "amber" : band,
+    },
+  }));
+}
