@@ -1,6 +1,7 @@
 import { isTrialEnding, TRIAL_DAYS } from "@minutewell/domain/company/trial";
 import { DAY } from "@minutewell/domain/time/duration";
 
+import { seedDemoCompany } from "../demo/seedDemoCompany";
 import { createTeam } from "./createTeam";
 import type { DevBackend } from "./devBackend";
 
@@ -15,7 +16,7 @@ export const testLogins = {
   "expired trial": { name: "Eli Novak", email: "eli@example.com" },
 };
 
-/** Creates the test logins once, and keeps the demo company's trial from running out. */
+/** Creates the test logins and the demo company once, and keeps its trial from running out. */
 export async function seedTestLogins(backend: DevBackend): Promise<void> {
   const { database, clock } = backend.ports;
   const { admin, teammate } = testLogins;
@@ -29,11 +30,15 @@ export async function seedTestLogins(backend: DevBackend): Promise<void> {
     return;
   }
 
-  await createTeam(backend, database, [
+  const team = await createTeam(backend, database, [
     admin,
     teammate,
     testLogins["two-factor"],
   ]);
+  await seedDemoCompany({ connection: { serverUrl: backend.url } }, team, {
+    now: clock.now(),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
   await createTeam(backend, database, [testLogins["expired trial"]], {
     name: "Lapsed & Co",
     trialEndsAt: clock.now() - DAY,
