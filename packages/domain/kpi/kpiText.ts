@@ -1,3 +1,5 @@
+import Big from "big.js";
+
 import { formatDecimal } from "../number/formatDecimal";
 import { type Reading, readDecimal } from "../number/readDecimal";
 import { checkRange, type KpiUnit } from "./kpiRules";
@@ -13,6 +15,22 @@ export function formatKpiValue(
   }
   const style = valueType === "percent" ? "percent" : "decimal";
   return formatDecimal(value, locale, { style });
+}
+
+/** `+$500`, or null if nothing changed. Percentages differ by points, not by percent. */
+export function formatKpiChange(
+  kpi: KpiUnit,
+  from: string,
+  to: string,
+  locale: string,
+): string | null {
+  const change = new Big(to).minus(from);
+  if (change.eq(0)) return null;
+  const figure =
+    kpi.valueType === "percent"
+      ? formatDecimal(change.toFixed(), locale)
+      : formatKpiValue(kpi, change.toFixed(), locale);
+  return change.gt(0) ? `+${figure}` : figure;
 }
 
 /** Reads a typed value or target. */

@@ -1,6 +1,8 @@
+import Big from "big.js";
+
 import { ANY_DIGIT, numberFormat } from "./notation";
 
-export type Unit =
+type Unit =
   { style: "decimal" | "percent" } | { style: "currency"; currency: string };
 
 /**
@@ -30,6 +32,17 @@ export function formatDecimal(
       const digit = digits.shift() ?? "0";
       return sample <= "9" ? digit : numberFormat(locale).format(Number(digit));
     });
+}
+
+const SCALES = ["", "k", "M", "B", "T"];
+
+/** To four digits, for an axis: `41.5k`. */
+export function abbreviateDecimal(decimal: string, locale: string): string {
+  const rounded = new Big(decimal).prec(4);
+  const scale =
+    rounded.e < 4 ? 0 : Math.min(Math.floor(rounded.e / 3), SCALES.length - 1);
+  const figure = rounded.div(1_000 ** scale).toFixed();
+  return formatDecimal(figure, locale) + SCALES[scale];
 }
 
 function usualPlaces(locale: string, unit: Unit): number {

@@ -16,9 +16,14 @@ export function numberFormat(
 }
 
 /** What a locale puts between thousands, and before the fraction. */
-export function marksOf(locale: string): { group: string; decimal: string } {
-  const marks = numberFormat(locale).format(10_000.5).replace(ANY_DIGIT, "");
-  return { group: marks.slice(0, -1), decimal: marks.slice(-1) };
+export function marksOf(
+  locale: string,
+  options?: Intl.NumberFormatOptions,
+): { group?: string; decimal?: string } {
+  const [, group, decimal] = numberFormat(locale, options)
+    .format(10_000.5)
+    .split(/\p{Nd}+/u);
+  return { group, decimal };
 }
 
 export function withoutDirectionMarks(text: string): string {
@@ -27,7 +32,7 @@ export function withoutDirectionMarks(text: string): string {
 
 /** The ways in which a currency is written, here and in English, longest first. */
 export function currencySigns(currency: string, locale: string): string[] {
-  const signs = [locale, "en"].flatMap((language) =>
+  const signs = [locale, "en", "en-GB"].flatMap((language) =>
     (["symbol", "narrowSymbol"] as const).map((currencyDisplay) =>
       numberFormat(language, {
         style: "currency",

@@ -15,6 +15,8 @@ export type Reading = { value: string } | { problem: RuleCode };
 const LONGEST_INPUT = 100;
 const FULL_WIDTH = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const CURRENCY_SIGN = /[A-Z]{0,2}\p{Sc}/u;
+const OTHER_CURRENCY = /\p{Sc}|[A-Z]{2}/u;
+const ONE_FIGURE = /^\D*\d[\d.,٫ ]*\D*$/;
 const SIGNED = /^(?:\+?([^()-]*)|-([^()-]*)|([^()-]*\d) ?-|\(([^()-]*)\))$/;
 const SCALED = /^([\d., ]*\d[.,]?) ?([kKM])?$/;
 // In threes, or in India's twos before the last three, with one kind of mark.
@@ -53,9 +55,13 @@ function fractionStart(figure: string, locale: string): number | null {
   if (at < 0 || figure.indexOf(mark) < at) return figure.length;
   if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(figure)) return at;
 
-  const { group, decimal } = marksOf(locale);
-  if (mark === group) return figure.length;
-  return mark === decimal ? at : null;
+  // Austria and Switzerland write money with other marks than numbers.
+  for (const style of ["decimal", "currency"] as const) {
+    const { group, decimal } = marksOf(locale, { style, currency: "EUR" });
+    if (mark === group) return figure.length;
+    if (mark === decimal) return at;
+  }
+  return null;
 }
 
 /**
@@ -73,11 +79,13 @@ export function readDecimal(
   if (/[\t\n\r]/.test(typed.trim())) return { problem: "notANumber" };
   const plain = plainSigns(typed);
   if (!plain) return { problem: "numberRequired" };
+  if (!ONE_FIGURE.test(plain)) return { problem: "notANumber" };
 
   const bare = currency
     ? withoutCurrency(plain, currencySigns(currency, locale))
     : plain.replace(CURRENCY_SIGN, "").replace(/[%٪]/, "");
-  if (currency && CURRENCY_SIGN.test(bare)) return { problem: "otherCurrency" };
+  if (currency && OTHER_CURRENCY.test(bare))
+    return { problem: "otherCurrency" };
 
   const [, positive, ...negative] = SIGNED.exec(bare.trim()) ?? [];
   const unsigned = (positive ?? negative.join("")).trim();

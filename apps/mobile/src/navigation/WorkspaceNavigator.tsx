@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { KpiPage } from "../components/kpis/detail/KpiPage";
+import { EditKpiPage } from "../components/kpis/form/EditKpiPage";
+import { NewKpiPage } from "../components/kpis/form/NewKpiPage";
+import { SeriesKpisPage } from "../components/kpis/SeriesKpisPage";
 import { LivePage } from "../components/live/LivePage";
 import { MeetingPage } from "../components/meeting/MeetingPage";
 import { MeetingFormPage } from "../components/meetingForm/MeetingFormPage";
@@ -28,6 +32,10 @@ export function WorkspaceNavigator(): ReactNode {
         options={{ animation: "slide_from_bottom" }}
       />
       <Stack.Screen name="Minutes" component={MinutesPage} />
+      <Stack.Screen name="SeriesKpis" component={SeriesKpisPage} />
+      <Stack.Screen name="NewKpi" component={NewKpiPage} />
+      <Stack.Screen name="Kpi" component={KpiPage} />
+      <Stack.Screen name="EditKpi" component={EditKpiPage} />
     </Stack.Navigator>
   );
 }

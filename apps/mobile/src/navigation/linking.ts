@@ -29,6 +29,10 @@ export const workspaceLinking: LinkingOptions<Routes> = {
       MeetingForm: "plan/:meetingId?",
       Live: "meetings/:meetingId/live",
       Minutes: "meetings/:meetingId/minutes",
+      SeriesKpis: "series/:seriesId",
+      NewKpi: "series/:seriesId/new-kpi",
+      Kpi: "kpis/:kpiId",
+      EditKpi: "kpis/:kpiId/edit",
     },
   },
 };

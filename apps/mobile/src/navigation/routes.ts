@@ -19,6 +19,10 @@ export type Routes = {
   MeetingForm: { meetingId?: string; focus?: "invitees" } | undefined;
   Live: { meetingId: string };
   Minutes: { meetingId: string };
+  SeriesKpis: { seriesId: string };
+  NewKpi: { seriesId: string };
+  Kpi: { kpiId: string };
+  EditKpi: { kpiId: string };
 };
 
 export type PageProps<Name extends keyof Routes> = NativeStackScreenProps<

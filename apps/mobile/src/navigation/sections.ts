@@ -9,6 +9,10 @@ import type { Routes, TabName } from "./routes";
 const sections: Partial<Record<keyof Routes, TabName>> = {
   Meeting: "Meetings",
   MeetingForm: "Meetings",
+  SeriesKpis: "Kpis",
+  NewKpi: "Kpis",
+  Kpi: "Kpis",
+  EditKpi: "Kpis",
 };
 
 export function sectionOf(route: Route<string>): TabName | undefined {

@@ -1,0 +1,93 @@
+import ChartLine from "lucide-react-native/icons/chart-line";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Download from "lucide-react-native/icons/download";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { PageProps } from "../../navigation/routes";
+import { ListCard } from "../common/Card";
+import { EmptyState } from "../common/EmptyState";
+import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
+import { ListRow } from "../common/ListRow";
+import { Screen } from "../common/Screen";
+import { BackHeader } from "../common/ScreenHeader";
+import { Section } from "../common/Section";
+import { Text } from "../common/Text";
+import { SeriesInsightsSection } from "../insights/SeriesInsightsSection";
+import { AddKpiButton } from "./AddKpiButton";
+import { LoadedPage } from "./LoadedPage";
+import { SeriesScores } from "./SeriesScores";
+import { useExportKpis } from "./useExportKpis";
+import { useSeriesKpis } from "./useKpis";
+
+export function SeriesKpisPage({
+  route,
+  navigation,
+}: PageProps<"SeriesKpis">): ReactNode {
+  const { t } = useTranslation("kpis");
+  const { seriesId } = route.params;
+  const exportKpis = useExportKpis();
+
+  return (
+    <LoadedPage query={useSeriesKpis(seriesId)}>
+      {({ series, active, archived, editable }) => (
+        <Screen
+          fullWidth
+          header={
+            <BackHeader>
+              {active.length + archived.length > 0 && (
+                <IconButton
+                  icon={Download}
+                  label={t("exportCsv")}
+                  onPress={() =>
+                    exportKpis(
+                      t("csv.fileName", { title: series.title }),
+                      series,
+                      [...active, ...archived],
+                    )
+                  }
+                />
+              )}
+            </BackHeader>
+          }
+        >
+          <Text variant="title" level={1}>
+            {series.title}
+          </Text>
+          {active.length > 0 ? (
+            <Section
+              title={t("panel.title")}
+              trailing={<AddKpiButton seriesId={seriesId} />}
+            >
+              <SeriesScores seriesId={seriesId} />
+            </Section>
+          ) : (
+            <EmptyState
+              icon={ChartLine}
+              title={t("noKpis.title")}
+              body={t(editable ? "noKpis.body" : "noKpis.guest")}
+            >
+              <AddKpiButton seriesId={seriesId} variant="primary" />
+            </EmptyState>
+          )}
+          {archived.length > 0 && (
+            <Section title={t("archivedHeading")}>
+              <ListCard>
+                {archived.map(({ id, name }) => (
+                  <ListRow
+                    key={id}
+                    title={name}
+                    trailing={<Icon icon={ChevronRight} tone="muted" />}
+                    onPress={() => navigation.navigate("Kpi", { kpiId: id })}
+                  />
+                ))}
+              </ListCard>
+            </Section>
+          )}
+          <SeriesInsightsSection seriesId={seriesId} />
+        </Screen>
+      )}
+    </LoadedPage>
+  );
+}
