@@ -11,7 +11,7 @@ import {
 import { create, update } from "@minutewell/domain/change/change";
 import { entityNames } from "@minutewell/domain/record/entityDefinition";
 import { v7 } from "uuid";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 
 const edits = {
   company: { trialEndsAt: 4_000_000_000_000 },
@@ -34,8 +34,8 @@ describe.each(testBackends)("on $name", ({ open }) => {
   let backend;
   beforeAll(async () => {
     backend = await open();
+    return backend.close;
   });
-  afterAll(() => backend.close());
 
   describe.each(["an admin who was not invited", "another company's user"])(
     "%s",

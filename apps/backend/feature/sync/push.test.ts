@@ -7,14 +7,7 @@ import {
 } from "@minutewell/dev/testing/testSyncClient";
 import { update } from "@minutewell/domain/change/change";
 import { DAY, HOUR, MINUTE } from "@minutewell/domain/time/duration";
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 describe.each(testBackends)("on $name", ({ open }) => {
   let backend;
@@ -23,8 +16,8 @@ describe.each(testBackends)("on $name", ({ open }) => {
   let meeting;
   beforeAll(async () => {
     backend = await open();
+    return backend.close;
   });
-  afterAll(() => backend.close());
   beforeEach(async () => {
     [ana, ben] = await createSyncTeam(backend, ["Ana", "Ben"]);
     meeting = sample.meeting(ana);

@@ -6,14 +6,7 @@ import {
 import { testBackends } from "@minutewell/dev/testing/testBackend";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { update } from "@minutewell/domain/change/change";
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  test,
-} from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 describe.each(testBackends)("on $name", ({ open }) => {
   let backend;
@@ -23,8 +16,8 @@ describe.each(testBackends)("on $name", ({ open }) => {
   let made;
   beforeAll(async () => {
     backend = await open();
+    return backend.close;
   });
-  afterAll(() => backend.close());
   beforeEach(async () => {
     [ana, ben, cleo] = await createSyncTeam(backend, ["Ana", "Ben", "Cleo"]);
     made = sampleOfEverything(ana);
