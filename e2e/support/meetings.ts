@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { button, field, heading } from "./controls";
+import { button, field, heading, radio } from "./controls";
 
 type MeetingInput = {
   title: string;
@@ -10,16 +10,19 @@ type MeetingInput = {
   date?: string;
   start?: string;
   length?: string | number;
+  /** The name of a chip, such as "Weekly". */
+  repeat?: string;
 };
 
 /** Opens "New meeting" from the list and fills it in, without saving. */
 export async function fillMeetingForm(page: Page, meeting: MeetingInput) {
-  const { title, date, start, length, invitees = [] } = meeting;
+  const { title, date, start, length, repeat, invitees = [] } = meeting;
   await button(page, "+ Meeting").click();
   const values = { Title: title, Date: date, Start: start, Length: length };
   for (const [name, value] of Object.entries(values)) {
     if (value !== undefined) await field(page, name).fill(String(value));
   }
+  if (repeat) await radio(page, repeat).click();
   for (const invitee of [invitees].flat()) {
     await field(page, "Invitees").fill(invitee);
     await field(page, "Invitees").press("Enter");

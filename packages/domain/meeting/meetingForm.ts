@@ -5,6 +5,8 @@ import { limits } from "../limits";
 import type { PersonChoice } from "../people/personCommands";
 import { titleSchema } from "../record/fieldSchemas";
 import { failsWith } from "../ruleError";
+import type { Repeat } from "../series/repeat";
+import { checkRepeat } from "../series/repeatRule";
 import { MINUTE } from "../time/duration";
 import { parseDuration } from "../time/parseDuration";
 import { instantAt, wallClockAt } from "../time/wallClock";
@@ -14,25 +16,30 @@ import type { Meeting } from "./meetingSchema";
 const USUAL_MINUTES = 30;
 
 /** Null stands for typed text that could not be read. */
-export const meetingFormSchema = z.object({
-  title: titleSchema,
-  date: z
-    .string()
-    .nullable()
-    .pipe(z.string(failsWith("dateInvalid"))),
-  start: z
-    .string()
-    .nullable()
-    .pipe(z.string(failsWith("timeInvalid"))),
-  minutes: z
-    .number()
-    .nullable()
-    .pipe(z.number(failsWith("lengthInvalid"))),
-  invitees: z
-    .array(z.custom<PersonChoice>())
-    // The creator takes one place.
-    .max(limits.participantsPerMeeting - 1, failsWith("tooManyParticipants")),
-});
+export const meetingFormSchema = z
+  .object({
+    title: titleSchema,
+    date: z
+      .string()
+      .nullable()
+      .pipe(z.string(failsWith("dateInvalid"))),
+    start: z
+      .string()
+      .nullable()
+      .pipe(z.string(failsWith("timeInvalid"))),
+    minutes: z
+      .number()
+      .nullable()
+      .pipe(z.number(failsWith("lengthInvalid"))),
+    invitees: z
+      .array(z.custom<PersonChoice>())
+      // The creator takes one place.
+      .max(limits.participantsPerMeeting - 1, failsWith("tooManyParticipants")),
+    repeat: z.custom<Repeat | null>(),
+  })
+  .refine(({ repeat, date }) => !repeat || !checkRepeat(repeat, date), {
+    path: ["repeat"],
+  });
 
 export type MeetingFormInput = z.input<typeof meetingFormSchema>;
 export type MeetingFormValues = z.output<typeof meetingFormSchema>;

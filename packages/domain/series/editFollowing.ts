@@ -4,7 +4,8 @@ import type { Meeting } from "../meeting/meetingSchema";
 import type { Participant } from "../people/participantSchema";
 import { generateOccurrences } from "./generateOccurrences";
 import { hasRule, placeOf } from "./occurrence";
-import { type Repeat, toRepeat } from "./repeat";
+import type { Repeat } from "./repeat";
+import { toRepeat } from "./repeatRule";
 import { reschedule } from "./reschedule";
 import { scheduleOf } from "./scheduleOf";
 import { type Series, seriesInviteeId } from "./seriesSchema";
@@ -52,12 +53,11 @@ async function passOnSchedule(
   after: Meeting,
   repeat: Repeat | null | undefined,
 ): Promise<void> {
-  if (!hasRule(series)) return;
-  const current = toRepeat(series, placeOf(before, series));
-  const wanted = repeat === undefined ? current : repeat;
   const moved =
     after.startAt !== before.startAt || after.endAt !== before.endAt;
-  if (!moved && JSON.stringify(wanted) === JSON.stringify(current)) return;
+  if (!hasRule(series) || (!moved && repeat === undefined)) return;
+  const wanted =
+    repeat === undefined ? toRepeat(series, placeOf(before, series)) : repeat;
   await reschedule(
     editor,
     series,

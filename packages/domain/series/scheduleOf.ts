@@ -3,7 +3,8 @@ import type { Meeting } from "../meeting/meetingSchema";
 import { RuleError } from "../ruleError";
 import { wallClockAt } from "../time/wallClock";
 import type { Schedule } from "./occurrence";
-import { checkRepeat, type Repeat, toRecurrence } from "./repeat";
+import type { Repeat } from "./repeat";
+import { checkRepeat, toRecurrence } from "./repeatRule";
 
 /** The schedule that repeats a meeting at its time of day and length. */
 export function scheduleOf(

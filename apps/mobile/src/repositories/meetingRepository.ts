@@ -10,10 +10,13 @@ import { readInvitees } from "@minutewell/domain/people/invitees";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 
+import { readSeriesView, type SeriesView } from "./seriesRepository";
+
 export type MeetingDetail = {
   meeting: Meeting;
   topics: AgendaTopic[];
   people: Person[];
+  seriesView: SeriesView | null;
 };
 
 export type MeetingSummary = { topics: number; carried: number; plan: Plan };
@@ -29,13 +32,17 @@ export async function readMeetingPeople(
 export async function readMeetingDetail(
   reader: RecordReader,
   meetingId: string,
+  personId: string,
 ): Promise<MeetingDetail | null> {
-  const [meeting, topics, people] = await Promise.all([
+  const [meeting, topics, people, seriesView] = await Promise.all([
     reader.get("meeting", meetingId),
     readTopics(reader, meetingId),
     readMeetingPeople(reader, meetingId),
+    readSeriesView(reader, meetingId, personId),
   ]);
-  return meeting && !meeting.deleted ? { meeting, topics, people } : null;
+  return meeting && !meeting.deleted
+    ? { meeting, topics, people, seriesView }
+    : null;
 }
 
 export async function readMeetingSummary(

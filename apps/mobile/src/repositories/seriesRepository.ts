@@ -1,6 +1,7 @@
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 import { hasRule, placeOf } from "@minutewell/domain/series/occurrence";
-import { type Repeat, toRepeat } from "@minutewell/domain/series/repeat";
+import type { Repeat } from "@minutewell/domain/series/repeat";
+import { toRepeat } from "@minutewell/domain/series/repeatRule";
 import type { Series } from "@minutewell/domain/series/seriesSchema";
 import {
   isStandingInvitee,

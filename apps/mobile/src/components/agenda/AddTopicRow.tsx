@@ -1,6 +1,6 @@
 import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
@@ -10,6 +10,8 @@ import { IconButton } from "../common/IconButton";
 import { KeepInView } from "../common/KeepInView";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
+import { RepeatSwitch } from "../series/RepeatSwitch";
+import { useSeriesView } from "../series/useSeriesView";
 import { useAddTopic } from "./useAddTopic";
 import { useProblemText } from "./useProblemText";
 
@@ -17,7 +19,12 @@ import { useProblemText } from "./useProblemText";
 export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
   const { t } = useTranslation("agenda");
   const titleRef = useRef<TextInput>(null);
-  const { text, minutes, problem, change, add } = useAddTopic(meetingId);
+  const { data: view } = useSeriesView(meetingId);
+  const [repeats, setRepeats] = useState<boolean>();
+  const { text, minutes, problem, change, add } = useAddTopic(
+    meetingId,
+    repeats,
+  );
   const error = useProblemText(text, problem);
   const wrongMinutes = problem?.code === "topicMinutesRange";
 
@@ -82,6 +89,15 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
           <FieldError error={error} />
         </View>
       ) : null}
+      {view?.reachesFollowing && (
+        <View className="border-t border-line">
+          <RepeatSwitch
+            forNewTopics
+            value={repeats ?? view.topicsRepeat}
+            onChange={setRepeats}
+          />
+        </View>
+      )}
     </KeepInView>
   );
 }

@@ -3,13 +3,17 @@ import { editTopic } from "@minutewell/domain/agenda/agendaCommands";
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import { topicFormSchema } from "@minutewell/domain/agenda/topicForm";
 import { changedFields } from "@minutewell/domain/change/changedFields";
-import type { ReactNode } from "react";
+import { setTopicRepeats } from "@minutewell/domain/series/standingAgenda";
+import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
+import { Card } from "../common/Card";
 import { FormDialog } from "../common/FormDialog";
 import { FormField } from "../common/FormField";
+import { RepeatSwitch } from "../series/RepeatSwitch";
+import { topicRepeats, useSeriesView } from "../series/useSeriesView";
 import { LengthChips } from "./LengthChips";
 
 const resolver = zodResolver(topicFormSchema);
@@ -26,17 +30,24 @@ export function TopicDialog({ topic, onClose }: Props): ReactNode {
       plannedMinutes: String(topic.plannedMinutes),
     },
   });
+  const { data: view } = useSeriesView(topic.meetingId);
+  const [switched, setSwitched] = useState(false);
+  const repeats = topicRepeats(topic, view) !== switched;
   const minutes = useWatch({ control, name: "plannedMinutes" });
 
   const save = handleSubmit(async (values) => {
     const changes = changedFields(topic, values) ?? {};
-    if (await run((editor) => editTopic(editor, topic.id, changes))) onClose();
+    const stored = await run(async (editor) => {
+      await editTopic(editor, topic.id, changes);
+      if (switched) await setTopicRepeats(editor, topic.id, repeats);
+    });
+    if (stored) onClose();
   });
 
   return (
     <FormDialog
       title={t("topic.edit")}
-      dirty={formState.isDirty}
+      dirty={formState.isDirty || switched}
       onSubmit={save}
       onClose={onClose}
     >
@@ -68,6 +79,14 @@ export function TopicDialog({ topic, onClose }: Props): ReactNode {
           })
         }
       />
+      {view?.reachesFollowing && (
+        <Card>
+          <RepeatSwitch
+            value={repeats}
+            onChange={() => setSwitched(!switched)}
+          />
+        </Card>
+      )}
     </FormDialog>
   );
 }

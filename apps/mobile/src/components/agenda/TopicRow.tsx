@@ -1,6 +1,7 @@
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
+import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +12,7 @@ import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { topicRepeats, useSeriesView } from "../series/useSeriesView";
 
 type Props = {
   topic: AgendaTopic;
@@ -19,7 +21,8 @@ type Props = {
 };
 
 export function TopicRow({ topic, onEdit, onMenu }: Props): ReactNode {
-  const { t } = useTranslation(["agenda", "common"]);
+  const { t } = useTranslation(["agenda", "common", "series"]);
+  const repeats = topicRepeats(topic, useSeriesView(topic.meetingId).data);
   const { title, parked, plannedMinutes } = topic;
   const length = parked
     ? t("topic.parked")
@@ -33,13 +36,16 @@ export function TopicRow({ topic, onEdit, onMenu }: Props): ReactNode {
         </View>
       </Sortable.Handle>
       <Touchable
-        aria-label={`${title}, ${length}`}
+        aria-label={[title, length, repeats && t("series:topic.repeats")]
+          .filter(Boolean)
+          .join(", ")}
         className="min-h-[52px] flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2.5"
         onPress={() => onEdit(topic)}
       >
         <Text tone={parked ? "muted" : "ink"} className="min-w-[5.5rem] flex-1">
           {title}
         </Text>
+        {repeats && <Icon icon={Repeat} tone="muted" size={14} />}
         <Badge label={length} />
       </Touchable>
       <IconButton

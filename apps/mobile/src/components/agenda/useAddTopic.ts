@@ -17,7 +17,10 @@ type Draft = {
 
 const BLANK: Draft = { text: "", minutes: String(DEFAULT_TOPIC_MINUTES) };
 
-export function useAddTopic(meetingId: string): Draft & {
+export function useAddTopic(
+  meetingId: string,
+  repeats?: boolean,
+): Draft & {
   change(part: Partial<Draft>): void;
   /** False if the draft needs correcting. */
   add(): boolean;
@@ -41,7 +44,7 @@ export function useAddTopic(meetingId: string): Draft & {
       // The field empties at once, so that the next topic can follow; a failure puts the text back.
       setDraft(problem ? { ...draft, problem } : BLANK);
       if (problem) return false;
-      void run((editor) => addTopics(editor, meetingId, topics)).then(
+      void run((editor) => addTopics(editor, meetingId, topics, repeats)).then(
         (stored) => stored ?? setDraft(putBack),
       );
       return true;

@@ -1,8 +1,4 @@
-import {
-  moveTopic,
-  removeTopic,
-  restoreTopic,
-} from "@minutewell/domain/agenda/agendaCommands";
+import { moveTopic } from "@minutewell/domain/agenda/agendaCommands";
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
@@ -12,6 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
 import type { MenuItem } from "../common/Menu";
+import { useRemoveTopic } from "./useRemoveTopic";
 
 const MOVES = [
   { name: "moveUp", icon: ArrowUp, step: -1 },
@@ -25,9 +22,10 @@ export function useTopicMenu(
 ): (topic: AgendaTopic) => MenuItem[] {
   const { t } = useTranslation(["agenda", "common"]);
   const run = useCommand();
+  const remove = useRemoveTopic();
 
   return (topic) => {
-    const { id, title } = topic;
+    const { id } = topic;
     const place = topics.findIndex((each) => each.id === id);
     return [
       { label: t("common:edit"), icon: Pencil, onPress: () => onEdit(topic) },
@@ -44,11 +42,7 @@ export function useTopicMenu(
         label: t("common:remove"),
         icon: Trash,
         destructive: true,
-        onPress: () =>
-          run((editor) => removeTopic(editor, id), {
-            message: t("topic.removed", { title }),
-            undo: () => (editor) => restoreTopic(editor, id),
-          }),
+        onPress: () => remove(topic),
       },
     ];
   };

@@ -10,6 +10,10 @@ import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
 import { Text } from "../common/Text";
 import { AudienceRow } from "../people/AudienceRow";
+import { CarriedItemsSection } from "../series/CarriedItemsSection";
+import { OfferedTopicsSection } from "../series/OfferedTopicsSection";
+import { PreviousMinutesLink } from "../series/PreviousMinutesLink";
+import { SeriesLink } from "../series/SeriesLink";
 import { MainAction } from "./MainAction";
 import { MeetingMenu } from "./MeetingMenu";
 import { WithMeeting } from "./WithMeeting";
@@ -37,6 +41,7 @@ function Detail({
   meeting,
   topics,
   people,
+  seriesView,
   isHome,
 }: MeetingDetail & Place): ReactNode {
   const { time, weekdayDate } = useFormats();
@@ -62,8 +67,12 @@ function Detail({
       <Text tone="muted" tabular className="pt-1">
         {weekdayDate(startAt)} · {time(startAt)} – {time(endAt)}
       </Text>
+      {seriesView && <SeriesLink meeting={meeting} view={seriesView} />}
       <AudienceRow meeting={meeting} people={people} />
       <AgendaSection meeting={meeting} topics={topics} scrollRef={scrollRef} />
+      <OfferedTopicsSection meetingId={meeting.id} />
+      <CarriedItemsSection meetingId={meeting.id} />
+      <PreviousMinutesLink meetingId={meeting.id} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import {
   type MeetingDetail,
   readMeetingDetail,
 } from "../../repositories/meetingRepository";
+import { useWorkspace } from "../../session/WorkspaceContext";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
@@ -20,8 +21,9 @@ type Props = {
 /** The screen of a meeting that is loading, unreadable or gone; otherwise its children. */
 export function WithMeeting({ meetingId, children }: Props): ReactNode {
   const { t } = useTranslation("meetings");
+  const { personId } = useWorkspace();
   const query = useRecords(["meetingDetail", meetingId], (reader) =>
-    readMeetingDetail(reader, meetingId),
+    readMeetingDetail(reader, meetingId, personId),
   );
   if (query.isSuccess && query.data) return children(query.data);
   return (

@@ -4,20 +4,24 @@ import {
 } from "@minutewell/domain/meeting/countContents";
 import { deleteMeeting } from "@minutewell/domain/meeting/meetingCommands";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { deleteFollowing } from "@minutewell/domain/series/deleteFollowing";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
+import { readSeriesView } from "../../repositories/seriesRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { useConfirm } from "../common/ConfirmProvider";
 import { showNotice } from "../common/toast";
+import { useAskScope } from "../series/useAskScope";
 
 const WHAT_GOES = ["topics", "notes", "files", "values"] as const;
 
 export function useDeleteMeeting({ id, title }: Meeting): () => Promise<void> {
-  const { t } = useTranslation("meetings");
+  const { t } = useTranslation(["meetings", "series"]);
   const navigation = useNavigation();
-  const { account } = useWorkspace();
+  const { account, personId } = useWorkspace();
+  const askScope = useAskScope();
   const confirm = useConfirm();
   const run = useCommand();
 
@@ -35,15 +39,29 @@ export function useDeleteMeeting({ id, title }: Meeting): () => Promise<void> {
   }
 
   return async () => {
-    const contents = await run((editor) => countContents(editor, id));
-    if (!contents) return;
-    const confirmed = await confirm({
+    const read = await run((editor) =>
+      Promise.all([
+        countContents(editor, id),
+        readSeriesView(editor, id, personId),
+      ]),
+    );
+    if (!read) return;
+    const [contents, view] = read.result;
+    const body = describe(contents);
+    const question = {
       title: t("delete.question", { title }),
-      body: describe(contents.result),
-      confirmLabel: t("delete.action"),
+      body,
       destructive: true,
-    });
-    if (confirmed && (await run((editor) => deleteMeeting(editor, id)))) {
+    };
+    const scope =
+      view?.reachesFollowing && view.repeat
+        ? await askScope({
+            ...question,
+            body: `${body}\n\n${t("series:scope.deleteBody")}`,
+          })
+        : await confirm({ ...question, confirmLabel: t("delete.action") });
+    const remove = scope === "following" ? deleteFollowing : deleteMeeting;
+    if (scope && (await run((editor) => remove(editor, id)))) {
       navigation.navigate("Tabs", undefined, { pop: true });
       showNotice(t("delete.done"));
     }

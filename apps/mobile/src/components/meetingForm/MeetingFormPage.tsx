@@ -11,6 +11,7 @@ import { BackHeader } from "../common/ScreenHeader";
 import { WithMeeting } from "../meeting/WithMeeting";
 import { InviteeField } from "../people/InviteeField";
 import { ChosenInvitees } from "./ChosenInvitees";
+import { MeetingRepeat } from "./MeetingRepeat";
 import { useMeetingForm } from "./useMeetingForm";
 import { WhenFields } from "./WhenFields";
 
@@ -50,6 +51,7 @@ function MeetingForm({ saved, focus }: Props): ReactNode {
           onSubmit={save}
         />
         <WhenFields control={control} />
+        <MeetingRepeat control={control} saved={saved} />
         <InviteeField entry={entry} autoFocus={focus === "invitees"} />
         <ChosenInvitees control={control} saved={saved} />
       </View>

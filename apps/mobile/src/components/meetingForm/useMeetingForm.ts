@@ -1,15 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
-  createMeeting,
-  editMeeting,
-} from "@minutewell/domain/meeting/meetingCommands";
-import {
-  editBetween,
   type MeetingFormInput,
   type MeetingFormValues,
   meetingFormSchema,
   suggestWhen,
-  timesOf,
   whenOf,
 } from "@minutewell/domain/meeting/meetingForm";
 import { withChoices } from "@minutewell/domain/people/personChoices";
@@ -18,13 +12,13 @@ import { useState } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 
 import { useFormats } from "../../contexts/FormatsContext";
-import { useCommand } from "../../hooks/useCommand";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useGoBack } from "../../navigation/useGoBack";
 import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import type { MeetingDetail } from "../../repositories/meetingRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { type InviteeEntry, useInviteeEntry } from "../people/useInviteeEntry";
+import { useStoreMeeting } from "./useStoreMeeting";
 
 export type MeetingControl = Control<
   MeetingFormInput,
@@ -44,7 +38,7 @@ export function useMeetingForm(saved: MeetingDetail | undefined): {
   const { clock, personId } = useWorkspace();
   const { timeZone } = useFormats();
   const goBack = useGoBack();
-  const run = useCommand();
+  const store = useStoreMeeting();
   const creatorId = saved?.meeting.creatorId ?? personId;
 
   const [initial] = useState<MeetingFormValues>(() => ({
@@ -53,6 +47,7 @@ export function useMeetingForm(saved: MeetingDetail | undefined): {
       ? whenOf(saved.meeting, timeZone)
       : suggestWhen(clock.now(), timeZone)),
     invitees: saved?.people.filter(({ id }) => id !== creatorId) ?? [],
+    repeat: saved?.seriesView?.repeat ?? null,
   }));
   const form = useForm({ resolver, defaultValues: initial });
   const { control } = form;
@@ -78,20 +73,17 @@ export function useMeetingForm(saved: MeetingDetail | undefined): {
   );
 
   async function create(values: MeetingFormValues): Promise<void> {
-    const { title, invitees } = values;
-    const created = await run((editor) =>
-      createMeeting(editor, { title, invitees, ...timesOf(values, timeZone) }),
-    );
-    if (!created) return;
+    const meetingId = await store.create(values);
+    if (!meetingId) return;
     allowLeaving();
-    navigation.dispatch(
-      StackActions.replace("Meeting", { meetingId: created.result }),
-    );
+    navigation.dispatch(StackActions.replace("Meeting", { meetingId }));
   }
 
-  async function edit(id: string, values: MeetingFormValues): Promise<void> {
-    const changes = editBetween(initial, values, timeZone);
-    if (!(await run((editor) => editMeeting(editor, id, changes)))) return;
+  async function edit(
+    detail: MeetingDetail,
+    values: MeetingFormValues,
+  ): Promise<void> {
+    if (!(await store.edit(detail, initial, values))) return;
     allowLeaving();
     goBack();
   }
@@ -101,7 +93,7 @@ export function useMeetingForm(saved: MeetingDetail | undefined): {
     const understood = await entry.addTyped();
     await form.handleSubmit(async (values) => {
       if (!understood) return entry.inputRef.current?.focus();
-      await (saved ? edit(saved.meeting.id, values) : create(values));
+      await (saved ? edit(saved, values) : create(values));
     })();
   });
 

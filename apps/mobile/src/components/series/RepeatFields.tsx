@@ -1,6 +1,4 @@
 import {
-  checkRepeat,
-  firstDateOfRepeat,
   frequencies,
   monthlyPatternOf,
   monthlyPatternsFor,
@@ -8,6 +6,10 @@ import {
   repeatEvery,
   weekdaysOf,
 } from "@minutewell/domain/series/repeat";
+import {
+  checkRepeat,
+  firstDateOfRepeat,
+} from "@minutewell/domain/series/repeatRule";
 import RepeatIcon from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,18 +25,18 @@ type Props<Value> = {
   value: Value;
   /** The day of the meeting, in the series' time zone. */
   date: string;
-  error?: string;
+
   onChange(value: Value): void;
 };
 
 export function RepeatFields({
   value,
   date,
-  error,
   onChange,
 }: Props<Repeat | null>): ReactNode {
   const { t } = useTranslation("series");
   const { describe } = useRepeatWords();
+  const error = (value && checkRepeat(value, date)) ?? undefined;
 
   return (
     <View className="gap-3">
@@ -66,7 +68,7 @@ export function RepeatFields({
             error={error}
             onChange={(end) => onChange({ ...value, end })}
           />
-          {!checkRepeat(value, date) && (
+          {!error && (
             <Banner
               icon={RepeatIcon}
               message={describe(value, date, firstDateOfRepeat(value, date))}

@@ -3,14 +3,8 @@ import { expect, test } from "vitest";
 
 import { addDays } from "../time/calendarDate";
 import { datesOf, firstDateOf } from "./recurrence";
-import {
-  checkRepeat,
-  frequencies,
-  type Repeat,
-  repeatEvery,
-  toRecurrence,
-  toRepeat,
-} from "./repeat";
+import { frequencies, type Repeat, repeatEvery } from "./repeat";
+import { checkRepeat, toRecurrence, toRepeat } from "./repeatRule";
 
 const weekly = repeatEvery("weekly");
 const monthly = repeatEvery("monthly");

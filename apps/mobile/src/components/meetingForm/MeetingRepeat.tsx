@@ -1,0 +1,38 @@
+import { hasRule } from "@minutewell/domain/series/occurrence";
+import { dateAt, instantAt } from "@minutewell/domain/time/wallClock";
+import type { ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+
+import { useFormats } from "../../contexts/FormatsContext";
+import type { MeetingDetail } from "../../repositories/meetingRepository";
+import { useOwnIds } from "../people/useOwnIds";
+import { RepeatFields } from "../series/RepeatFields";
+import type { MeetingControl } from "./useMeetingForm";
+
+function maySetRepeat(
+  { meeting, seriesView }: MeetingDetail,
+  ownIds: readonly string[],
+): boolean {
+  return seriesView
+    ? seriesView.reachesFollowing && hasRule(seriesView.series)
+    : !meeting.externalEventId && ownIds.includes(meeting.creatorId);
+}
+
+type Props = { control: MeetingControl; saved?: MeetingDetail };
+
+export function MeetingRepeat({ control, saved }: Props): ReactNode {
+  const { timeZone, today } = useFormats();
+  const ownIds = useOwnIds();
+  const { field } = useController({ control, name: "repeat" });
+  const [date, start] = useWatch({ control, name: ["date", "start"] });
+  if (saved && !maySetRepeat(saved, ownIds)) return null;
+
+  const startAt = instantAt(`${date ?? today}T${start ?? "12:00"}`, timeZone);
+  return (
+    <RepeatFields
+      value={field.value}
+      date={dateAt(startAt, saved?.seriesView?.series.timeZone ?? timeZone)}
+      onChange={field.onChange}
+    />
+  );
+}
