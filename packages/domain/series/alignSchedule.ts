@@ -21,16 +21,15 @@ export async function alignSchedule(
     key: series.id,
     from,
   });
-  const through = meetings.at(-1)?.slot;
-  if (!through) return;
-  const free = new Set(datesOf(series, { from, through }));
+  const claimed = new Set<string>();
 
   for (const meeting of meetings.sort((a, b) => claimOf(b) - claimOf(a))) {
     const { id, slot } = meeting;
     if (!slot || meeting.deleted) continue;
-    const keepsSlot = free.delete(slot);
+    const isFree = !claimed.has(slot);
+    claimed.add(slot);
     if (!isWaiting(meeting)) continue;
-    if (keepsSlot) {
+    if (isFree && datesOf(series, { from: slot, through: slot }).length > 0) {
       await inherit(
         records,
         "meeting",

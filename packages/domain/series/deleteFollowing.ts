@@ -25,13 +25,9 @@ export async function deleteFollowing(
 }
 
 function endBefore(series: Series, meeting: Meeting): Write[] {
+  if (!hasRule(series)) return [];
   const slot = placeOf(meeting, series);
-  if (
-    !hasRule(series) ||
-    datesOf(series, { from: slot, limit: 1 }).length === 0
-  ) {
-    return [];
-  }
+  if (datesOf(series, { from: slot, limit: 1 }).length === 0) return [];
   const recurrenceRule = joinRule({
     ...ruleParts(series.recurrenceRule),
     COUNT: undefined,

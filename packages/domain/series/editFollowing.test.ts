@@ -146,3 +146,17 @@ test("deleting this and following ends the series, also on an outdated device, a
     removed: false,
   });
 });
+
+test("a zone that this runtime does not know stops generation and nothing else", async () => {
+  const series = await openTestSeries();
+  await series.change(
+    update("series", series.seriesId, {
+      timeZone: "Mars/Olympus",
+      scheduleFrom: "2027-02-01",
+    }),
+  );
+  series.setClock("2027-02-20T08:00Z");
+  await series.generate();
+
+  expect(await series.meetings()).toHaveLength(5);
+});

@@ -2,15 +2,19 @@ import type { Meeting } from "../meeting/meetingSchema";
 import { derivedId } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { MINUTE } from "../time/duration";
-import { dateAt, instantAt } from "../time/wallClock";
+import { dateAt, instantAt, isTimeZone } from "../time/wallClock";
 import type { Recurrence } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
 export type Schedule = Recurrence & { lengthMinutes: number };
 
-/** False for a series whose occurrences a calendar supplies. */
+/** False for a series whose occurrences a calendar supplies, or whose zone this runtime does not know. */
 export function hasRule(series: Series): series is Series & Schedule {
-  return series.recurrenceRule !== null && series.firstStart !== null;
+  return (
+    series.recurrenceRule !== null &&
+    series.firstStart !== null &&
+    isTimeZone(series.timeZone)
+  );
 }
 
 export function occurrenceId(seriesId: string, slot: string): string {

@@ -50,6 +50,18 @@ function asUtc(wallClock: string): Date {
   return new Date(`${wallClock}:00Z`);
 }
 
+// rrule walks from DTSTART, so the whole periods before `from` are skipped.
+function lateStart(
+  { freq, interval = 1, count }: Partial<rrule.Options>,
+  firstDate: string,
+  from: string,
+): string {
+  if (count || from.slice(0, 7) <= firstDate.slice(0, 7)) return firstDate;
+  if (freq === RRule.MONTHLY) return `${from.slice(0, 7)}-01`;
+  const days = daysBetween(firstDate, from);
+  return addDays(firstDate, days - (days % (7 * interval)));
+}
+
 /** The days on which the rule falls, both bounds included. */
 export function datesOf(
   recurrence: Recurrence,
@@ -57,17 +69,7 @@ export function datesOf(
 ): string[] {
   const options = RRule.parseString(recurrence.recurrenceRule);
   const until = untilOf(recurrence);
-  let firstDate = firstDateOf(recurrence);
-
-  // rrule walks from DTSTART, so skip the whole periods that lie behind.
-  const byWeeks = options.freq === RRule.DAILY || options.freq === RRule.WEEKLY;
-  if (byWeeks && !options.count && range.from > firstDate) {
-    const days = daysBetween(firstDate, range.from);
-    firstDate = addDays(
-      firstDate,
-      days - (days % (7 * (options.interval ?? 1))),
-    );
-  }
+  const firstDate = lateStart(options, firstDateOf(recurrence), range.from);
 
   const dates: string[] = [];
   new RRule({

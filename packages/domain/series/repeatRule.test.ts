@@ -5,6 +5,7 @@ import { addDays } from "../time/calendarDate";
 import { datesOf, firstDateOf } from "./recurrence";
 import { frequencies, type Repeat, repeatEvery } from "./repeat";
 import { checkRepeat, toRecurrence, toRepeat } from "./repeatRule";
+import { seriesEntity } from "./seriesSchema";
 
 const weekly = repeatEvery("weekly");
 const monthly = repeatEvery("monthly");
@@ -109,6 +110,19 @@ test("refuses an end before the first meeting, and a count out of range", () => 
   }
 });
 
+const isStorable = (rule: string) =>
+  seriesEntity.fields.shape.recurrenceRule.safeParse(rule).success;
+
+test.each([
+  "JUNK",
+  "FREQ=SECONDLY",
+  "FREQ=WEEKLY;INTERVAL=0;BYDAY=MO",
+  "FREQ=MONTHLY;BYMONTHDAY=40",
+  "FREQ=DAILY;COUNT=1000000",
+])("refuses to store %s", (rule) => {
+  expect(isStorable(rule)).toBe(false);
+});
+
 const recurrences = fc
   .record({
     frequency: fc.constantFrom(...frequencies),
@@ -129,7 +143,8 @@ test("a rule begins on its first day, and survives being read into the form", ()
     fc.property(recurrences, (recurrence) => {
       const from = firstDateOf(recurrence);
       expect(datesOf(recurrence, { from, limit: 1 })).toEqual([from]);
-      const { firstStart, timeZone } = recurrence;
+      const { firstStart, timeZone, recurrenceRule } = recurrence;
+      expect(isStorable(recurrenceRule)).toBe(true);
       expect(
         toRecurrence(toRepeat(recurrence, from), firstStart, timeZone),
       ).toEqual(recurrence);

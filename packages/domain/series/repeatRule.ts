@@ -13,6 +13,7 @@ import {
   dayOfMonth,
   monthlyPatternOf,
   type Repeat,
+  type RepeatEnd,
   repeatEvery,
   weekdaysOf,
   weekOfMonth,

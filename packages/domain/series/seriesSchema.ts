@@ -12,6 +12,17 @@ import {
   titleSchema,
 } from "../record/fieldSchemas";
 
+// Only the rules that the form makes: others can take rrule forever to expand.
+const DAY = "(MO|TU|WE|TH|FR|SA|SU)";
+const PATTERNS = [
+  "DAILY",
+  `WEEKLY(;INTERVAL=2)?;BYDAY=${DAY}(,${DAY}){0,6}`,
+  `MONTHLY;BYDAY=(-1|[1-4])${DAY}`,
+  "MONTHLY;BYMONTHDAY=(1?[1-9]|10|2[0-8]|28,29(,30(,31)?)?;BYSETPOS=-1)",
+];
+const END = "COUNT=[1-9]\\d{0,2}|UNTIL=[12]\\d{7}T\\d{6}Z";
+const RULE = new RegExp(`^FREQ=(${PATTERNS.join("|")})(;(${END}))?$`);
+
 const progressSchema = z.object({
   /** Rises whenever the rule's dates change. */
   revision: instantSchema,
@@ -35,12 +46,12 @@ export const seriesEntity = defineEntity({
     creatorId: idSchema,
     source: z.enum(meetingSources),
     /** An RFC 5545 RRULE value; null where a calendar supplies the occurrences. */
-    recurrenceRule: z
-      .string()
-      .regex(/^[\w=;,+-]{1,200}$/)
-      .nullable(),
+    recurrenceRule: z.string().regex(RULE).nullable(),
     /** The rule's DTSTART as wall-clock time in `timeZone`: `2027-03-09T10:00`. */
-    firstStart: z.iso.datetime({ local: true, precision: -1 }).nullable(),
+    firstStart: z.iso
+      .datetime({ local: true, precision: -1 })
+      .refine((start) => start >= "1970" && !start.endsWith("Z"))
+      .nullable(),
     timeZone: z.string().regex(/^[\w/+-]{1,64}$/),
     lengthMinutes: countSchema.min(1),
     /** The last renaming holds for meetings that start from here on. */

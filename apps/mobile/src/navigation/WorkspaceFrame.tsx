@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { MeetingsPane } from "../components/meetings/MeetingsPane";
 import { ReminderBar } from "../components/reminders/ReminderBar";
+import { SeriesKeeper } from "../components/series/SeriesKeeper";
 import { SyncBars } from "../components/sync/SyncBars";
 import { ReturnBar } from "../components/timer/ReturnBar";
 import { TimerCues } from "../components/timer/TimerCues";
@@ -36,6 +37,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
       <ReminderBar />
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
+      <SeriesKeeper />
       <View className="flex-1 flex-row">
         {section && (
           <TabList

@@ -5,27 +5,27 @@ import { useController, useWatch } from "react-hook-form";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import type { MeetingDetail } from "../../repositories/meetingRepository";
-import { useOwnIds } from "../people/useOwnIds";
+import { useIsMe } from "../items/useIsMe";
 import { RepeatFields } from "../series/RepeatFields";
 import type { MeetingControl } from "./useMeetingForm";
 
 function maySetRepeat(
   { meeting, seriesView }: MeetingDetail,
-  ownIds: readonly string[],
+  isMe: (personId: string) => boolean,
 ): boolean {
   return seriesView
     ? seriesView.reachesFollowing && hasRule(seriesView.series)
-    : !meeting.externalEventId && ownIds.includes(meeting.creatorId);
+    : !meeting.externalEventId && isMe(meeting.creatorId);
 }
 
 type Props = { control: MeetingControl; saved?: MeetingDetail };
 
 export function MeetingRepeat({ control, saved }: Props): ReactNode {
   const { timeZone, today } = useFormats();
-  const ownIds = useOwnIds();
+  const isMe = useIsMe();
   const { field } = useController({ control, name: "repeat" });
   const [date, start] = useWatch({ control, name: ["date", "start"] });
-  if (saved && !maySetRepeat(saved, ownIds)) return null;
+  if (saved && !maySetRepeat(saved, isMe)) return null;
 
   const startAt = instantAt(`${date ?? today}T${start ?? "12:00"}`, timeZone);
   return (

@@ -8,14 +8,17 @@ import { type ReactNode, useEffect } from "react";
 import { useFormats } from "../../contexts/FormatsContext";
 import { useRecords } from "../../hooks/useRecords";
 import { useShowFailure } from "../../hooks/useShowFailure";
+import { useMayGenerate } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
 
 /** Keeps the coming occurrences of every series generated for as long as it is rendered. */
 export function SeriesKeeper(): ReactNode {
   const { today } = useFormats();
+  const mayGenerate = useMayGenerate();
   const { data: ids } = useRecords(["seriesIds"], async (reader) =>
     (await reader.list("series")).map(({ id }) => id),
   );
+  if (!mayGenerate) return null;
   return ids?.map((id) => <Generator key={`${id} ${today}`} seriesId={id} />);
 }
 
