@@ -11,6 +11,7 @@ import { useTopicMenu } from "../agenda/useTopicMenu";
 import { ListCard } from "../common/Card";
 import { Menu } from "../common/Menu";
 import { Section } from "../common/Section";
+import { OfferedTopicsSection } from "../series/OfferedTopicsSection";
 import { LiveTopicRow } from "./LiveTopicRow";
 import type { PanelProps } from "./panel";
 
@@ -41,6 +42,7 @@ export function AgendaPanel({ meeting, position }: PanelProps): ReactNode {
         ))}
         <AddTopicRow meetingId={meeting.id} />
       </ListCard>
+      <OfferedTopicsSection meetingId={meeting.id} />
       {inMenu && (
         <Menu
           title={inMenu.title}

@@ -7,6 +7,7 @@ import { ListCard } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
 import { ItemRow } from "../items/ItemRow";
+import { CarriedItemsSection } from "../series/CarriedItemsSection";
 import { PanelHint } from "./PanelHint";
 import type { PanelProps } from "./panel";
 
@@ -16,20 +17,23 @@ export function ItemsPanel({ meeting }: PanelProps): ReactNode {
     readRaisedItems(reader, meeting.id),
   );
   return (
-    <Section title={t("items.heading")}>
-      <Loaded query={query}>
-        {(items) =>
-          items.length === 0 ? (
-            <PanelHint text={t("items.empty")} />
-          ) : (
-            <ListCard>
-              {items.map((item) => (
-                <ItemRow key={item.id} item={item} />
-              ))}
-            </ListCard>
-          )
-        }
-      </Loaded>
-    </Section>
+    <>
+      <CarriedItemsSection meetingId={meeting.id} />
+      <Section title={t("items.heading")}>
+        <Loaded query={query}>
+          {(items) =>
+            items.length === 0 ? (
+              <PanelHint text={t("items.empty")} />
+            ) : (
+              <ListCard>
+                {items.map((item) => (
+                  <ItemRow key={item.id} item={item} />
+                ))}
+              </ListCard>
+            )
+          }
+        </Loaded>
+      </Section>
+    </>
   );
 }

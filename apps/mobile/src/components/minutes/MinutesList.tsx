@@ -10,6 +10,7 @@ import { Dialog } from "../common/Dialog";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { PeoplePanel } from "../live/PeoplePanel";
+import { NeighbourLinks } from "../series/NeighbourLinks";
 import { MinutesLineRow, TopicHeading } from "./MinutesLineRow";
 import { type MinutesRow, minutesRows } from "./minutesRows";
 import { useWordedMinutes } from "./useMinutes";
@@ -59,6 +60,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
               {when}
             </Text>
             <Badge {...outcome} className="mt-1.5 self-start" />
+            <NeighbourLinks meetingId={minutes.meeting.id} />
           </View>
         }
       />
