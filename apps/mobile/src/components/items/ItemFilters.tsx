@@ -10,7 +10,6 @@ import { formatCount } from "../../repositories/itemRepository";
 import { Chip } from "../common/Chip";
 import { Dialog } from "../common/Dialog";
 import { Segments } from "../common/Segments";
-import { PermissionBanner } from "../reminders/PermissionBanner";
 import { PersonFilter } from "./PersonFilter";
 import type { ItemsView } from "./useItemsPage";
 import { usePerson } from "./usePerson";
@@ -62,9 +61,6 @@ export function ItemFilters(view: ItemsView): ReactNode {
           />
         )}
       </View>
-      {filter.side === "iOwe" && Boolean(counts.iOwe?.total) && (
-        <PermissionBanner />
-      )}
       {picking && (
         <Dialog title={t("people.filter")} onClose={() => setPicking(false)}>
           <PersonFilter

@@ -14,6 +14,7 @@ import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { ScrollArea } from "../common/ScrollArea";
 import { Section } from "../common/Section";
+import { PermissionBanner } from "../reminders/PermissionBanner";
 import { NoRecords } from "../sync/NoRecords";
 import { LinkedItemRow } from "./LinkedItemRow";
 
@@ -58,6 +59,11 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
       {(rows) => (
         <FlashList
           data={rows}
+          ListHeaderComponent={
+            filter.side === "iOwe" && filter.status === "open"
+              ? PermissionBanner
+              : null
+          }
           keyExtractor={({ item }) => item.id}
           contentContainerStyle={PADDING}
           keyboardShouldPersistTaps="handled"

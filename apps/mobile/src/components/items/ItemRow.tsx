@@ -17,6 +17,7 @@ import { DueButton } from "./DueButton";
 import { EditItemDialog } from "./EditItemDialog";
 import { ReassignDialog } from "./ReassignDialog";
 import { RedateDialog } from "./RedateDialog";
+import { shortName } from "./shortName";
 import { useIsMe } from "./useIsMe";
 import { useItemActions } from "./useItemActions";
 import { usePerson } from "./usePerson";
@@ -36,11 +37,18 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
   const { t } = useTranslation(["items", "rules"]);
   const { toggleDone } = useItemActions(item);
   const isMe = useIsMe();
-  const name = usePerson(item.ownerId)?.name ?? "";
+  const owner = usePerson(item.ownerId);
+  const name = owner?.name ?? "";
   const [open, setOpen] = useState<OpenDialog | null>(null);
   const { title } = item;
   const wide = useIsWide();
-  const shownName = onOpen && isMe(item.ownerId) ? "" : name;
+
+  // Beside a meeting's title, a phone has room for a first name only.
+  function ownerCaption(): string {
+    if (!onOpen || !owner) return name;
+    if (isMe(owner.id)) return "";
+    return wide ? name : shortName(owner);
+  }
   const done = item.status === "done";
 
   const edit = (): void => setOpen({ Dialog: EditItemDialog, item });
@@ -75,7 +83,7 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {[shownName, caption].filter(Boolean).join(" · ") || " "}
+            {[ownerCaption(), caption].filter(Boolean).join(" · ") || " "}
           </Text>
         </Touchable>
         <View className="max-w-full flex-row items-center">

@@ -2,14 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { meetingScreens } from "../../navigation/meetingScreens";
 import type { ListedItem } from "../../repositories/itemRepository";
 import { ItemRow } from "./ItemRow";
-
-const screens = {
-  scheduled: "Meeting",
-  live: "Live",
-  ended: "Minutes",
-} as const;
 
 export const LinkedItemRow = memo(function LinkedItemRow({
   item,
@@ -28,7 +23,9 @@ export const LinkedItemRow = memo(function LinkedItemRow({
       item={item}
       caption={count > 0 ? `${meeting.title} · ${carried}` : meeting.title}
       onOpen={() =>
-        navigation.navigate(screens[meeting.status], { meetingId: meeting.id })
+        navigation.navigate(meetingScreens[meeting.status], {
+          meetingId: meeting.id,
+        })
       }
     />
   );

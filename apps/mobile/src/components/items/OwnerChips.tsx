@@ -1,5 +1,4 @@
 import { identityOf } from "@minutewell/domain/people/identity";
-import type { Person } from "@minutewell/domain/people/personSchema";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +11,7 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 import { Chip } from "../common/Chip";
 import { ChipRow, type ChipRowProps } from "./ChipRow";
 import { OwnerDialog } from "./OwnerDialog";
+import { shortName } from "./shortName";
 import { usePerson } from "./usePerson";
 
 const MOST_CHIPS = 10;
@@ -21,15 +21,6 @@ type Props = ChipRowProps & {
   value: string | null;
   onChange(ownerId: string): void;
 };
-
-/** The first name, unless someone else here has it too. */
-function shortName(person: Person, people: readonly Person[]): string {
-  const first = ({ name }: Person): string => name.replace(/ .*/, "");
-  const isShared = people.some(
-    (other) => other !== person && first(other) === first(person),
-  );
-  return isShared || first(person).endsWith(".") ? person.name : first(person);
-}
 
 export function OwnerChips({
   meetingId,

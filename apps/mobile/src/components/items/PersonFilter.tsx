@@ -1,17 +1,14 @@
 import { identityOf } from "@minutewell/domain/people/identity";
-import {
-  matchPeople,
-  readKnownPeople,
-} from "@minutewell/domain/people/knownPeople";
+import { matchPeople } from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useRecords } from "../../hooks/useRecords";
 import { Icon } from "../common/Icon";
 import { TextField } from "../common/TextField";
+import { useKnownPeople } from "../people/useKnownPeople";
 import { ChoiceRow, PersonChoices } from "./PersonChoices";
 import { useIsMe } from "./useIsMe";
 import type { ItemsView } from "./useItemsPage";
@@ -24,7 +21,7 @@ export function PersonFilter({ filter, counts, refine }: ItemsView): ReactNode {
   const { t } = useTranslation("items");
   const [text, setText] = useState("");
   const isMe = useIsMe();
-  const { data: known = [] } = useRecords(["knownPeople"], readKnownPeople);
+  const known = useKnownPeople();
 
   const countOf = (person: Person): number =>
     counts[filter.side]?.byPerson[identityOf(person)] ?? 0;

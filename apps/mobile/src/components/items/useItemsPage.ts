@@ -2,8 +2,12 @@ import type {
   ItemFilter,
   ItemSide,
 } from "@minutewell/domain/actionItem/readItemList";
+import { fileNameFor } from "@minutewell/domain/exporting/fileName";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
 
+import { useFormats } from "../../contexts/FormatsContext";
+import { useExportFile } from "../../hooks/useExportFile";
 import { useRecords } from "../../hooks/useRecords";
 import type { TabRoutes } from "../../navigation/routes";
 import {
@@ -11,6 +15,7 @@ import {
   readOpenCounts,
 } from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { writeItemsCsv } from "./itemsCsv";
 
 export type ItemsPageProps = BottomTabScreenProps<TabRoutes, "Items">;
 
@@ -18,6 +23,7 @@ export type ItemsView = {
   filter: ItemFilter;
   counts: Record<ItemSide, OpenCounts | undefined>;
   refine(change: Partial<ItemFilter>): void;
+  exportCsv(): Promise<void>;
 };
 
 function useOpenCounts(side: ItemSide): OpenCounts | undefined {
@@ -28,6 +34,11 @@ function useOpenCounts(side: ItemSide): OpenCounts | undefined {
 }
 
 export function useItemsPage({ route, navigation }: ItemsPageProps): ItemsView {
+  const { t } = useTranslation("items");
+  const { personId } = useWorkspace();
+  const { locale, timeZone, today } = useFormats();
+  const exportFile = useExportFile();
+
   // The filter lives in the URL, where anything can be typed.
   const { side, status, otherId } = route.params ?? {};
   const filter: ItemFilter = {
@@ -48,5 +59,20 @@ export function useItemsPage({ route, navigation }: ItemsPageProps): ItemsView {
       );
       navigation.replaceParams(Object.fromEntries(given));
     },
+    exportCsv: () =>
+      exportFile(async (reader) => ({
+        name: fileNameFor(
+          t("csv.name", { side: t(`side.${filter.side}`), today }),
+          "csv",
+        ),
+        mimeType: "text/csv",
+        content: await writeItemsCsv(reader, {
+          personId,
+          filter,
+          locale,
+          timeZone,
+          t,
+        }),
+      })),
   };
 }

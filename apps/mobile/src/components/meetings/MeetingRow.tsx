@@ -7,17 +7,12 @@ import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useOpenDetail } from "../../navigation/ListPaneContext";
+import { meetingScreens } from "../../navigation/meetingScreens";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { MeetingStatus } from "./MeetingStatus";
 import { useMeetingSummary } from "./useMeetingSummary";
 import type { Period } from "./usePeriod";
-
-const screens = {
-  scheduled: "Meeting",
-  live: "Live",
-  ended: "Minutes",
-} as const;
 
 type Props = { meeting: Meeting; period: Period; isOpen: boolean };
 
@@ -34,7 +29,9 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
         "flex-row flex-wrap items-center gap-x-3 gap-y-1 px-3.5 py-3",
         isOpen ? "bg-accent-tint" : "bg-card",
       )}
-      onPress={() => open(screens[meeting.status], { meetingId: meeting.id })}
+      onPress={() =>
+        open(meetingScreens[meeting.status], { meetingId: meeting.id })
+      }
     >
       <View
         className={clsx(
