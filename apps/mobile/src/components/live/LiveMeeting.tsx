@@ -108,7 +108,11 @@ export function LiveMeeting({
         </View>
       </View>
       {ending && (
-        <EndSheet position={position} onClose={() => setEnding(false)} />
+        <EndSheet
+          position={position}
+          onShowKpis={() => layout.openPanel("kpis")}
+          onClose={() => setEnding(false)}
+        />
       )}
     </NoteDialogs>
   );

@@ -1,6 +1,7 @@
 import { readInvitees } from "@minutewell/domain/people/invitees";
 
 import { readParked } from "../../repositories/liveRepository";
+import { kpiPanel } from "../kpis/logging/KpiPanel";
 import { AgendaPanel } from "./AgendaPanel";
 import { ItemsPanel } from "./ItemsPanel";
 import { ParkingPanel } from "./ParkingPanel";
@@ -10,6 +11,7 @@ import type { Panel } from "./panel";
 /** What a live meeting shows beside its notes, in this order. */
 export const panels: Panel[] = [
   { name: "agenda", Content: AgendaPanel, column: "left" },
+  kpiPanel,
   {
     name: "items",
     Content: ItemsPanel,

@@ -13,12 +13,13 @@ import { Loaded } from "../common/Loaded";
 import { Sheet } from "../common/Sheet";
 import { SwitchRow } from "../common/SwitchRow";
 import { useDraft } from "../composer/useDraft";
+import { UnloggedKpis } from "../kpis/logging/UnloggedKpis";
 import { EndSummary } from "./EndSummary";
 import { useEndSheet } from "./useEndSheet";
 
-type Props = { position: TimerPosition; onClose(): void };
+type Props = { position: TimerPosition; onShowKpis(): void; onClose(): void };
 
-export function EndSheet({ position, onClose }: Props): ReactNode {
+export function EndSheet({ position, onShowKpis, onClose }: Props): ReactNode {
   const { t } = useTranslation("minutes");
   const { meeting } = position;
   const { query, backdating, end } = useEndSheet(position);
@@ -37,6 +38,13 @@ export function EndSheet({ position, onClose }: Props): ReactNode {
           action={{ label: t("end.showDraft"), onPress: onClose }}
         />
       )}
+      <UnloggedKpis
+        meeting={meeting}
+        onLog={() => {
+          onShowKpis();
+          onClose();
+        }}
+      />
       {backdating && (
         <Card>
           <SwitchRow

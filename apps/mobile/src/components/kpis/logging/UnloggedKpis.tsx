@@ -20,13 +20,14 @@ export function UnloggedKpis({ meeting, onLog }: Props): ReactNode {
   const drafts = useValueDrafts(meeting.id);
   const typed = useStore(drafts.store);
 
-  // On a phone, tapping "End meeting" leaves the focus in the field.
+  // Text that outlived a restart has never left its field.
+  const waiting = isSuccess && Object.values(typed).some(Boolean);
   const saveAll = useEffectEvent(() => {
     for (const { kpi } of kpis) void drafts.save(kpi);
   });
   useEffect(() => {
-    if (isSuccess) saveAll();
-  }, [isSuccess]);
+    if (waiting) saveAll();
+  }, [waiting]);
 
   function namesOf(rows: MeetingKpi[]): string {
     const first = rows.slice(0, MOST_NAMES).map(({ kpi }) => kpi.name);
