@@ -9,6 +9,7 @@ import type { Routes, TabName } from "./routes";
 const sections: Partial<Record<keyof Routes, TabName>> = {
   Meeting: "Meetings",
   MeetingForm: "Meetings",
+  Minutes: "Meetings",
   SeriesKpis: "Kpis",
   NewKpi: "Kpis",
   Kpi: "Kpis",

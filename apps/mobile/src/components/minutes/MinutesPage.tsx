@@ -8,6 +8,7 @@ import { IconButton } from "../common/IconButton";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
+import { showNotice } from "../common/toast";
 import { Composer } from "../composer/Composer";
 import { MeetingGone } from "../live/MeetingGone";
 import { NoteDialogs } from "../notes/NoteDialogs";
