@@ -36,7 +36,7 @@ const DIVIDER = String.raw`(?:\s[-–—]|[–—:,|\t]|\.{3})`;
 const LENGTHS = [
   `[(（[]${ANY_LENGTH}[)）\\]]`,
   `${DIVIDER}\\s*${ANY_LENGTH}(?=\\s*$|\\)|\\s*${DIVIDER}|\\s+\\()`,
-  `^${ANY_LENGTH}\\s*${DIVIDER}`,
+  `(?<=^|\\()${ANY_LENGTH}\\s*${DIVIDER}\\s*`,
   `\\s${MINUTES}$`,
   `^(\\d+ ?mins?\\.?)\\s`,
   `[\\t|]\\s*(\\d{1,3})(?=\\s*(?:[\\t|]|$))`,

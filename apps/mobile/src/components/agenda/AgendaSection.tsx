@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { type ScrollView, View } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 
+import { AgendaSources } from "../agendaSources/AgendaSources";
 import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
 import { Section } from "../common/Section";
@@ -52,6 +53,12 @@ export function AgendaSection({
         )}
         <AddTopicRow meetingId={meeting.id} />
       </Card>
+      {meeting.status !== "ended" && (
+        <AgendaSources
+          meeting={meeting}
+          freeMinutes={plan.scheduled - plan.planned}
+        />
+      )}
     </Section>
   );
 }
