@@ -5,6 +5,7 @@ import { initialWindowMetrics } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 
 import { ThemeScope } from "../../theme/ThemeScope";
+import { OverlayError } from "./OverlayError";
 
 type Props = {
   label: string;
@@ -44,6 +45,7 @@ export function Overlay({
           marginBottom: toBottomEdge ? 0 : bottom,
         }}
       >
+        <OverlayError />
         <View
           pointerEvents="box-none"
           onAccessibilityEscape={onClose}
