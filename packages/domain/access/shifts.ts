@@ -39,6 +39,8 @@ type Search = {
   earlier: View;
   later: View;
   affected: Map<string, RecordEdit>;
+  /** Users who leave the company. Their feeds are dropped whole, not record by record. */
+  leavers: Audience;
 };
 
 function include(
@@ -72,7 +74,7 @@ async function includeChangedRooms(
   search: Search,
   entity: Room["entity"],
 ): Promise<void> {
-  const { state, earlier, later, affected } = search;
+  const { state, earlier, later, affected, leavers } = search;
   const invitation = recordIndexes[peopleOfRoom[entity]].entity;
   const ids = [...affected.values()]
     .filter((edit) => edit.entity === entity || edit.entity === invitation)
@@ -87,7 +89,7 @@ async function includeChangedRooms(
     [...(await state.stored.getMany(entity, ids))].map(async ([id, room]) => {
       const was = await audienceOfRoom(earlier, { entity, id });
       const is = await audienceOfRoom(later, { entity, id });
-      if (differ(was, is)) changed.push(room);
+      if (differ(new Set(without(was, leavers)), is)) changed.push(room);
     }),
   );
   include(search, entity, changed);
@@ -102,17 +104,23 @@ export async function findShifts(state: CompanyState): Promise<Shift[]> {
   const affected = new Map(
     records.edits().map((edit) => [recordKey(edit.entity, edit.id), edit]),
   );
-  const search = { state, earlier, later, affected };
+  const relinked = records
+    .editsOf("person")
+    .filter(({ before, after }) => before && before.userId !== after?.userId);
+  const leavers = new Set(
+    relinked.flatMap(
+      ({ before, after }) => (!after?.userId && before?.userId) || [],
+    ),
+  );
+  const search = { state, earlier, later, affected, leavers };
 
   if (records.editsOf("company").length > 0) {
     const people = await stored.list("people");
     const members = people.filter(({ creatorId }) => !creatorId);
     include(search, "person", members);
   }
-  const relinked = records
-    .editsOf("person")
-    .filter(({ before, after }) => before && before.userId !== after?.userId);
-  await includeReferrers(search, "person", relinked);
+  const linked = relinked.filter(({ after }) => after?.userId);
+  await includeReferrers(search, "person", linked);
   await includeChangedRooms(search, "meeting");
   await includeChangedRooms(search, "series");
 

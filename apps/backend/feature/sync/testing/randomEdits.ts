@@ -12,9 +12,8 @@ import { DAY } from "@minutewell/domain/time/duration";
 type Scene = {
   me: Editor;
   meeting: Meeting;
-  /** Never used twice. */
   text: string;
-  /** The address of someone who may join the company later. */
+  /** The address given to new guests. */
   newcomer: string;
   pick<I extends IndexName>(
     index: I,
