@@ -53,6 +53,7 @@ test("a local user runs a meeting from agenda to minutes, and nothing calls the 
     await at("10:04:31");
     await addNote(page, "Do we need a new logo?");
     await chooseFromMenu(page, "Do we need a new logo?", "Move to parking lot");
+    await expect(text(page, "Do we need a new logo?")).toHaveCount(0);
     await button(page, "Next topic").click();
     await expect(timer(page)).toHaveText("15:00");
     await at("10:11:17");
@@ -131,9 +132,7 @@ test("a local user runs a meeting from agenda to minutes, and nothing calls the 
     await text(page, "Support backlog doubled since November.").click();
     await field(page, "Text").fill("Support backlog tripled.");
     await button(page, "Save").click();
-    await expect(
-      button(page, /^Support backlog tripled.*edited/),
-    ).toBeVisible();
+    await expect(button(page, /^Support backlog tripled/)).toBeVisible();
     await heading(page, "Parking lot").scrollIntoViewIfNeeded();
     await expect(text(page, "Do we need a new logo?")).toBeVisible();
   });

@@ -29,7 +29,7 @@ export async function addNote(
   const input = field(page, `Write a ${kind.toLowerCase()}`);
   await input.fill(body);
   await input.press("Enter");
-  await expect(input).toHaveValue("");
+  await expect(field(page, "Write a note")).toHaveValue("");
 }
 
 /** `owner` and `due` are the names of chips. */

@@ -11,7 +11,7 @@ type Props = { label: string; onClose(): void; children: ReactNode };
 
 function Handle(): ReactNode {
   return (
-    <View className="items-center rounded-t-[24px] bg-background py-2">
+    <View className="items-center rounded-t-[24px] border-x border-t border-line bg-background py-2">
       <View className="h-1 w-9 rounded-full bg-edge" />
     </View>
   );
@@ -31,6 +31,8 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
         style={{ flex: 1, width: "100%", maxWidth: 600, maxHeight: 900 }}
       >
         <BottomSheet
+          // Unclipped, since a browser would scroll a clipping box to follow the focus.
+          detached
           snapPoints={FULL_HEIGHT}
           enableDynamicSizing={false}
           enableOverDrag={false}
@@ -43,7 +45,9 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <View className="flex-1 bg-background">{children}</View>
+          <View className="flex-1 border-x border-line bg-background">
+            {children}
+          </View>
         </BottomSheet>
       </GestureHandlerRootView>
     </Overlay>

@@ -24,6 +24,7 @@ type Props = {
   currentTopicId: string | null;
   autoFocus?: boolean;
   onFocus?(): void;
+  onAdded?(): void;
   ref?: Ref<ComposerHandle>;
 };
 
@@ -31,13 +32,14 @@ export function Composer({
   meeting,
   topics,
   currentTopicId,
+  onAdded,
   ref,
   ...field
 }: Props): ReactNode {
   const { t } = useTranslation(["live", "common"]);
   const readOnly = useReadOnly();
   const ended = meeting.status === "ended";
-  const composer = useComposer(meeting.id, currentTopicId);
+  const composer = useComposer(meeting.id, currentTopicId, onAdded);
   const { entry, errors, change } = composer;
   const input = useRef<TextInput>(null);
 

@@ -48,6 +48,7 @@ function check(entry: Entry): { command?: Command<string>; errors?: Errors } {
 export function useComposer(
   meetingId: string,
   currentTopicId: string | null,
+  onAdded?: () => void,
 ): {
   entry: Entry;
   errors: Errors;
@@ -82,6 +83,7 @@ export function useComposer(
     const { text } = store.getState();
     store.setState(blankDraft);
     type(text.startsWith(draft.text) ? text.slice(draft.text.length) : text);
+    onAdded?.();
   }
 
   const adding = useSingleFlight(add);

@@ -1,23 +1,26 @@
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import type { Invitee } from "@minutewell/domain/people/invitees";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useCommand } from "../../hooks/useCommand";
 import { Button } from "../common/Button";
 import { ListCard } from "../common/Card";
 import { CheckRow } from "../common/CheckRow";
 import { Section } from "../common/Section";
+import { InviteeMenu } from "../people/InviteeMenu";
 
 type Props = {
-  meetingId: string;
+  meeting: Meeting;
   invitees: Invitee[];
   /** In place of the count of those present. */
   title?: string;
 };
 
 export function AttendanceSection({
-  meetingId,
+  meeting,
   invitees,
   title,
 }: Props): ReactNode {
@@ -30,7 +33,7 @@ export function AttendanceSection({
 
   function mark(personIds: string[], attended: boolean): Promise<unknown> {
     return run((editor) =>
-      setAttendance(editor, meetingId, personIds, attended),
+      setAttendance(editor, meeting.id, personIds, attended),
     );
   }
 
@@ -53,13 +56,17 @@ export function AttendanceSection({
     >
       <ListCard>
         {invitees.map(({ participant, person }) => (
-          <CheckRow
-            key={person.id}
-            title={person.name}
-            caption={person.email ?? undefined}
-            checked={participant.attended}
-            onChange={(attended) => mark([person.id], attended)}
-          />
+          <View key={person.id} className="flex-row items-center">
+            <View className="flex-1">
+              <CheckRow
+                title={person.name}
+                caption={person.email ?? undefined}
+                checked={participant.attended}
+                onChange={(attended) => mark([person.id], attended)}
+              />
+            </View>
+            <InviteeMenu meeting={meeting} person={person} />
+          </View>
         ))}
       </ListCard>
     </Section>

@@ -9,6 +9,7 @@ import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
+import { MeetingMenu } from "../meeting/MeetingMenu";
 
 type Props = { meeting: Meeting; onEnd(): void; children: ReactNode };
 
@@ -17,21 +18,22 @@ export function LiveHeader({ meeting, onEnd, children }: Props): ReactNode {
   const readOnly = useReadOnly();
   const goBack = useGoBack();
   return (
-    <View className="min-h-16 flex-row items-center gap-1 py-2 pl-1.5 pr-4">
+    <View className="min-h-16 flex-row items-center py-2 pl-1.5 pr-4">
       <IconButton
         icon={ChevronDown}
         label={t("common:back")}
         onPress={goBack}
       />
-      <Text variant="strong" level={1} numberOfLines={1} className="flex-1">
+      <Text variant="strong" level={1} numberOfLines={2} className="flex-1">
         {meeting.title}
       </Text>
       {meeting.status === "live" && (
         <>
           {children}
+          <MeetingMenu meeting={meeting} />
           <Button
             variant="secondary"
-            className="ml-1 max-w-[55%]"
+            className="max-w-[55%]"
             label={t("end")}
             disabled={readOnly}
             onPress={onEnd}

@@ -9,11 +9,13 @@ import type { PanelProps } from "./panel";
 
 export function NotesPanel({ meeting, position }: PanelProps): ReactNode {
   const query = useRecords(["meetingEntries", meeting.id], async (reader) => {
-    const entries = await Promise.all([
+    const [notes, items] = await Promise.all([
       readNotes(reader, meeting.id),
       readRaisedItems(reader, meeting.id),
     ]);
-    return entries.flat().sort((a, b) => a.createdAt - b.createdAt);
+    return [...notes.filter(({ parked }) => !parked), ...items].sort(
+      (a, b) => a.createdAt - b.createdAt,
+    );
   });
   return (
     <Loaded query={query}>

@@ -21,7 +21,7 @@ export function PeoplePanel({
     <Loaded query={query}>
       {(invitees) => (
         <View className="gap-3">
-          <AttendanceSection meetingId={meeting.id} invitees={invitees} />
+          <AttendanceSection meeting={meeting} invitees={invitees} />
           <InviteeEditor
             meetingId={meeting.id}
             label={t("people.add")}

@@ -39,10 +39,14 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
   const [open, setOpen] = useState<PanelName>("notes");
 
   const shown = panels.filter(({ appliesTo }) => appliesTo?.(meeting) ?? true);
+  // In a column the items come last: the notes show them too, and their list keeps growing.
+  const stacked = [...shown].sort(
+    (a, b) => Number(a.name === "items") - Number(b.name === "items"),
+  );
   const left =
     width < THREE_COLUMNS
       ? []
-      : shown.filter(({ column }) => column === "left");
+      : stacked.filter(({ column }) => column === "left");
   const covering = wide ? undefined : shown.find(({ name }) => name === open);
   return {
     wide,
@@ -50,7 +54,7 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
       typing || height / fontScale < (showsChips ? ROOMY_WITH_CHIPS : ROOMY),
     tabs: shown,
     left,
-    right: wide ? shown.filter((panel) => !left.includes(panel)) : [],
+    right: wide ? stacked.filter((panel) => !left.includes(panel)) : [],
     covering,
     composerHidden: typing && covering !== undefined,
     openPanel: setOpen,

@@ -50,7 +50,7 @@ export function EndSummary({ minutes, warnings, onClose }: Props): ReactNode {
           <View>
             <View className="gap-2">{warnings}</View>
             <AttendanceSection
-              meetingId={meeting.id}
+              meeting={meeting}
               invitees={invitees}
               title={attended ? undefined : t("noAttendees")}
             />

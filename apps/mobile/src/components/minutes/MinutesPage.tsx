@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../navigation/routes";
 import { IconButton } from "../common/IconButton";
-import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
 import { showNotice } from "../common/toast";
 import { Composer } from "../composer/Composer";
-import { MeetingGone } from "../live/MeetingGone";
+import { ComposerDock } from "../composer/ComposerDock";
+import { MeetingAbsent } from "../meeting/MeetingAbsent";
+import { MeetingMenu } from "../meeting/MeetingMenu";
 import { NoteDialogs } from "../notes/NoteDialogs";
 import { MinutesList } from "./MinutesList";
 import { useMinutesPage } from "./useMinutesPage";
@@ -19,39 +20,40 @@ export function MinutesPage(props: PageProps<"Minutes">): ReactNode {
   const { t } = useTranslation("minutes");
   const { query, minutes, composing, asked, toggleComposer } =
     useMinutesPage(props);
+  if (!minutes) return <MeetingAbsent query={query} />;
+  const { meeting, topics } = minutes;
 
   return (
     <Screen
+      key={meeting.id}
       scrolls={false}
       header={
         <BackHeader title={t("title")}>
-          {minutes && (
-            <IconButton
-              icon={composing ? X : Plus}
-              label={t(composing ? "closeComposer" : "add")}
-              onPress={toggleComposer}
-            />
-          )}
+          <IconButton
+            icon={composing ? X : Plus}
+            label={t(composing ? "closeComposer" : "add")}
+            onPress={toggleComposer}
+          />
+          <MeetingMenu meeting={meeting} />
         </BackHeader>
       }
-      footer={
-        minutes &&
-        composing && (
-          <Composer
-            meeting={minutes.meeting}
-            topics={minutes.topics}
-            currentTopicId={minutes.meeting.timer?.topicId ?? null}
-            autoFocus={asked}
-          />
-        )
-      }
     >
-      {minutes ? (
-        <NoteDialogs topics={minutes.topics}>
-          <MinutesList key={minutes.meeting.id} minutes={minutes} />
-        </NoteDialogs>
-      ) : (
-        <Loaded query={query}>{(found) => !found && <MeetingGone />}</Loaded>
+      <NoteDialogs topics={topics}>
+        <MinutesList minutes={minutes} />
+      </NoteDialogs>
+      {composing && (
+        <ComposerDock>
+          <Composer
+            meeting={meeting}
+            topics={topics}
+            currentTopicId={meeting.timer?.topicId ?? null}
+            autoFocus={asked}
+            onAdded={() => {
+              toggleComposer();
+              showNotice(t("added"));
+            }}
+          />
+        </ComposerDock>
       )}
     </Screen>
   );

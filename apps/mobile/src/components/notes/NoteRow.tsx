@@ -29,12 +29,7 @@ export const NoteRow = memo(({ note, caption, unbadged }: Props): ReactNode => {
   const formats = useFormats();
   const open = useOpenNote();
   const isDecision = note.kind === "decision";
-  const byline = [
-    caption,
-    note.authorName,
-    formats.time(note.createdAt),
-    note.revision && t("notes.edited"),
-  ]
+  const byline = [caption, note.authorName, formats.time(note.createdAt)]
     .filter(Boolean)
     .join(" · ");
 

@@ -2,9 +2,10 @@ import type { TimerPosition } from "@minutewell/domain/timer/timerPosition";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { CardSlice } from "../common/Card";
-import { Section } from "../common/Section";
+import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
 import { PanelHint } from "../live/PanelHint";
 import { NoteRow } from "./NoteRow";
@@ -20,41 +21,54 @@ export function NoteStreamList({ position, entries }: Props): ReactNode {
     [position, entries],
   );
   const topicId = position.topic?.id;
-  const follow = useFollowStream(rows, topicId, entries.at(-1));
+  const { list, onLoad, onLayout } = useFollowStream(rows, topicId, entries);
 
   function renderRow({ item: row }: { item: StreamRow }): ReactElement {
     switch (row.type) {
       case "heading":
         return (
-          <Section
-            title={row.topic?.title ?? t("notes.other")}
+          <Text
+            variant="label"
+            level={2}
             tone={row.topic?.id === topicId ? "accent" : "muted"}
-          />
+            className="py-2"
+          >
+            {row.topic?.title ?? t("notes.other")}
+          </Text>
         );
       case "hint":
-        return <PanelHint text={t("notes.empty")} />;
+        return (
+          <View className="pb-2">
+            <PanelHint text={t("notes.empty")} />
+          </View>
+        );
       case "entry":
         return (
-          <CardSlice first={row.first} last={row.last}>
-            {"body" in row.entry ? (
-              <NoteRow note={row.entry} />
-            ) : (
-              <ItemRow item={row.entry} />
-            )}
-          </CardSlice>
+          <View className={row.last ? "pb-2" : "pb-0"}>
+            <CardSlice first={row.first} last={row.last}>
+              {"body" in row.entry ? (
+                <NoteRow note={row.entry} />
+              ) : (
+                <ItemRow item={row.entry} />
+              )}
+            </CardSlice>
+          </View>
         );
     }
   }
 
   return (
-    <FlashList
-      {...follow}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
-    />
+    <View className="flex-1" onLayout={onLayout}>
+      <FlashList
+        ref={list}
+        onLoad={onLoad}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: 16 }}
+      />
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { type Ref, useEffect, useEffectEvent, useRef, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
 import type { Entry, StreamRow } from "./noteStream";
@@ -8,19 +9,20 @@ import type { Entry, StreamRow } from "./noteStream";
 export function useFollowStream(
   rows: StreamRow[],
   topicId: string | undefined,
-  newest: Entry | undefined,
-): { ref: Ref<FlashListRef<StreamRow>>; onLoad(): void } {
+  entries: Entry[],
+): {
+  list: Ref<FlashListRef<StreamRow>>;
+  onLoad(): void;
+  onLayout(event: LayoutChangeEvent): void;
+} {
   const { personId } = useWorkspace();
   const list = useRef<FlashListRef<StreamRow>>(null);
-  const seenUntil = useRef(newest?.createdAt ?? 0);
+  const height = useRef(0);
+  const [seen] = useState(() => new Set(entries.map(({ id }) => id)));
   const [loaded, setLoaded] = useState(false);
 
   function show(index: number): void {
-    void list.current?.scrollToIndex({
-      index,
-      viewPosition: 1,
-      viewOffset: 12,
-    });
+    void list.current?.scrollToIndex({ index, viewPosition: 1 });
   }
 
   const showTopic = useEffectEvent((id: string | undefined) =>
@@ -39,10 +41,20 @@ export function useFollowStream(
   }, [loaded, topicId]);
 
   useEffect(() => {
-    if (!loaded || !newest || newest.createdAt <= seenUntil.current) return;
-    seenUntil.current = newest.createdAt;
-    showAdded(newest);
-  }, [loaded, newest]);
+    const added = entries.filter(({ id }) => !seen.has(id));
+    for (const { id } of added) seen.add(id);
+    const newest = added.at(-1);
+    if (loaded && newest) showAdded(newest);
+  }, [loaded, entries, seen]);
 
-  return { ref: list, onLoad: () => setLoaded(true) };
+  // What was last in view stays in view when a keyboard takes part of the list's room.
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const lost = height.current - layout.height;
+    height.current = layout.height;
+    if (lost <= 0 || layout.height === 0 || !list.current) return;
+    const offset = list.current.getAbsoluteLastScrollOffset() + lost;
+    list.current.scrollToOffset({ offset, animated: false });
+  }
+
+  return { list, onLoad: () => setLoaded(true), onLayout };
 }

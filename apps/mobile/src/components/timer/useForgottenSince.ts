@@ -15,7 +15,7 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 export function useForgottenSince(
   position: TimerPosition,
 ): { at: number; time: string } | null {
-  const { today, timeZone, time, weekdayDate } = useFormats();
+  const { timeZone, time, weekdayDate } = useFormats();
   const now = useTick(useWorkspace().clock, MINUTE);
   const { meeting, timer } = position;
   const { data: at } = useRecords(
@@ -27,7 +27,7 @@ export function useForgottenSince(
   return {
     at,
     time:
-      dateAt(at, timeZone) === today
+      dateAt(at, timeZone) === dateAt(now, timeZone)
         ? time(at)
         : `${weekdayDate(at)}, ${time(at)}`,
   };
