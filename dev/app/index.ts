@@ -13,12 +13,14 @@ if (Platform.OS !== "web") {
   DevSettings.addMenuItem("Send test push", () => push.emit());
 }
 
+// Under `npm run dev` the page comes from Metro, which has neither the API nor a service worker.
+const preset = process.env.EXPO_PUBLIC_SERVER_URL;
+
 launchApp({
   ...ports,
   openPushGateway: (link) => push.open(ports.openPushGateway(link)),
-  // Under `npm run dev` the page comes from Metro, and the API from another port.
-  serverAddress: {
-    ...ports.serverAddress,
-    preset: process.env.EXPO_PUBLIC_SERVER_URL ?? ports.serverAddress.preset,
-  },
+  ...(preset && {
+    appUpdates: null,
+    serverAddress: { ...ports.serverAddress, preset },
+  }),
 });

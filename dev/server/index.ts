@@ -71,6 +71,7 @@ runProgram(async () => {
     "dev",
     ["start", forPhone ? "--lan" : "--localhost", "--port", APP_PORT],
     {
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
       EXPO_PUBLIC_SERVER_URL: backend.url,
       REACT_NATIVE_PACKAGER_HOSTNAME: host.name,
     },

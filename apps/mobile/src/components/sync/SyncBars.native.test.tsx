@@ -1,4 +1,4 @@
-/** @jest-environment ./src/testing/serverEnvironment.js */
+/** @jest-environment @minutewell/mobile/src/testing/serverEnvironment.js */
 import { createMemoryCredentials } from "@minutewell/dev/memory/memoryCredentials";
 import { createSyncPorts } from "@minutewell/dev/testing/testEngine";
 import { act, screen, userEvent } from "@testing-library/react-native";

@@ -1,4 +1,4 @@
-/** @jest-environment ./src/testing/serverEnvironment.js */
+/** @jest-environment @minutewell/mobile/src/testing/serverEnvironment.js */
 import { createSyncPorts } from "@minutewell/dev/testing/testEngine";
 import { screen, userEvent } from "@testing-library/react-native";
 
