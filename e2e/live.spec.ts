@@ -165,8 +165,8 @@ test("a meeting left running is reached by the return bar, and ends at its last 
 });
 
 test("a meeting is run and noted with the keyboard alone", async ({ page }) => {
-  await page.setViewportSize({ width: 1180, height: 820 });
   await startThreeTopics(page, 5);
+  await page.setViewportSize({ width: 1180, height: 820 });
   const { keyboard } = page;
   async function tabTo(control) {
     await expect(async () => {
@@ -203,4 +203,36 @@ test("a meeting is run and noted with the keyboard alone", async ({ page }) => {
   await keyboard.press("Enter");
   await expect(heading(page, "Minutes")).toBeVisible();
   await expect(text(page, "Post both roles")).toBeVisible();
+});
+
+test("nothing typed is lost to what happens in another window", async ({
+  page,
+  context,
+}) => {
+  await startThreeTopics(page, 5);
+  await addNote(page, "Launch May");
+  const other = await context.newPage();
+  await other.goto(page.url());
+  for (const [each, month] of [
+    [page, "June"],
+    [other, "July"],
+  ]) {
+    await text(each, "Launch May").click();
+    await field(each, "Text").fill(`Launch ${month}`);
+  }
+  await button(page, "Save").click();
+  await expect(button(page, /^Launch June/)).toBeVisible();
+  await button(other, "Save").click();
+  await expect(button(page, /^Launch July/)).toBeVisible();
+  await expect(text(page, /Your version was/)).toBeVisible();
+  await checkScreen(page, "crossed-edit");
+  await button(page, "Restore").click();
+  await expect(button(other, /^Launch June/)).toBeVisible();
+
+  await field(page, "Write a note").fill("Vendor wants 12");
+  await button(other, "Next topic").click();
+  await endWithoutSending(other);
+  await expect(button(page, "View minutes")).toBeVisible();
+  await page.keyboard.type(" weeks\n");
+  await expect(text(other, "Vendor wants 12 weeks")).toBeVisible();
 });
