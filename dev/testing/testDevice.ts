@@ -1,10 +1,10 @@
 import { create } from "@minutewell/domain/change/change";
-import { createTabs } from "@minutewell/mobile/src/adapters/tabs";
 import { openReplica } from "@minutewell/sync/replica/replica";
 import { v7 } from "uuid";
 
 import { createMemoryKeyValues } from "../memory/memoryKeyValues";
 import { createMemoryRecordStores } from "../memory/memoryRecordStores";
+import { createMemoryTabs } from "../memory/memoryTabs";
 import { nodeCipher } from "./nodeCipher";
 import { createTestNetwork } from "./testNetwork";
 
@@ -31,7 +31,7 @@ export function createTestPorts(start?: string) {
     keyValues: createMemoryKeyValues(),
     network: createTestNetwork(),
     recordStores: createMemoryRecordStores(),
-    tabs: createTabs(),
+    tabs: createMemoryTabs(),
   };
 }
 

@@ -9,13 +9,12 @@ export async function unstampRecords(ledger: Ledger): Promise<void> {
   const joining = ledger.state.getState().steps[1] === "upload";
   let total = 0;
   await reviseBaseRecords(ledger, (entity, record) => {
-    const { defaults, managed = [], serverOnly = [] } = definitionOf(entity);
+    const { defaults, managed = [], serverOnly } = definitionOf(entity);
     if (serverOnly === "all") return null;
     if (!record.deviceOnly) total += 1;
 
     // A new company starts revisions afresh, and edits made meanwhile must name those.
-    const reset = (joining ? [...managed, ...serverOnly] : [])
-      .filter((field) => field !== "userId")
+    const reset = (joining ? managed : [])
       .filter((field) => String(record[field]) !== String(defaults[field]))
       .map((field) => [field, defaults[field]]);
     if (record.updatedAt === 0 && reset.length === 0) return record;

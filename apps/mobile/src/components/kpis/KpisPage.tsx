@@ -12,11 +12,11 @@ import {
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Button } from "../common/Button";
 import { ListCard } from "../common/Card";
-import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { Section } from "../common/Section";
+import { NoRecords } from "../sync/NoRecords";
 import { SeriesLink } from "./SeriesLink";
 import { SeriesScores } from "./SeriesScores";
 
@@ -41,7 +41,7 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
 
   if (all.length === 0) {
     return (
-      <EmptyState
+      <NoRecords
         icon={ChartLine}
         title={t("noSeries.title")}
         body={t("noSeries.body")}
@@ -50,13 +50,13 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
           label={t("noSeries.action")}
           onPress={() => navigation.navigate("MeetingForm")}
         />
-      </EmptyState>
+      </NoRecords>
     );
   }
   return (
     <View className="gap-3">
       {tracked.length === 0 && (
-        <EmptyState
+        <NoRecords
           icon={ChartLine}
           title={t("noKpis.title")}
           body={t("noKpis.body")}

@@ -3,10 +3,10 @@ import ChartLine from "lucide-react-native/icons/chart-line";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { EmptyState } from "../common/EmptyState";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
+import { NoRecords } from "../sync/NoRecords";
 
 type Props<Data> = {
   query: UseQueryResult<Data | null>;
@@ -21,7 +21,7 @@ export function LoadedPage<Data>({ query, children }: Props<Data>): ReactNode {
     <Screen header={<BackHeader />}>
       <Loaded query={query}>
         {() => (
-          <EmptyState
+          <NoRecords
             icon={ChartLine}
             title={t("gone.title")}
             body={t("gone.body")}

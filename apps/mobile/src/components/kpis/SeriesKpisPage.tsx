@@ -6,7 +6,6 @@ import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../navigation/routes";
 import { ListCard } from "../common/Card";
-import { EmptyState } from "../common/EmptyState";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
@@ -15,6 +14,7 @@ import { BackHeader } from "../common/ScreenHeader";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { SeriesInsightsSection } from "../insights/SeriesInsightsSection";
+import { NoRecords } from "../sync/NoRecords";
 import { AddKpiButton } from "./AddKpiButton";
 import { LoadedPage } from "./LoadedPage";
 import { SeriesScores } from "./SeriesScores";
@@ -63,13 +63,13 @@ export function SeriesKpisPage({
               <SeriesScores seriesId={seriesId} />
             </Section>
           ) : (
-            <EmptyState
+            <NoRecords
               icon={ChartLine}
               title={t("noKpis.title")}
               body={t(editable ? "noKpis.body" : "noKpis.guest")}
             >
               <AddKpiButton seriesId={seriesId} variant="primary" />
-            </EmptyState>
+            </NoRecords>
           )}
           {archived.length > 0 && (
             <Section title={t("archivedHeading")}>
