@@ -3,12 +3,14 @@ import { expect } from "@playwright/test";
 import { checkScreen } from "./support/checkScreen";
 import {
   button,
+  checkbox,
   field,
   heading,
   startWithoutAccount,
   text,
 } from "./support/controls";
 import { test } from "./support/fixtures";
+import { openPanel, startMeeting } from "./support/live";
 import { fillMeetingForm, meetingRows } from "./support/meetings";
 
 const invited = (page) => page.getByRole("group", { name: "Invited" });
@@ -55,6 +57,14 @@ test("a list from Outlook invites each person once, and flags the broken address
   );
   await expect(invited(page)).not.toContainText("Ben");
   await checkScreen(page, "audience-dialog");
+
+  await button(page, "Close").click();
+  await startMeeting(page);
+  await openPanel(page, "People");
+  await chooseFromMenu(page, "Gia", "Remove");
+  await expect(checkbox(page, "Gia")).toHaveCount(0);
+  await button(page, "Undo").click();
+  await expect(checkbox(page, "Gia")).toBeVisible();
 });
 
 test("a member is completed by name, sees the meeting, and loses it when removed", async ({

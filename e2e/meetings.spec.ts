@@ -100,6 +100,12 @@ test("meetings are listed by day, start in one tap, and end up under Past", asyn
     "true",
   );
   await expect(button(page, "Start meeting")).toBeVisible();
+
+  await meetingRows(page, "Leadership weekly").click();
+  await chooseFromMenu(page, "Leadership weekly", "Delete meeting");
+  await expect(page.getByRole("dialog")).toContainText(/1 topic.*1 note/s);
+  await button(page, "Delete meeting").click();
+  await expect(meetingRows(page, "Leadership weekly")).toHaveCount(0);
 });
 
 test("the form takes what people type or tap, keeps what is wrong, and edits and deletes", async ({

@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, View } from "react-native";
 
+import { useReadOnly } from "../../session/useSyncStatus";
 import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
@@ -25,6 +26,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
     meetingId,
     repeats,
   );
+  const readOnly = useReadOnly();
   const error = useProblemText(text, problem);
   const wrongMinutes = problem?.code === "topicMinutesRange";
 
@@ -48,6 +50,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
             aria-invalid={Boolean(problem) && !wrongMinutes}
             className="flex-1"
             autoComplete="off"
+            readOnly={readOnly}
             value={text}
             onChangeText={(text) => change({ text })}
             onSubmit={submit}
@@ -67,6 +70,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
               autoComplete="off"
               inputMode="numeric"
               selectTextOnFocus
+              readOnly={readOnly}
               value={minutes}
               onChangeText={(minutes) => change({ minutes })}
               onSubmit={submit}
@@ -80,6 +84,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
             tone={text === "" ? "muted" : "accent"}
             small
             label={t("add.submit")}
+            disabled={readOnly}
             onPress={submit}
           />
         </View>

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { type ScrollView, View } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 
+import { useReadOnly } from "../../session/useSyncStatus";
 import { AgendaSources } from "../agendaSources/AgendaSources";
 import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
@@ -27,6 +28,7 @@ export function AgendaSection({
   scrollRef,
 }: Props): ReactNode {
   const { t } = useTranslation("agenda");
+  const readOnly = useReadOnly();
   const plan = planOf(meeting, topics);
 
   return (
@@ -53,7 +55,7 @@ export function AgendaSection({
         )}
         <AddTopicRow meetingId={meeting.id} />
       </Card>
-      {meeting.status !== "ended" && (
+      {meeting.status !== "ended" && !readOnly && (
         <AgendaSources
           meeting={meeting}
           freeMinutes={plan.scheduled - plan.planned}

@@ -5,9 +5,10 @@ import {
   parseAgenda,
 } from "@minutewell/domain/agenda/parseAgenda";
 import { parseDuration } from "@minutewell/domain/time/parseDuration";
-import { useState } from "react";
+import { useStore } from "zustand";
 
 import { useCommand } from "../../hooks/useCommand";
+import { useKeptStore } from "../../hooks/useKeptStore";
 
 type Draft = {
   text: string;
@@ -26,7 +27,8 @@ export function useAddTopic(
   add(): boolean;
 } {
   const run = useCommand();
-  const [draft, setDraft] = useState(BLANK);
+  const store = useKeptStore(`topicDraft/${meetingId}`, BLANK);
+  const draft = useStore(store);
 
   function putBack({ text }: Draft): Draft {
     return { ...draft, text: [draft.text, text].filter(Boolean).join("\n") };
@@ -34,18 +36,17 @@ export function useAddTopic(
 
   return {
     ...draft,
-    change: (part) =>
-      setDraft((old) => ({ ...old, ...part, problem: undefined })),
+    change: (part) => store.setState({ ...part, problem: undefined }),
     add() {
       const { topics, problem } = parseAgenda(
         draft.text,
         parseDuration(draft.minutes) ?? 0,
       );
       // The field empties at once, so that the next topic can follow; a failure puts the text back.
-      setDraft(problem ? { ...draft, problem } : BLANK);
+      store.setState(problem ? { ...draft, problem } : BLANK, true);
       if (problem) return false;
       void run((editor) => addTopics(editor, meetingId, topics, repeats)).then(
-        (stored) => stored ?? setDraft(putBack),
+        (stored) => stored ?? store.setState(putBack),
       );
       return true;
     },

@@ -5,6 +5,7 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useReadOnly } from "../../session/useSyncStatus";
 import { MenuButton, type MenuItem } from "../common/Menu";
 import { useIsMe } from "../items/useIsMe";
 import { useDeleteMeeting } from "./useDeleteMeeting";
@@ -20,24 +21,27 @@ export function MeetingMenu({ meeting, items = [] }: Props): ReactNode {
   const navigation = useNavigation();
   const askToDelete = useDeleteMeeting(meeting);
   const isMe = useIsMe();
+  const readOnly = useReadOnly();
+  if (readOnly && !items.some(Boolean)) return null;
 
   return (
     <MenuButton
       title={meeting.title}
       items={[
         ...items,
-        {
+        !readOnly && {
           label: t("form.editTitle"),
           icon: Pencil,
           onPress: () =>
             navigation.navigate("MeetingForm", { meetingId: meeting.id }),
         },
-        isMe(meeting.creatorId) && {
-          label: t("delete.action"),
-          icon: Trash,
-          destructive: true,
-          onPress: askToDelete,
-        },
+        !readOnly &&
+          isMe(meeting.creatorId) && {
+            label: t("delete.action"),
+            icon: Trash,
+            destructive: true,
+            onPress: askToDelete,
+          },
       ]}
     />
   );

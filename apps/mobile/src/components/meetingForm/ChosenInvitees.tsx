@@ -17,6 +17,7 @@ import type { MeetingDetail } from "../../repositories/meetingRepository";
 import { ListCard } from "../common/Card";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
+import { Text } from "../common/Text";
 import { useIsMe } from "../items/useIsMe";
 import { GuestDialog } from "../people/GuestDialog";
 import { nameOf, PersonRow } from "../people/PersonRow";
@@ -73,7 +74,10 @@ export const ChosenInvitees = memo(function ChosenInvitees({
 
   if (field.value.length === 0) return null;
   return (
-    <View className="gap-2">
+    <View className="gap-1.5">
+      <Text role="status" variant="label" tone="muted">
+        {t("invited")} · {field.value.length}
+      </Text>
       <FieldError error={fieldState.error?.message} />
       <ListCard role="group" aria-label={t("invited")}>
         {field.value.map((choice) => (

@@ -17,7 +17,7 @@ import type { Period } from "./usePeriod";
 type Props = { meeting: Meeting; period: Period; isOpen: boolean };
 
 export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(["common", "meetings"]);
   const { time, twelveHours } = useFormats();
   const { summary, agenda } = useMeetingSummary(meeting.id);
   const open = useOpenDetail();
@@ -51,7 +51,9 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
           {meeting.title}
         </Text>
         <Text variant="caption" tone="muted">
-          {agenda}
+          {period === "past" && summary?.topics === 0
+            ? t("meetings:row.hadNoAgenda")
+            : agenda}
         </Text>
       </View>
       <MeetingStatus meeting={meeting} period={period} summary={summary} />

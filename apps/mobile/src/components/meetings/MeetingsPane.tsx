@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useOpenDetail } from "../../navigation/ListPaneContext";
+import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
@@ -17,6 +18,7 @@ export function MeetingsPane(): ReactNode {
   const { t } = useTranslation(["meetings", "common"]);
   const [period, setPeriod] = usePeriod();
   const { startHuddle } = useStartMeeting();
+  const readOnly = useReadOnly();
   const open = useOpenDetail();
 
   return (
@@ -43,11 +45,13 @@ export function MeetingsPane(): ReactNode {
             className="min-w-[42%] grow"
             icon={Zap}
             label={t("list.huddle")}
+            disabled={readOnly}
             onPress={startHuddle}
           />
           <Button
             className="min-w-[42%] grow"
             label={t("list.create")}
+            disabled={readOnly}
             onPress={() => {
               setPeriod("upcoming");
               open("MeetingForm", undefined);

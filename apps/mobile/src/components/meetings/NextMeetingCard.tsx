@@ -11,6 +11,7 @@ import { useRecords } from "../../hooks/useRecords";
 import { useTick } from "../../hooks/useTick";
 import { useOpenDetail } from "../../navigation/ListPaneContext";
 import { readMeetingPeople } from "../../repositories/meetingRepository";
+import { useReadOnly } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { useTheme } from "../../theme/ThemeProvider";
 import { AvatarStack } from "../common/Avatar";
@@ -35,6 +36,7 @@ export function NextMeetingCard({ meeting, isOpen }: Props): ReactNode {
     readMeetingPeople(reader, id),
   );
   const { start } = useStartMeeting();
+  const readOnly = useReadOnly();
   const open = useOpenDetail();
   const facts = [
     agenda,
@@ -67,7 +69,12 @@ export function NextMeetingCard({ meeting, isOpen }: Props): ReactNode {
       </Touchable>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-3.5 pb-3.5">
         <AvatarStack people={people} />
-        <Button icon={Play} label={t("next.start")} onPress={() => start(id)} />
+        <Button
+          icon={Play}
+          label={t("next.start")}
+          disabled={readOnly}
+          onPress={() => start(id)}
+        />
       </View>
     </Card>
   );

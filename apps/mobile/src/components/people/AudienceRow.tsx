@@ -7,6 +7,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useReadOnly } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { AvatarStack } from "../common/Avatar";
 import { Icon } from "../common/Icon";
@@ -23,6 +24,7 @@ export function AudienceRow({ meeting, people }: Props): ReactNode {
   const navigation = useNavigation();
   const { account } = useWorkspace();
   const [open, setOpen] = useState(false);
+  const readOnly = useReadOnly();
   const isShared = account !== null && !meeting.deviceOnly;
   const members = people.filter(({ userId }) => userId).length;
 
@@ -54,6 +56,7 @@ export function AudienceRow({ meeting, people }: Props): ReactNode {
         icon={UserPlus}
         tone="accent"
         label={t("audience.invite")}
+        disabled={readOnly}
         onPress={editInvitees}
       />
       {open && (
