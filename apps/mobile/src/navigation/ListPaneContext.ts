@@ -16,10 +16,12 @@ export function useOpenDetail(): <Name extends keyof Routes>(
   params: Routes[Name],
 ) => void {
   const navigation = useNavigation();
-  const beside = useContext(ListPaneContext) !== null;
+  const beside = useContext(ListPaneContext);
+  // With no detail open, the state below would be that of the tabs, not the stack.
+  const replaces = beside !== null && beside.name !== "Tabs";
   return (name, params) =>
     navigation.dispatch((state) =>
-      beside
+      replaces
         ? CommonActions.reset({
             index: 1,
             routes: [
