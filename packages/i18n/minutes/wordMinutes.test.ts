@@ -2,6 +2,7 @@ import { addItem } from "@minutewell/domain/actionItem/itemCommands";
 import { removeTopic } from "@minutewell/domain/agenda/agendaCommands";
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
 import { create } from "@minutewell/domain/change/change";
+import { addKpis, logKpiValue } from "@minutewell/domain/kpi/kpiCommands";
 import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
 import {
   addNote,
@@ -9,6 +10,7 @@ import {
   setNoteParked,
 } from "@minutewell/domain/note/noteCommands";
 import { readInvitees } from "@minutewell/domain/people/invitees";
+import { openTestSeries } from "@minutewell/domain/series/testing/testSeries";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { nextTopic } from "@minutewell/domain/timer/moveTimer";
 import { parkTopic } from "@minutewell/domain/timer/parkTopic";
@@ -30,9 +32,9 @@ const wording = {
   locale,
 };
 
-async function outline({ reader, clock }, id) {
+async function outline({ reader }, id, now = 0) {
   const { title, when, outcome, sections } = wordMinutes(
-    await readMinutes(reader, id, clock.now()),
+    await readMinutes(reader, id, now),
     wording,
   );
   const join = (...parts) => parts.filter(Boolean).join(" | ");
@@ -124,7 +126,7 @@ test("minutes hold all that was recorded, and never audio", async () => {
 test("ending early keeps the whole agenda, as the preview showed it", async () => {
   const meeting = await startTestMeeting();
   meeting.wait(20);
-  const preview = await outline(meeting, meeting.id);
+  const preview = await outline(meeting, meeting.id, meeting.clock.now());
   await meeting.act(endMeeting, meeting.id);
 
   expect(await outline(meeting, meeting.id)).toEqual(preview);
@@ -133,4 +135,34 @@ test("ending early keeps the whole agenda, as the preview showed it", async () =
     "# Hiring | Not reached",
     "# Office | Not reached",
   ]);
+});
+
+test("a series' minutes list the logged KPIs, and items that were carried in or out", async () => {
+  const series = await openTestSeries();
+  const [first, second] = [await series.on("02-01"), await series.on("02-08")];
+  await series.start(first);
+  await series.addItem(first, "Send the quote");
+  await series.edit(async (editor) => {
+    const targets = {
+      valueType: "percent",
+      currency: null,
+      yellowTarget: "50",
+      greenTarget: "80",
+      higherIsBetter: true,
+    };
+    const [kpiId] = await addKpis(editor, series.seriesId, [
+      { name: "Replies", ...targets },
+      { name: "Not logged", ...targets },
+    ]);
+    await logKpiValue(editor, { kpiId, meetingId: first }, "0");
+  });
+  await series.end(first);
+
+  expect((await outline(series, first)).slice(3)).toEqual([
+    "# Action items",
+    expect.stringMatching(/^Send the quote .*due 12 Feb · carried forward$/),
+    "# KPIs",
+    "Replies | 0% | Red",
+  ]);
+  expect((await outline(series, second)).at(-1)).toMatch(/carried in$/);
 });

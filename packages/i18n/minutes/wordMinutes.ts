@@ -144,7 +144,10 @@ function itemLines(
   { t, formats }: Wording,
 ): MinutesLine[] {
   return items.map((item) => {
-    const context = join(item.originMeetingId !== meeting.id && t("carriedIn"));
+    const context = join(
+      item.originMeetingId !== meeting.id && t("carriedIn"),
+      item.meetingId !== meeting.id && t("carriedOn"),
+    );
     const due = t("due", { date: formats.shortDate(item.dueDate) });
     const detail = join(
       item.ownerName,
