@@ -36,11 +36,12 @@ export async function readItemList(
     const query = { key, descending: status === "done" };
     const found: ActionItem[] = [];
     let after: ActionItem | undefined;
+    let size = Math.min(limit, LARGEST_PAGE);
     do {
-      const size = after ? LARGEST_PAGE : Math.min(limit, LARGEST_PAGE);
       const page = await reader.list(index, { ...query, after, limit: size });
       found.push(...(owedTo ? await keepOwedTo(reader, page, owedTo) : page));
       after = page[size - 1];
+      size = Math.min(2 * size, LARGEST_PAGE);
     } while (after && found.length < limit);
     return found;
   }

@@ -22,14 +22,18 @@ export function digestSize({ dueToday, overdue }: Digest): number {
   return dueToday + overdue;
 }
 
+export function digestDates(today: string): string[] {
+  return Array.from({ length: DIGEST_DAYS }, (_, days) => addDays(today, days));
+}
+
 /** Today's digest and those of the coming days, leaving out days with nothing due. */
 export function comingDigests(
   today: string,
   items: readonly { dueDate: string }[],
 ): Digest[] {
-  return Array.from({ length: DIGEST_DAYS }, (_, days) =>
-    digestOn(addDays(today, days), items),
-  ).filter((digest) => digestSize(digest) > 0);
+  return digestDates(today)
+    .map((date) => digestOn(date, items))
+    .filter((digest) => digestSize(digest) > 0);
 }
 
 export function reminderTime(date: string, timeZone: string): number {

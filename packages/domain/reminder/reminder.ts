@@ -7,6 +7,10 @@ export type Reminder = { key: string } & (
 );
 
 /** The server and the device give a day the same key, so only the first to come is shown. */
+export function digestKey(date: string): string {
+  return `digest-${date}`;
+}
+
 export function digestReminder(digest: Digest): Reminder {
-  return { key: `digest-${digest.date}`, kind: "digest", ...digest };
+  return { key: digestKey(digest.date), kind: "digest", ...digest };
 }

@@ -2,7 +2,16 @@ import * as Notifications from "expo-notifications";
 
 import { createNotifier } from "./notifier";
 
-jest.mock("expo-notifications");
+jest.mock("expo-notifications", () => ({
+  ...jest.requireActual("expo-notifications/build/Notifications.types"),
+  ...jest.requireActual(
+    "expo-notifications/build/NotificationPermissions.types",
+  ),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const notice = {
   key: "digest-2027-02-09",

@@ -22,7 +22,8 @@ export function createNotifier(): Notifier {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: true,
+      // Whoever has the app open may well be in a meeting.
+      shouldPlaySound: false,
       shouldSetBadge: false,
     }),
   });

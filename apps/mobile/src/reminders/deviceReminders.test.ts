@@ -77,6 +77,14 @@ test("digests are scheduled from the due date on, and follow the items", async (
   await expect.poll(() => notifier.scheduled.size, { timeout: 20_000 }).toBe(0);
 });
 
+test("what another workspace left scheduled is cancelled at launch", async () => {
+  const phone = await openPhone();
+  await phone.reminders.setEnabled(false);
+  await phone.notifier.scheduler.schedule({ key: KEY }, Date.parse(NINE));
+  await phone.relaunchAt("2027-03-27T13:00Z");
+  expect(phone.notifier.scheduled.size).toBe(0);
+});
+
 test("a new time zone moves them", async () => {
   const phone = await openPhone();
   phone.region.timeZone = "America/Sao_Paulo";

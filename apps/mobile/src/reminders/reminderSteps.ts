@@ -1,5 +1,10 @@
-import { type Digest, reminderTime } from "@minutewell/domain/reminder/digest";
 import {
+  type Digest,
+  digestDates,
+  reminderTime,
+} from "@minutewell/domain/reminder/digest";
+import {
+  digestKey,
   digestReminder,
   type Reminder,
 } from "@minutewell/domain/reminder/reminder";
@@ -67,14 +72,19 @@ export async function replan(
   log: ReminderLog,
   afresh: boolean,
 ): Promise<ReminderLog> {
-  const stale = new Map(log.planned.map((each) => [each.digest.date, each]));
+  const earlier = new Map(log.planned.map((each) => [each.digest.date, each]));
+  // Another of the device's workspaces may have scheduled any day to come.
+  const unknown = afresh
+    ? digestDates(today).filter((date) => reminderTime(date, timeZone) > now)
+    : [];
+  const stale = new Set([...earlier.keys(), ...unknown]);
   const planned: PlannedDigest[] = [];
 
   for (const digest of log.enabled ? digests : []) {
     const reminder = digestReminder(digest);
     const at = reminderTime(digest.date, timeZone);
     if (at <= now || log.shownKeys.includes(reminder.key)) continue;
-    const old = stale.get(digest.date);
+    const old = earlier.get(digest.date);
     stale.delete(digest.date);
     const stands =
       !afresh && old?.scheduled && old.at === at && shallow(old.digest, digest);
@@ -84,9 +94,7 @@ export async function replan(
         (await succeeds(scheduler.schedule(noticeOf(reminder), at))));
     planned.push({ digest, at, scheduled });
   }
-  for (const { digest } of stale.values()) {
-    await scheduler?.cancel(digestReminder(digest).key);
-  }
+  for (const date of stale) await scheduler?.cancel(digestKey(date));
   const inApp = log.enabled && log.inApp?.date === today ? log.inApp : null;
   return { ...log, planned, inApp };
 }

@@ -1,3 +1,4 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -40,6 +41,7 @@ export function DueChips({
         ))}
         <Chip
           label={picked ? weekdayDate(picked) : t("due.pick")}
+          icon={picked ? CalendarDays : undefined}
           selected={Boolean(picked)}
           onPress={() => setPicking(true)}
         />

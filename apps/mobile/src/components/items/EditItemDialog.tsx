@@ -5,7 +5,7 @@ import {
 } from "@minutewell/domain/actionItem/itemCommands";
 import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
 import { changedFields } from "@minutewell/domain/change/changedFields";
-import Trash2 from "lucide-react-native/icons/trash-2";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -42,7 +42,7 @@ export function EditItemDialog({ item, onClose }: Props): ReactNode {
     >
       <View className="-mx-3.5 -mb-3">
         <ListRow
-          icon={Trash2}
+          icon={Trash}
           tone="red"
           title={t("form.remove")}
           onPress={() => {

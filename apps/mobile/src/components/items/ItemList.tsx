@@ -18,7 +18,7 @@ import { PermissionBanner } from "../reminders/PermissionBanner";
 import { NoRecords } from "../sync/NoRecords";
 import { LinkedItemRow } from "./LinkedItemRow";
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 30;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
 // Otherwise an item that comes back to the top lands out of sight.
 const UNANCHORED = { disabled: true };
@@ -68,7 +68,7 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
           contentContainerStyle={PADDING}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={UNANCHORED}
-          onEndReachedThreshold={2}
+          onEndReachedThreshold={1}
           onEndReached={() => rows.length === limit && setLimit(limit * 2)}
           renderItem={({ item: { item, meeting }, index }) => {
             const heading = headingOf(item);
