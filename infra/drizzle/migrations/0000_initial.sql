@@ -164,6 +164,7 @@ CREATE TABLE "meetings" (
 	"minutes_sent_at" bigint,
 	"timer" jsonb,
 	"timer_revision" uuid,
+	"cancelled" boolean NOT NULL,
 	"deleted" boolean NOT NULL,
 	CONSTRAINT "meetings_id_company_id_pk" PRIMARY KEY("id","company_id"),
 	CONSTRAINT "meetings_title" CHECK (length("meetings"."title") between 1 and 300),

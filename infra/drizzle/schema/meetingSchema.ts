@@ -45,6 +45,7 @@ export const meetings = pgTable(
     minutesSentAt: instant(),
     timer: jsonb(),
     timerRevision: uuid(),
+    cancelled: boolean().notNull(),
     deleted: boolean().notNull(),
   },
   (table) => [

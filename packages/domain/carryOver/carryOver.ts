@@ -5,6 +5,15 @@ import type { Meeting } from "../meeting/meetingSchema";
 import { routeOf } from "./itemRoute";
 import { createTimeline } from "./timeline";
 
+const ROUTE_FIELDS = [
+  "seriesId",
+  "status",
+  "cancelled",
+  "deleted",
+  "deviceOnly",
+  "startAt",
+] as const;
+
 /** Moves the open items of each series in which a meeting or an item has changed. */
 export async function carryOver(records: WorkingSet): Promise<void> {
   await joinSeries(records);
@@ -47,8 +56,9 @@ export async function carryOver(records: WorkingSet): Promise<void> {
 }
 
 function affectsRoutes({ before, after }: RecordEdit<Meeting>): boolean {
-  return (["seriesId", "status", "deleted", "startAt"] as const).some(
-    (field) => before?.[field] !== after?.[field],
+  return (
+    !after?.deviceOnly &&
+    ROUTE_FIELDS.some((field) => before?.[field] !== after?.[field])
   );
 }
 

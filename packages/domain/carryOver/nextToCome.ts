@@ -1,13 +1,15 @@
 import type { Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
 
-/** Ended, deleted or missed. */
+/** Ended, deleted, cancelled or missed. */
 export function isOver(
-  { status, deleted, endAt }: Meeting,
+  { status, cancelled, deleted, endAt }: Meeting,
   now: number,
 ): boolean {
   return (
-    deleted || status === "ended" || (status === "scheduled" && endAt <= now)
+    deleted ||
+    status === "ended" ||
+    (status === "scheduled" && (cancelled || endAt <= now))
   );
 }
 

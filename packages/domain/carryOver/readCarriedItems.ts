@@ -1,6 +1,7 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
 import type { Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
+import { isWaiting } from "../series/occurrence";
 import { isNextToCome, isOver } from "./nextToCome";
 import { isLater } from "./timeline";
 
@@ -29,8 +30,14 @@ export async function readCarriedItems(
     );
     for (const item of open) {
       const place = places.get(item.meetingId);
-      if (place && isOver(place, now) && isLater(meeting, place))
-        items.push(item);
+      if (!place) continue;
+      // Carry-over passes by a meeting that only this device has, and comes back once it is shared.
+      const willCome = isLater(meeting, place)
+        ? isOver(place, now)
+        : meeting.deviceOnly &&
+          isWaiting(place) &&
+          item.originMeetingId !== place.id;
+      if (willCome) items.push(item);
     }
   }
 

@@ -1,5 +1,5 @@
 import type { RecordEdit } from "../change/workingSet";
-import type { Meeting } from "../meeting/meetingSchema";
+import { isCalledOff, type Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
 import { isWaiting } from "../series/occurrence";
 
@@ -37,9 +37,18 @@ export function createTimeline(
   started.sort((a, b) => (a.startedAt ?? 0) - (b.startedAt ?? 0));
   const unendedAfter = new Map<string, Meeting[]>();
 
-  function closedAt({ id, status, deleted }: Meeting): number {
-    if (status !== "ended" && !deleted) return Infinity;
+  function closedAt(meeting: Meeting): number {
+    const { id, status, deleted } = meeting;
+    if (status !== "ended" && !deleted && !isCalledOff(meeting))
+      return Infinity;
     return ended.get(id)?.endedAt ?? 0;
+  }
+
+  // The server could not follow an item into a meeting that only this device has.
+  async function readNextUnended(after: Meeting): Promise<Meeting[]> {
+    const query = { key: seriesId, after, limit: 1 };
+    const next = await reader.list("unendedMeetingsOfSeries", query);
+    return next[0]?.deviceOnly ? readNextUnended(next[0]) : next;
   }
 
   return {
@@ -50,12 +59,7 @@ export function createTimeline(
     closedAt,
     async nextOpen(meeting, at) {
       const unended =
-        unendedAfter.get(meeting.id) ??
-        (await reader.list("unendedMeetingsOfSeries", {
-          key: seriesId,
-          after: meeting,
-          limit: 1,
-        }));
+        unendedAfter.get(meeting.id) ?? (await readNextUnended(meeting));
       unendedAfter.set(meeting.id, unended);
       return [...unended, ...ended.values()]
         .filter((other) => isLater(other, meeting) && closedAt(other) > at)

@@ -1,7 +1,26 @@
 import type { IndexQuery, RecordReader } from "../record/recordReader";
-import type { Meeting } from "./meetingSchema";
+import { holdsWork } from "./holdsWork";
+import { isCalledOff, type Meeting, meetingStatuses } from "./meetingSchema";
 
 export type MeetingPage = { meetings: Meeting[]; hasMore: boolean };
+
+/** A page of the status index, without the cancelled meetings that hold nothing. */
+async function readListed(
+  reader: RecordReader,
+  query: IndexQuery & { limit: number },
+): Promise<Meeting[]> {
+  const page = await reader.list("meetingsWithStatus", query);
+  const listed: Meeting[] = [];
+  for (const meeting of page) {
+    if (!isCalledOff(meeting) || (await holdsWork(reader, meeting.id))) {
+      listed.push(meeting);
+    }
+  }
+  const limit = query.limit - listed.length;
+  if (limit === 0 || page.length < query.limit) return listed;
+  const after = page.at(-1);
+  return [...listed, ...(await readListed(reader, { ...query, after, limit }))];
+}
 
 /** The first meetings of several ranges of the status index, as one list by start. */
 async function readMerged(
@@ -11,7 +30,7 @@ async function readMerged(
 ): Promise<MeetingPage> {
   const lists = await Promise.all(
     ranges.map((range) =>
-      reader.list("meetingsWithStatus", {
+      readListed(reader, {
         ...range,
         descending,
         limit: limit + 1,
@@ -64,4 +83,17 @@ export function readUpTo(
     ],
     { limit, descending: true },
   );
+}
+
+/** Every meeting that starts within these bounds, the cancelled ones too. */
+export async function readStartingIn(
+  reader: RecordReader,
+  bounds: { from: number; before: number },
+): Promise<Meeting[]> {
+  const lists = await Promise.all(
+    meetingStatuses.map((key) =>
+      reader.list("meetingsWithStatus", { key, ...bounds }),
+    ),
+  );
+  return lists.flat();
 }

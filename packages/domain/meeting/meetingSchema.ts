@@ -50,6 +50,8 @@ export const meetingEntity = defineEntity({
     timer: timerSchema.nullable(),
     /** The change that last moved the timer. */
     timerRevision: idSchema.nullable(),
+    /** Its event has left the calendar. Unlike deleting, this loses nothing and can be undone. */
+    cancelled: z.boolean(),
     deleted: z.boolean(),
   }),
   defaults: {
@@ -62,6 +64,7 @@ export const meetingEntity = defineEntity({
     minutesSentAt: null,
     timer: null,
     timerRevision: null,
+    cancelled: false,
     deleted: false,
   },
   references: { seriesId: "series", creatorId: "person" },
@@ -83,3 +86,8 @@ export const meetingEntity = defineEntity({
 
 export type Meeting = Stored<typeof meetingEntity>;
 export type Timer = z.output<typeof timerSchema>;
+
+/** Starting a meeting overrules its calendar. */
+export function isCalledOff({ cancelled, status }: Meeting): boolean {
+  return cancelled && status === "scheduled";
+}

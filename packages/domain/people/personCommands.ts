@@ -79,7 +79,7 @@ function nameKey(name: string): string {
   return (nameSchema.safeParse(name).data ?? name).toLowerCase();
 }
 
-async function findByEmail(
+export async function findByEmail(
   editor: Editor,
   email: string,
 ): Promise<Person | undefined> {

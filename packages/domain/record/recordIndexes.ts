@@ -42,7 +42,11 @@ export const recordIndexes = {
     entity: "meeting",
     by: "seriesId",
     sort: "startAt",
-    where: { status: ["scheduled", "live"], deleted: [false] },
+    where: {
+      status: ["scheduled", "live"],
+      cancelled: [false],
+      deleted: [false],
+    },
   },
   heldMeetingsOfSeries: {
     entity: "meeting",

@@ -35,8 +35,8 @@ export function placeOf(meeting: Meeting, { timeZone }: Series): string {
   return meeting.slot ?? dateAt(meeting.startAt, timeZone);
 }
 
-export function isWaiting({ status, deleted }: Meeting): boolean {
-  return status === "scheduled" && !deleted;
+export function isWaiting({ status, cancelled, deleted }: Meeting): boolean {
+  return status === "scheduled" && !cancelled && !deleted;
 }
 
 /** The occurrences from an instant on that have not begun. */

@@ -23,7 +23,7 @@ export async function startMeeting(
     update(
       "meeting",
       meetingId,
-      { status: "live", startedAt: editor.now, timer },
+      { status: "live", startedAt: editor.now, cancelled: false, timer },
       { from: meeting.timerRevision },
     ),
   ]);
