@@ -24,7 +24,7 @@ export function LiveHeader({ meeting, onEnd, children }: Props): ReactNode {
         label={t("common:back")}
         onPress={goBack}
       />
-      <Text variant="strong" level={1} numberOfLines={2} className="flex-1">
+      <Text variant="strong" level={1} numberOfLines={1} className="w-0 grow">
         {meeting.title}
       </Text>
       {meeting.status === "live" && (
@@ -33,7 +33,7 @@ export function LiveHeader({ meeting, onEnd, children }: Props): ReactNode {
           <MeetingMenu meeting={meeting} />
           <Button
             variant="secondary"
-            className="max-w-[55%]"
+            className="max-w-[60%]"
             label={t("end")}
             disabled={readOnly}
             onPress={onEnd}

@@ -37,18 +37,23 @@ export function PreviewSection({
           : section.heading}
       </Text>
       {section.lines.map(({ key, text, detail, status }) => (
-        <Text key={key}>
-          {text}
-          {detail ? (
-            <Text variant="caption" tone="muted">{` · ${detail}`}</Text>
-          ) : null}
-          {status && (
-            <Text
-              variant="label"
-              tone={status.tone}
-            >{` · ${status.label}`}</Text>
-          )}
-        </Text>
+        <View key={key} className="flex-row gap-2">
+          <Text aria-hidden tone="muted">
+            •
+          </Text>
+          <Text className="flex-1">
+            {text}
+            {detail ? (
+              <Text variant="caption" tone="muted">{` · ${detail}`}</Text>
+            ) : null}
+            {status && (
+              <Text
+                variant="label"
+                tone={status.tone}
+              >{` · ${status.label}`}</Text>
+            )}
+          </Text>
+        </View>
       ))}
     </View>
   );

@@ -17,6 +17,9 @@ const looks = {
   overtime: { box: "border-red-tint bg-red-tint", tone: "red" },
 } as const;
 
+// Large enough already: growing with the text would push the notes off the screen.
+const DIGITS = { fontSize: 56, lineHeight: 60 };
+
 type Props = { position: TimerPosition; children: ReactNode };
 
 export function TimerFace({ position, children }: Props): ReactNode {
@@ -54,6 +57,7 @@ export function TimerFace({ position, children }: Props): ReactNode {
             tone={tone}
             tabular
             maxFontSizeMultiplier={1.2}
+            style={DIGITS}
           >
             {digits}
           </Text>
