@@ -13,9 +13,11 @@ const FORMULA_START = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 export function writeCsv(rows: readonly CsvCell[][], locale: string): string {
   const decimalComma = marksOf(locale).decimal === ",";
 
-  // Papa Parse quotes and defuses strings only, so a number is handed over as an object.
   function prepare(cell: CsvCell): unknown {
-    if (cell === null || typeof cell === "string") return cell;
+    if (cell === null) return null;
+    // Papa Parse's own escaping would turn negative decimals into text too.
+    if (typeof cell === "string") return cell.replace(FORMULA_START, "'$&");
+    // Handed over as an object, so that it is not quoted.
     const figure = typeof cell === "number" ? String(cell) : cell.decimal;
     return {
       toString: () => (decimalComma ? figure.replace(".", ",") : figure),
@@ -27,7 +29,6 @@ export function writeCsv(rows: readonly CsvCell[][], locale: string): string {
     {
       delimiter: decimalComma ? ";" : ",",
       quotes: (cell) => typeof cell === "string",
-      escapeFormulae: FORMULA_START,
     },
   );
   return `${BYTE_ORDER_MARK}${table}\r\n`;
