@@ -17,7 +17,7 @@ import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { Section } from "../common/Section";
 import { NoRecords } from "../sync/NoRecords";
-import { SeriesLink } from "./SeriesLink";
+import { SeriesHeading } from "./SeriesHeading";
 import { SeriesScores } from "./SeriesScores";
 
 export function KpisPage(): ReactNode {
@@ -64,7 +64,7 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
       )}
       {tracked.map(({ series }) => (
         <View key={series.id}>
-          <SeriesLink series={series} />
+          <SeriesHeading series={series} />
           <SeriesScores seriesId={series.id} />
         </View>
       ))}
@@ -73,7 +73,7 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
           <ListCard>
             {others.map(({ series }) => (
               <View key={series.id} className="px-3.5 py-1">
-                <SeriesLink series={series} />
+                <SeriesHeading series={series} />
               </View>
             ))}
           </ListCard>

@@ -12,15 +12,15 @@ import { ValueDialog, type ValueSlot } from "./logging/ValueDialog";
 import { ScoreCell } from "./ScoreCell";
 import { useKpiWords } from "./useKpiWords";
 
-const HEAD = "px-3.5 py-2.5";
-const ROW = "min-h-[4.25rem] border-t border-line";
-const ROW_HEIGHT = 68;
+const DAY_AND_MONTH = { day: "numeric", month: "short" } as const;
+const ROW = "min-h-[4.5rem] border-t border-line";
+const ROW_HEIGHT = 72;
 
 /** KPIs by meetings, latest first. The names stay in place while the meetings scroll. */
 export function Scorecard({ trends, occasions }: Scores): ReactNode {
   const { t } = useTranslation("kpis");
   const navigation = useNavigation();
-  const { shortDate } = useFormats();
+  const { dateWith } = useFormats();
   const words = useKpiWords();
   const [edited, setEdited] = useState<ValueSlot | null>(null);
   // Each column is as wide as its longest value, so rows line up by height alone.
@@ -29,7 +29,7 @@ export function Scorecard({ trends, occasions }: Scores): ReactNode {
   return (
     <Card className="flex-row">
       <View className="w-[13rem] max-w-[40%] border-r border-line">
-        <Text variant="label" tone="muted" className={HEAD}>
+        <Text variant="label" tone="muted" className="px-3.5 py-2.5">
           {t("scorecard.kpi")}
         </Text>
         {trends.map(({ kpi }) => (
@@ -54,7 +54,7 @@ export function Scorecard({ trends, occasions }: Scores): ReactNode {
               tone="muted"
               className="px-2 py-2.5 text-center"
             >
-              {shortDate(occasion.meetingStartAt)}
+              {dateWith(occasion.meetingStartAt, DAY_AND_MONTH)}
             </Text>
             {trends.map(({ kpi, values }) => (
               <View key={kpi.id} className={ROW} style={row}>

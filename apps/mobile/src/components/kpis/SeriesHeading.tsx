@@ -10,7 +10,7 @@ import { Touchable } from "../common/Touchable";
 import { AddKpiButton } from "./AddKpiButton";
 
 /** A series' title, which opens its page, beside "+ KPI". */
-export function SeriesLink({ series }: { series: Series }): ReactNode {
+export function SeriesHeading({ series }: { series: Series }): ReactNode {
   const navigation = useNavigation();
   const seriesId = series.id;
   return (

@@ -12,7 +12,9 @@ import { Marker } from "./Marker";
 
 const FONT = {
   fontSize: 12,
-  fontFamily: Platform.select({ web: "system-ui, sans-serif" }),
+  fontFamily: Platform.select({
+    web: "-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Inter, system-ui, sans-serif",
+  }),
 };
 const CHARACTER_WIDTH = 7.5;
 const LINE_HEIGHT = 16;

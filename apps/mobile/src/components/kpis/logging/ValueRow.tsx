@@ -58,7 +58,7 @@ export function ValueRow({
         <Touchable
           // Tab goes from value to value.
           tabIndex={Platform.OS === "web" ? -1 : undefined}
-          className="min-h-11 min-w-[5rem] flex-1 justify-center"
+          className="min-h-11 min-w-[6rem] flex-1 justify-center"
           onPress={() => navigation.navigate("Kpi", { kpiId: kpi.id })}
         >
           <Text>{kpi.name}</Text>
