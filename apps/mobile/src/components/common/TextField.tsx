@@ -23,6 +23,8 @@ export type TextFieldProps = TextInputProps & {
   hint?: string;
   /** A rule's code or a finished sentence. */
   error?: string;
+  /** Marks a field whose error is shown elsewhere. */
+  "aria-invalid"?: boolean;
   trailing?: ReactNode;
   inputClassName?: string;
   /** Return, which keeps the focus. On a phone a multi-line field takes a new line instead. */
@@ -45,6 +47,7 @@ export function TextField({
   onFocus,
   onBlur,
   onKeyPress,
+  selectTextOnFocus,
   ...props
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
@@ -69,7 +72,11 @@ export function TextField({
         className={clsx(
           "flex-row items-center",
           !bare && "rounded-[14px] border bg-card",
-          error ? "border-red" : focused ? "border-accent" : "border-edge",
+          error || props["aria-invalid"]
+            ? "border-red"
+            : focused
+              ? "border-accent"
+              : "border-edge",
         )}
       >
         <TextInput
@@ -89,8 +96,12 @@ export function TextField({
           {...(takesLists && Platform.OS === "web" && { rows: 1 })}
           onSubmitEditing={() => (takesLists || !multiline) && onSubmit?.()}
           onKeyPress={handleKey}
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== "web"}
           onFocus={(event) => {
             setFocused(true);
+            if (selectTextOnFocus && Platform.OS === "web") {
+              selectInBrowser(event.target as unknown as HTMLInputElement);
+            }
             onFocus?.(event);
           }}
           onBlur={(event) => {
@@ -109,6 +120,17 @@ export function TextField({
       ) : null}
     </View>
   );
+}
+
+// React Native Web selects only a moment later, and so swallows what was typed by then.
+function selectInBrowser(input: HTMLInputElement): void {
+  const { value } = input;
+  input.select();
+  // Safari drops a selection that was made during the focus event.
+  setTimeout(() => {
+    if (input.value === value && document.activeElement === input)
+      input.select();
+  });
 }
 
 // Enter also confirms a word in an input method; Safari marks that only by key code 229.
