@@ -11,7 +11,11 @@ import {
 } from "./support/controls";
 import { test } from "./support/fixtures";
 import { openPanel, startMeeting } from "./support/live";
-import { fillMeetingForm, meetingRows } from "./support/meetings";
+import {
+  chooseFromMenu,
+  fillMeetingForm,
+  meetingRows,
+} from "./support/meetings";
 
 const invited = (page) => page.getByRole("group", { name: "Invited" });
 

@@ -2,7 +2,7 @@ import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextInput, View } from "react-native";
+import { type TextInput, useWindowDimensions, View } from "react-native";
 
 import { useReadOnly } from "../../session/useSyncStatus";
 import { FieldError } from "../common/FieldError";
@@ -27,6 +27,8 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
     repeats,
   );
   const readOnly = useReadOnly();
+  // On a phone, rem does not grow with the text.
+  const { fontScale } = useWindowDimensions();
   const error = useProblemText(text, problem);
   const wrongMinutes = problem?.code === "topicMinutesRange";
 
@@ -65,7 +67,8 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
               label={t("add.minutes")}
               placeholder=""
               aria-invalid={wrongMinutes}
-              className="w-[2.75rem]"
+              className="min-w-[2.75rem]"
+              style={{ minWidth: 44 * fontScale }}
               inputClassName="text-center font-semibold"
               autoComplete="off"
               inputMode="numeric"

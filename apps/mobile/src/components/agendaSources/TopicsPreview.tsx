@@ -29,7 +29,7 @@ export function TopicsPreview({
       {topics.map(({ title, plannedMinutes }, place) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: these topics have no ids yet
         <View key={place} className="flex-row items-baseline gap-3">
-          <Text className="flex-1">{title}</Text>
+          <Text className="min-w-0 flex-1">{title}</Text>
           <Text variant="caption" tone="muted" tabular>
             {t("common:minutes", { count: plannedMinutes })}
           </Text>

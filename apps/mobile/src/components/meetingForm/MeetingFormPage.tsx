@@ -45,7 +45,6 @@ function MeetingForm({ saved, focus }: Props): ReactNode {
           control={control}
           name="title"
           label={t("form.title")}
-          placeholder={t("form.titleExample")}
           autoComplete="off"
           autoFocus={focus === "title"}
           onSubmit={save}

@@ -9,7 +9,7 @@ import Clock from "lucide-react-native/icons/clock";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { LengthChips } from "../agenda/LengthChips";
@@ -29,6 +29,7 @@ export function WhenFields({
 }): ReactNode {
   const { t } = useTranslation(["meetings", "common"]);
   const formats = useFormats();
+  const largeText = useWindowDimensions().fontScale > 1.2;
   const [picker, setPicker] = useState<"date" | "start">();
   const { field: date } = useController({ control, name: "date" });
   const { field: start } = useController({ control, name: "start" });
@@ -65,7 +66,7 @@ export function WhenFields({
           control={control}
           name="date"
           label={t("form.date")}
-          className="shrink grow basis-[11.5rem]"
+          className={largeText ? "w-full" : "shrink grow basis-[11.5rem]"}
           inputClassName="pr-0"
           parse={(text) => parseDate(text, formats)}
           format={formats.weekdayDate}
