@@ -102,3 +102,20 @@ test("a member is completed by name, sees the meeting, and loses it when removed
   await expect(button(ana, "Visible only to you")).toBeVisible();
   await expect(heading(ben, "This meeting is not here")).toBeVisible();
 });
+
+test("a list past the limit is refused, and stays in the form to be shortened", async ({
+  page,
+}) => {
+  const guests = Array.from({ length: 500 }, (_, n) => `guest${n}@example.com`);
+  await startWithoutAccount(page);
+  await fillMeetingForm(page, {
+    title: "All hands",
+    invitees: guests.join("\n"),
+  });
+  await button(page, "Save").click();
+  await expect(text(page, /at most 500 participants/)).toBeInViewport();
+  await button(page, "Show everyone").click();
+  await page.getByLabel("Remove guest0@example.com").click();
+  await text(page, "Save").click();
+  await expect(text(page, "+496")).toBeVisible();
+});

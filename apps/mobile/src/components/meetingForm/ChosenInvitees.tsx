@@ -14,6 +14,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { MeetingDetail } from "../../repositories/meetingRepository";
+import { Button } from "../common/Button";
 import { ListCard } from "../common/Card";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
@@ -23,6 +24,8 @@ import { GuestDialog } from "../people/GuestDialog";
 import { nameOf, PersonRow } from "../people/PersonRow";
 import { useKnownPeople } from "../people/useKnownPeople";
 import type { MeetingControl } from "./useMeetingForm";
+
+const LATEST_SHOWN = 30;
 
 type Props = { control: MeetingControl; saved: MeetingDetail | undefined };
 
@@ -34,6 +37,8 @@ export const ChosenInvitees = memo(function ChosenInvitees({
   const { t } = useTranslation("people");
   const { field, fieldState } = useController({ control, name: "invitees" });
   const [edited, setEdited] = useState<PersonChoice>();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? field.value : field.value.slice(-LATEST_SHOWN);
   const isMe = useIsMe();
   const people = new Map(useKnownPeople().map((person) => [person.id, person]));
   const isCreator = !saved || isMe(saved.meeting.creatorId);
@@ -79,8 +84,16 @@ export const ChosenInvitees = memo(function ChosenInvitees({
         {t("invited")} · {field.value.length}
       </Text>
       <FieldError error={fieldState.error?.message} />
+      {shown.length < field.value.length && (
+        <Button
+          variant="link"
+          className="self-start"
+          label={t("showAll")}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
       <ListCard role="group" aria-label={t("invited")}>
-        {field.value.map((choice) => (
+        {shown.map((choice) => (
           <PersonRow
             key={choiceKey(choice)}
             person={choice}
