@@ -32,6 +32,7 @@ test("a local user runs a meeting from agenda to minutes", async () => {
   expect(screenWake.hold).toHaveBeenCalledTimes(1);
   clock.advance(60_000);
   await see("Last minute");
+  await waitFor(() => expect(haptics.play).toHaveBeenCalled());
   clock.advance(70_000);
   await see("+0:10");
   await waitFor(() =>
