@@ -4,8 +4,8 @@ import { type ReactNode, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 
 import { useBottomInset } from "../../hooks/useBottomInset";
-import { ScrollArea } from "../common/ScrollArea";
 import { Composer, type ComposerHandle } from "../composer/Composer";
+import { ComposerDock } from "../composer/ComposerDock";
 import { EndSheet } from "../minutes/EndSheet";
 import { NoteDialogs } from "../notes/NoteDialogs";
 import { TimerCard } from "../timer/TimerCard";
@@ -61,7 +61,7 @@ export function LiveMeeting({
                 <EndedBanner meetingId={meeting.id} />
               )}
             </View>
-            {!wide && (
+            {layout.tabs.length > 0 && (
               <PanelTabs
                 meeting={meeting}
                 panels={layout.tabs}
@@ -81,26 +81,20 @@ export function LiveMeeting({
                 <NotesPanel meeting={meeting} position={position} />
               </View>
             )}
-            <View
-              className={clsx(
-                "shrink border-line bg-card",
-                wide ? "mx-4 mb-4 rounded-[16px] border" : "border-t",
-              )}
+            <ComposerDock
               style={{
                 display: layout.composerHidden ? "none" : "flex",
                 paddingBottom: wide ? 0 : bottom,
               }}
             >
-              <ScrollArea bounces={false} contentContainerClassName="px-4 py-3">
-                <Composer
-                  ref={composer}
-                  meeting={meeting}
-                  topics={topics}
-                  currentTopicId={position.timer.topicId}
-                  onFocus={layout.revealNotes}
-                />
-              </ScrollArea>
-            </View>
+              <Composer
+                ref={composer}
+                meeting={meeting}
+                topics={topics}
+                currentTopicId={position.timer.topicId}
+                onFocus={layout.revealNotes}
+              />
+            </ComposerDock>
           </View>
           {right.length > 0 && (
             <PanelColumn place="right" panels={right} position={position} />

@@ -52,7 +52,8 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
     wide,
     compactTimer:
       typing || height / fontScale < (showsChips ? ROOMY_WITH_CHIPS : ROOMY),
-    tabs: shown,
+    // On a small phone, a keyboard and the composer leave no room for them.
+    tabs: wide || (typing && showsChips && !covering) ? [] : shown,
     left,
     right: wide ? stacked.filter((panel) => !left.includes(panel)) : [],
     covering,
