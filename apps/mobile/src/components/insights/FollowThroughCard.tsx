@@ -18,14 +18,14 @@ export function FollowThroughCard({
   if (total === 0) {
     return (
       <InsightCard title={t("items.title")}>
-        <Text className="grow">{t("items.none")}</Text>
+        <Text>{t("items.none")}</Text>
       </InsightCard>
     );
   }
 
   const parts: LegendEntry[] = [
     { label: t("items.onTime"), count: onTime, tone: "green" },
-    { label: t("items.late"), count: late, tone: "amber" },
+    { label: t("items.late"), count: late, tone: "muted" },
     { label: t("items.overdue"), count: overdue, tone: "red" },
   ];
   return (

@@ -7,7 +7,7 @@ import { Text } from "../common/Text";
 
 export const fills = {
   green: "bg-green",
-  amber: "bg-amber",
+  muted: "bg-muted",
   red: "bg-red",
 } as const;
 
@@ -43,7 +43,7 @@ export function InsightCard({
           </Text>
         ) : null}
       </View>
-      <View className="grow justify-end gap-3">{children}</View>
+      {children}
       {legend && (
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
           {legend.map(({ label, count, tone }) => (

@@ -111,11 +111,11 @@ function DayChips({ value, date, onChange }: Props<Repeat>): ReactNode {
   }
   return (
     <ChipGroup label={t("repeat.on")} role="group">
-      {week.map(({ weekday, short, long }) => (
+      {week.map(({ weekday, narrow, long }) => (
         <Chip
           key={weekday}
           role="checkbox"
-          label={short}
+          label={narrow}
           aria-label={long}
           selected={chosen.includes(weekday)}
           onPress={() => toggle(weekday)}

@@ -45,7 +45,7 @@ export function SeriesLink({
 
   return (
     <Touchable
-      className="-mb-3 min-h-11 max-w-full flex-row items-center gap-1.5 self-start py-1"
+      className="-mb-1.5 min-h-11 max-w-full flex-row items-center gap-1.5 self-start py-1"
       accessibilityHint={t("opensKpis")}
       onPress={() => navigation.navigate("SeriesKpis", { seriesId: series.id })}
     >

@@ -13,7 +13,7 @@ import { useFormats } from "../../contexts/FormatsContext";
 
 type RepeatWords = {
   /** The days of the week, in the order of the device's calendar. */
-  week: { weekday: number; short: string; long: string }[];
+  week: { weekday: number; narrow: string; short: string; long: string }[];
   monthlyLabel(pattern: MonthlyPattern, date: string): string;
   /** The rule as seen from `date`; it names `firstDate` if that is later. */
   describe(repeat: Repeat, date: string, firstDate: string): string;
@@ -29,6 +29,7 @@ export function useRepeatWords(): RepeatWords {
     const date = addDays(today, firstWeekday + place - weekdayOf(today));
     return {
       weekday: weekdayOf(date),
+      narrow: dateWith(date, { weekday: "narrow" }),
       short: dateWith(date, { weekday: "short" }),
       long: dateWith(date, { weekday: "long" }),
     };
