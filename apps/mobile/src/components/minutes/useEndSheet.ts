@@ -28,9 +28,9 @@ export function useEndSheet(position: TimerPosition): {
   const backdatedTo = on ? forgotten?.at : undefined;
 
   // The preview follows the clock in steps, one of which falls where the meeting turns late.
-  const late = endAt + 1;
-  const now = useTick(useWorkspace().clock, STEP, late);
-  const stepped = late + Math.floor((now - late) / STEP) * STEP;
+  const now = useTick(useWorkspace().clock, STEP, endAt);
+  const stepStart = endAt + Math.floor((now - endAt) / STEP) * STEP;
+  const stepped = Math.min(now, stepStart + 1);
 
   return {
     query: useMinutes(id, backdatedTo ?? stepped),
