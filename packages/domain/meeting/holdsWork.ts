@@ -1,7 +1,7 @@
 import type { RecordReader } from "../record/recordReader";
 import { countContents } from "./countContents";
 
-/** Whether anything would go missing with this meeting. Standing topics and carried items live on in the series. */
+/** Whether anything would go missing with this meeting. Topics and items that it only inherited do not count. */
 export async function holdsWork(
   reader: RecordReader,
   meetingId: string,
@@ -16,7 +16,8 @@ export async function holdsWork(
   const query = { key: meetingId };
   return (
     (await reader.list("topicsOfMeeting", query)).some(
-      ({ removed, seriesTopicId }) => !removed && !seriesTopicId,
+      ({ removed, seriesTopicId, editTimes }) =>
+        !removed && (!seriesTopicId || "seriesTopicId" in editTimes),
     ) ||
     (await reader.list("itemsOfMeeting", query)).some(
       ({ removed, originMeetingId }) =>

@@ -1,4 +1,4 @@
-import type { Meeting } from "../meeting/meetingSchema";
+import { isCalledOff, type Meeting } from "../meeting/meetingSchema";
 import type { IndexQuery, RecordReader } from "../record/recordReader";
 
 const PAGE_SIZE = 5;
@@ -27,7 +27,7 @@ export async function readNeighbours(
       reader,
       "meetingsOfSeries",
       { key, after: meeting, descending },
-      ({ deleted }) => !deleted,
+      (other) => !other.deleted && !isCalledOff(other),
     );
   return { previous: await find(true), next: await find(false) };
 }

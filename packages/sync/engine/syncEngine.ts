@@ -7,6 +7,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
 import { createChangeQueue } from "../ledger/changeQueue";
+import { awaitsServer } from "../ledger/keptCopies";
 import { type Ledger, openLedger } from "../ledger/ledger";
 import {
   dismissRefusals,
@@ -14,7 +15,8 @@ import {
   readRefusals,
 } from "../ledger/refusals";
 import { maySend } from "../ledger/syncState";
-import { createReplica, planCommand, type Replica } from "../replica/replica";
+import { planMirror } from "../replica/planCommand";
+import { createReplica, type Replica } from "../replica/replica";
 import { openSharedStore } from "../replica/sharedStore";
 import { createNoteSeal } from "../server/noteSeal";
 import { createServerClock } from "../server/serverClock";
@@ -116,19 +118,26 @@ export async function openSyncEngine(
     foreground.onReturn(loop.reconnect),
   ];
 
-  const edit: Replica["edit"] = (command) =>
+  const replica = createReplica(store, (plan, command) =>
     ledger.transact(async (state) => {
       const author = { personId, now: clock.now(), newId: ids.next };
-      const plan = await planCommand(store, author, command);
-      if (plan.edits.length === 0) return plan.result;
-      if (readStatus().readOnly) throw new RuleError("readOnly");
-      await ledger.enqueue(state, plan.changes, plan.edits);
-      return plan.result;
-    });
+      const { result, changes, edits } = await plan(store, author, command);
+      const own = edits.filter((edit) => !awaitsServer(edit));
+      const { readOnly } = readStatus();
+      // A read-only account still shows the phone's events.
+      if (own.length === edits.length || (readOnly && plan === planMirror)) {
+        await store.commit({ edits: own });
+        return result;
+      }
+      if (readOnly) throw new RuleError("readOnly");
+      await ledger.enqueue(state, changes, edits);
+      return result;
+    }),
+  );
 
   return {
     replica: {
-      ...createReplica(store, edit),
+      ...replica,
       close() {
         clearInterval(ticker);
         for (const unsubscribe of subscriptions) unsubscribe();

@@ -24,8 +24,15 @@ export function keptRow(copy: KeptCopy): StoreRow {
   return { key: keptKey(copy), value: copy, indexKeys: [] };
 }
 
+/** False for an edit of a device-only record, which no answer confirms or undoes. */
+export function awaitsServer({ before, after }: RecordEdit): boolean {
+  return !(after ?? before)?.deviceOnly;
+}
+
 export function keepBefore({ entity, id, before }: RecordEdit): StoreRow {
-  return keptRow({ entity, id, record: before ?? null });
+  // To the queue, adopting a record is creating it.
+  const record = before && !before.deviceOnly ? before : null;
+  return keptRow({ entity, id, record });
 }
 
 export async function readKeptCopies(store: SharedStore): Promise<KeptCopy[]> {

@@ -4,7 +4,12 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { SharedStore, StoreUpdate } from "../replica/sharedStore";
 import type { ChangeQueue } from "./changeQueue";
-import { keepBefore, keptKey, readKeptCopies } from "./keptCopies";
+import {
+  awaitsServer,
+  keepBefore,
+  keptKey,
+  readKeptCopies,
+} from "./keptCopies";
 import { rebase } from "./rebase";
 import { joiningState, STATE_KEY, type SyncState } from "./syncState";
 
@@ -79,8 +84,9 @@ export async function openLedger(
     });
 
   const enqueue: Ledger["enqueue"] = async (state, changes, edits) => {
-    const kept = await store.rows.get(edits.map(keptKey));
-    const puts = edits.filter((_, place) => !kept[place]).map(keepBefore);
+    const pending = edits.filter(awaitsServer);
+    const kept = await store.rows.get(pending.map(keptKey));
+    const puts = pending.filter((_, place) => !kept[place]).map(keepBefore);
     const queued = state.queued + changes.length;
     try {
       await queue.add(

@@ -15,7 +15,7 @@ import { RuleError } from "@minutewell/domain/ruleError";
 import type { RecordBatch } from "@minutewell/protocol/sync/syncMessages";
 
 import type { SharedStore, StoreUpdate } from "../replica/sharedStore";
-import { type KeptCopy, keepBefore, keptKey } from "./keptCopies";
+import { awaitsServer, type KeptCopy, keepBefore, keptKey } from "./keptCopies";
 
 export type ServerCopies = Pick<RecordBatch, "records" | "removals">;
 
@@ -43,10 +43,11 @@ export async function rebase(
   for (const { entity, id, after } of replayed) {
     await (after ? records.putAny(entity, after) : records.erase(entity, id));
   }
-  const stillKept = new Set(replayed.map(keptKey));
+  const pending = replayed.filter(awaitsServer);
+  const stillKept = new Set(pending.map(keptKey));
   return {
     edits: records.edits(),
-    puts: replayed.map(keepBefore),
+    puts: pending.map(keepBefore),
     deletes: plan.kept.map(keptKey).filter((key) => !stillKept.has(key)),
   };
 }

@@ -1,7 +1,10 @@
 import type { Write } from "@minutewell/domain/change/change";
 import { writableShape } from "@minutewell/domain/change/writeSchemas";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
-import { definitionOf } from "@minutewell/domain/record/entityRegistry";
+import {
+  type AnyRecord,
+  definitionOf,
+} from "@minutewell/domain/record/entityRegistry";
 
 const known = new Map<string, string[]>();
 
@@ -19,4 +22,18 @@ export function sendableFields(
     );
   known.set(key, fields);
   return fields;
+}
+
+/** With no edit time, so that it notifies nobody. */
+export function creationOf(
+  entity: EntityName,
+  record: AnyRecord,
+): { write: Write; editedAt: 0 } {
+  const fields = Object.fromEntries(
+    sendableFields(entity, "create").map((field) => [field, record[field]]),
+  );
+  return {
+    write: { action: "create", entity, id: record.id, fields },
+    editedAt: 0,
+  };
 }

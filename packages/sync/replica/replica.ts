@@ -1,20 +1,11 @@
-import type { Change } from "@minutewell/domain/change/change";
-import {
-  type Author,
-  type Command,
-  runCommand,
-} from "@minutewell/domain/change/editor";
-import { settle } from "@minutewell/domain/change/settle";
-import {
-  createWorkingSet,
-  type RecordEdit,
-} from "@minutewell/domain/change/workingSet";
+import type { Command } from "@minutewell/domain/change/editor";
 import {
   createRecordReader,
   type RecordReader,
 } from "@minutewell/domain/record/recordReader";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 
+import { type Planner, planEdit, planMirror } from "./planCommand";
 import {
   openSharedStore,
   type SharedStore,
@@ -29,31 +20,25 @@ export type Replica = {
   track(subjects: Set<string>): RecordReader;
   /** Stores everything that the command does, or nothing. */
   edit<Result>(command: Command<Result>): Promise<Result>;
+  /**
+   * Replaces the device-only records by those that the command generates. They
+   * read like any other, and stay on this device until an edit adopts them.
+   */
+  mirror<Result>(command: Command<Result>): Promise<Result>;
   subscribe(listener: StoreListener): () => void;
   close(): Promise<void>;
 };
 
-/** What a command would do to the store, consequences included. */
-export async function planCommand<Result>(
-  store: SharedStore,
-  author: Author,
-  command: Command<Result>,
-): Promise<{ result: Result; changes: Change[]; edits: RecordEdit[] }> {
-  const records = createWorkingSet(store.source);
-  const { result, changes } = await runCommand(records, author, command);
-  await settle(records);
-  return { result, changes, edits: records.edits() };
-}
-
 export function createReplica(
   store: SharedStore,
-  edit: Replica["edit"],
+  perform: <Result>(plan: Planner, command: Command<Result>) => Promise<Result>,
 ): Replica {
   return {
     reader: createRecordReader(store.source),
     track: (subjects) =>
       createRecordReader(noteSubjects(store.source, subjects)),
-    edit,
+    edit: (command) => perform(planEdit, command),
+    mirror: (command) => perform(planMirror, command),
     subscribe: store.subscribe,
     close: store.close,
   };
@@ -65,14 +50,14 @@ export async function openReplica(
   { storeName, personId }: { storeName: string; personId: string },
 ): Promise<Replica> {
   const store = await openSharedStore(ports, storeName);
-  return createReplica(store, (command) =>
+  return createReplica(store, (plan, command) =>
     store.exclusive(async () => {
       const author = {
         personId,
         now: ports.clock.now(),
         newId: ports.ids.next,
       };
-      const { result, edits } = await planCommand(store, author, command);
+      const { result, edits } = await plan(store, author, command);
       await store.commit({ edits });
       return result;
     }),

@@ -19,7 +19,7 @@ export type StoreUpdate = {
 
 /** A record store that several tabs have open. */
 export type SharedStore = {
-  rows: Pick<RecordStore, "get" | "scan">;
+  rows: Pick<RecordStore, "get" | "range" | "scan">;
   source: RecordSource;
   /** Whoever reads in order to write does both in here. Fails once the store is closed. */
   exclusive<Result>(task: () => Promise<Result>): Promise<Result>;

@@ -29,12 +29,23 @@ export function createStoreSource(store: RecordStore): RecordSource {
   };
 }
 
+// An index that the server has no use for, so it is not among the record indexes.
+function deviceOnlyPrefix(entity: EntityName): string {
+  return `deviceOnly ${entity} `;
+}
+
 export function rowOf(entity: EntityName, record: AnyRecord): StoreRow {
-  return {
-    key: recordKey(entity, record.id),
-    value: record,
-    indexKeys: indexKeysOf(entity, record),
-  };
+  const indexKeys = indexKeysOf(entity, record);
+  if (record.deviceOnly) indexKeys.push(deviceOnlyPrefix(entity) + record.id);
+  return { key: recordKey(entity, record.id), value: record, indexKeys };
+}
+
+export function readDeviceOnly(
+  store: Pick<RecordStore, "range">,
+  entity: EntityName,
+): Promise<AnyRecord[]> {
+  const range = prefixRange(deviceOnlyPrefix(entity));
+  return store.range(range) as Promise<AnyRecord[]>;
 }
 
 /** Visits every record of an entity, a slice at a time. */

@@ -1,12 +1,9 @@
-import type { Write } from "@minutewell/domain/change/change";
 import { readOwnPersonIds } from "@minutewell/domain/people/identity";
-import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { createRecordReader } from "@minutewell/domain/record/recordReader";
 
 import type { Ledger } from "../ledger/ledger";
 import { type LostEdit, readLostEdits } from "../ledger/lostEdits";
-import { sendableFields } from "../ledger/sendableFields";
 
 export type OwnIds = ReadonlySet<unknown>;
 
@@ -33,20 +30,6 @@ export function foreignMaker(
   return ["authorId", "creatorId"].find(
     (field) => field in record && !ownIds.has(record[field]),
   );
-}
-
-/** With no edit time, so that it notifies nobody. */
-export function creationOf(
-  entity: EntityName,
-  record: AnyRecord,
-): { write: Write; editedAt: 0 } {
-  const fields = Object.fromEntries(
-    sendableFields(entity, "create").map((field) => [field, record[field]]),
-  );
-  return {
-    write: { action: "create", entity, id: record.id, fields },
-    editedAt: 0,
-  };
 }
 
 export async function readOwnLostEdits(

@@ -1,8 +1,8 @@
 import type { Exchange } from "../engine/pushChanges";
 import { finishStep } from "../ledger/finishStep";
+import { creationOf } from "../ledger/sendableFields";
 import { readBaseSlice } from "./baseSlices";
 import {
-  creationOf,
   foreignMaker,
   isMissing,
   isSelf,
