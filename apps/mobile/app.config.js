@@ -26,6 +26,14 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: "single" },
     plugins: [
+      [
+        "expo-calendar",
+        {
+          calendarPermission:
+            "Minutewell lists your events as meetings. An event stays on this device until you edit or start it.",
+          remindersPermission: false,
+        },
+      ],
       "expo-localization",
       ["expo-secure-store", { faceIDPermission: false }],
       "expo-sqlite",

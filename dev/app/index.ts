@@ -2,6 +2,7 @@ import { createDevicePorts } from "@minutewell/mobile/src/adapters/devicePorts";
 import { launchApp } from "@minutewell/mobile/src/launchApp";
 import { DevSettings, Platform } from "react-native";
 
+import { openBrowserCalendar } from "./browserCalendar";
 import { createFakePush } from "./fakePush";
 
 const ports = createDevicePorts();
@@ -18,6 +19,7 @@ const preset = process.env.EXPO_PUBLIC_SERVER_URL;
 
 launchApp({
   ...ports,
+  calendar: ports.calendar ?? openBrowserCalendar({ always: Boolean(preset) }),
   openPushGateway: (link) => push.open(ports.openPushGateway(link)),
   ...(preset && {
     appUpdates: null,

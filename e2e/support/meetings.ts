@@ -49,7 +49,7 @@ export async function addTopic(page: Page, title: string, minutes = 5) {
 /** A meeting's rows in the list, the next meeting's card included. */
 export const meetingRows = (page: Page, title: string) =>
   page
-    .getByRole("button", { name: /\d:\d\d.*(topic|agenda)/ })
+    .getByRole("button", { name: /\d:\d\d.*(topic|agenda|calendar)/ })
     .filter({ has: page.getByText(title, { exact: true }) });
 
 export async function chooseFromMenu(

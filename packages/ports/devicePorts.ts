@@ -2,6 +2,7 @@ import type { AppUpdates } from "./appUpdates";
 import type { Cipher } from "./cipher";
 import type { Clock } from "./clock";
 import type { CredentialStore } from "./credentialStore";
+import type { DeviceCalendar } from "./deviceCalendar";
 import type { FileExporter } from "./fileExporter";
 import type { Foreground } from "./foreground";
 import type { Haptics } from "./haptics";
@@ -21,6 +22,7 @@ import type { Tabs } from "./tabs";
 /** All that the app needs from its device. Null marks what this platform cannot do. */
 export type DevicePorts = {
   appUpdates: AppUpdates | null;
+  calendar: DeviceCalendar | null;
   cipher: Cipher;
   clock: Clock;
   credentials: CredentialStore;

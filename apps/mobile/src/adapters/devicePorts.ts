@@ -2,6 +2,7 @@ import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { createAppUpdates } from "./appUpdates";
+import { createDeviceCalendar } from "./calendar/deviceCalendar";
 import { createCipher } from "./cipher";
 import { createCredentialStore } from "./credentialStore";
 import { createFileExporter } from "./fileExporter";
@@ -22,6 +23,7 @@ import { createTabs } from "./tabs";
 export function createDevicePorts(): DevicePorts {
   return {
     appUpdates: createAppUpdates(),
+    calendar: createDeviceCalendar(),
     cipher: createCipher(),
     clock: { now: () => Date.now() },
     credentials: createCredentialStore(),

@@ -2,6 +2,7 @@ import { type Route, useNavigation } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
+import { CalendarKeeper } from "../components/calendars/CalendarKeeper";
 import { MeetingsPane } from "../components/meetings/MeetingsPane";
 import { ReminderBar } from "../components/reminders/ReminderBar";
 import { SeriesKeeper } from "../components/series/SeriesKeeper";
@@ -38,6 +39,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
       <SeriesKeeper />
+      <CalendarKeeper />
       <View className="flex-1 flex-row">
         {section && (
           <TabList

@@ -1,5 +1,8 @@
 import { meetingStatuses } from "@minutewell/domain/meeting/meetingSchema";
-import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import type {
+  IndexQuery,
+  RecordReader,
+} from "@minutewell/domain/record/recordReader";
 import type { SavedSignIn } from "@minutewell/ports/credentialStore";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import { openReplica } from "@minutewell/sync/replica/replica";
@@ -21,12 +24,16 @@ export async function continuesWith(
 }
 
 async function holdsMeetings(reader: RecordReader): Promise<boolean> {
+  // The phone's untouched events are not the user's work.
+  async function holdsAny(query: IndexQuery): Promise<boolean> {
+    const page = await reader.list("meetingsWithStatus", query);
+    if (page.some(({ deviceOnly }) => !deviceOnly)) return true;
+    return page.length > 0 && holdsAny({ ...query, after: page.at(-1) });
+  }
   const found = await Promise.all(
-    meetingStatuses.map((key) =>
-      reader.list("meetingsWithStatus", { key, limit: 1 }),
-    ),
+    meetingStatuses.map((key) => holdsAny({ key, limit: 100 })),
   );
-  return found.flat().length > 0;
+  return found.includes(true);
 }
 
 /** Whether a local user has left meetings on this device. */

@@ -11,6 +11,7 @@ export function renderApp(overrides = {}) {
   const ports = {
     ...createTestPorts(),
     appUpdates: null,
+    calendar: null,
     fileExporter: { offer: jest.fn() },
     notifier: createMemoryNotifier(),
     openPushGateway: () => createFakePush().open(),

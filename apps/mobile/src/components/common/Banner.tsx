@@ -1,9 +1,11 @@
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { type StatusTone, tintClasses } from "./tones";
@@ -13,6 +15,7 @@ type Props = {
   icon: LucideIcon;
   tone?: StatusTone;
   action?: { label: string; onPress(): unknown };
+  dismiss?: { label: string; onPress(): unknown };
   /** A thin strip across the app rather than a card in a page. */
   strip?: boolean;
   className?: string;
@@ -23,6 +26,7 @@ export function Banner({
   icon,
   tone = "muted",
   action,
+  dismiss,
   strip,
   className,
 }: Props): ReactNode {
@@ -53,6 +57,15 @@ export function Banner({
             {action.label}
           </Text>
         </Touchable>
+      )}
+      {dismiss && (
+        <IconButton
+          small
+          icon={X}
+          tone={tone}
+          className="-ml-2 -mr-3"
+          {...dismiss}
+        />
       )}
     </View>
   );

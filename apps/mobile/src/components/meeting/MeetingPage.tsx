@@ -6,6 +6,7 @@ import { useFormats } from "../../contexts/FormatsContext";
 import type { PageProps } from "../../navigation/routes";
 import type { MeetingDetail } from "../../repositories/meetingRepository";
 import { AgendaSection } from "../agenda/AgendaSection";
+import { CalendarNotice } from "../calendars/CalendarNotice";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
 import { Text } from "../common/Text";
@@ -69,6 +70,7 @@ function Detail({
       </Text>
       {seriesView && <SeriesLink meeting={meeting} view={seriesView} />}
       <AudienceRow meeting={meeting} people={people} />
+      <CalendarNotice meeting={meeting} />
       <AgendaSection meeting={meeting} topics={topics} scrollRef={scrollRef} />
       <OfferedTopicsSection meetingId={meeting.id} />
       <CarriedItemsSection meetingId={meeting.id} />

@@ -17,8 +17,13 @@ import { useAskScope } from "../series/useAskScope";
 
 const WHAT_GOES = ["topics", "notes", "files", "values"] as const;
 
-export function useDeleteMeeting({ id, title }: Meeting): () => Promise<void> {
-  const { t } = useTranslation(["meetings", "series"]);
+export function useDeleteMeeting({
+  id,
+  title,
+  externalEventId,
+  deviceOnly,
+}: Meeting): () => Promise<void> {
+  const { t } = useTranslation(["meetings", "series", "calendars"]);
   const navigation = useNavigation();
   const { account, personId } = useWorkspace();
   const askScope = useAskScope();
@@ -32,7 +37,8 @@ export function useDeleteMeeting({ id, title }: Meeting): () => Promise<void> {
     return [
       lost.length > 0 && [t("delete.goes"), ...lost].join("\n"),
       contents.items > 0 && t("delete.items", { count: contents.items }),
-      t(account ? "delete.forEveryone" : "delete.final"),
+      t(account && !deviceOnly ? "delete.forEveryone" : "delete.final"),
+      externalEventId && t("calendars:staysInCalendar"),
     ]
       .filter(Boolean)
       .join("\n\n");

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { ListPaneContext } from "../../navigation/ListPaneContext";
+import { CalendarBanner } from "../calendars/CalendarBanner";
 import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
@@ -59,6 +60,9 @@ export function MeetingList({ period }: { period: Period }): ReactNode {
                 {renderEntry(item)}
               </View>
             )}
+            ListHeaderComponent={
+              period === "upcoming" ? <CalendarBanner offers /> : null
+            }
             onEndReached={loadMore}
             onEndReachedThreshold={1}
             // Otherwise a new first meeting would appear above the visible rows.

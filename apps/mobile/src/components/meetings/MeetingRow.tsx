@@ -19,7 +19,7 @@ type Props = { meeting: Meeting; period: Period; isOpen: boolean };
 export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
   const { t } = useTranslation(["common", "meetings"]);
   const { time, twelveHours } = useFormats();
-  const { summary, agenda } = useMeetingSummary(meeting.id);
+  const { summary, agenda } = useMeetingSummary(meeting);
   const open = useOpenDetail();
 
   return (
@@ -51,7 +51,7 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
           {meeting.title}
         </Text>
         <Text variant="caption" tone="muted">
-          {period === "past" && summary?.topics === 0
+          {period === "past" && summary?.topics === 0 && !meeting.deviceOnly
             ? t("meetings:row.hadNoAgenda")
             : agenda}
         </Text>

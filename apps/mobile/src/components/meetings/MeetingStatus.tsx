@@ -1,6 +1,10 @@
-import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import {
+  isCalledOff,
+  type Meeting,
+} from "@minutewell/domain/meeting/meetingSchema";
 import { endedOnTime } from "@minutewell/domain/timer/punctuality";
 import Repeat from "lucide-react-native/icons/repeat";
+import Smartphone from "lucide-react-native/icons/smartphone";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,7 +21,7 @@ type Props = {
 
 /** The one thing most worth knowing about a row. */
 export function MeetingStatus({ meeting, period, summary }: Props): ReactNode {
-  const { t } = useTranslation("meetings");
+  const { t } = useTranslation(["meetings", "calendars"]);
   if (meeting.status === "live") {
     return <Badge tone="accent" label={t("row.live")} />;
   }
@@ -28,7 +32,10 @@ export function MeetingStatus({ meeting, period, summary }: Props): ReactNode {
       <Badge tone="amber" label={t("row.ranOver")} />
     );
   }
-  if (period === "past") return <Badge label={t("row.notHeld")} />;
+  if (isCalledOff(meeting))
+    return <Badge tone="amber" label={t("calendars:cancelled")} />;
+  if (period === "past" && !meeting.deviceOnly)
+    return <Badge label={t("row.notHeld")} />;
   if (summary?.plan.over) {
     const label = t("row.over", { count: summary.plan.over });
     return <Badge tone="amber" label={label} />;
@@ -36,7 +43,6 @@ export function MeetingStatus({ meeting, period, summary }: Props): ReactNode {
   if (summary?.carried) {
     return <Badge label={t("row.carried", { count: summary.carried })} />;
   }
-  return meeting.seriesId ? (
-    <Icon icon={Repeat} tone="muted" size={16} />
-  ) : null;
+  const icon = meeting.seriesId ? Repeat : meeting.deviceOnly && Smartphone;
+  return icon && <Icon icon={icon} tone="muted" size={16} />;
 }

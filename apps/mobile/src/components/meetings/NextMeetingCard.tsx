@@ -31,7 +31,7 @@ export function NextMeetingCard({ meeting, isOpen }: Props): ReactNode {
   const { id, title, startAt, endAt } = meeting;
   const { colors } = useTheme();
   const { time } = useFormats();
-  const { summary, agenda } = useMeetingSummary(id);
+  const { summary, agenda } = useMeetingSummary(meeting);
   const { data: people = [] } = useRecords(["meetingPeople", id], (reader) =>
     readMeetingPeople(reader, id),
   );

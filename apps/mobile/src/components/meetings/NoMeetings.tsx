@@ -3,6 +3,8 @@ import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CalendarBanner } from "../calendars/CalendarBanner";
+import { CalendarPrompt } from "../calendars/CalendarPrompt";
 import { Loaded } from "../common/Loaded";
 import { ScrollArea } from "../common/ScrollArea";
 import { NoRecords } from "../sync/NoRecords";
@@ -19,11 +21,14 @@ export function NoMeetings({ period }: { period: Period }): ReactNode {
         const state = isNewUser ? "first" : period;
         return (
           <ScrollArea contentContainerClassName="grow">
+            {period === "upcoming" && <CalendarBanner />}
             <NoRecords
               icon={period === "past" ? FileText : CalendarPlus}
               title={t(`empty.${state}.title`)}
               body={t(`empty.${state}.body`)}
-            />
+            >
+              {period === "upcoming" && <CalendarPrompt />}
+            </NoRecords>
           </ScrollArea>
         );
       }}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { AccountSection } from "../account/AccountSection";
+import { CalendarsSection } from "../calendars/CalendarsSection";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { RemindersSection } from "../reminders/RemindersSection";
@@ -23,6 +24,7 @@ export function SettingsPage(): ReactNode {
       {account && <AccountSection />}
       {account && <TeamSection />}
       <SyncSection />
+      <CalendarsSection />
       <RemindersSection />
       <ThemeSection />
       <DataSection />

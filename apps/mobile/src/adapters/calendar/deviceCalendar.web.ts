@@ -1,0 +1,5 @@
+import type { DeviceCalendar } from "@minutewell/ports/deviceCalendar";
+
+export function createDeviceCalendar(): DeviceCalendar | null {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { sampleEvent } from "@minutewell/dev/app/sampleCalendars";
+import { createMemoryCalendar } from "@minutewell/dev/memory/memoryCalendar";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { renderApp } from "../../testing/renderApp";
+
+const press = async (name) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
+
+async function askWithAnswer(answer) {
+  const events = [sampleEvent("Dentist", "2027-02-09T08:00Z")];
+  const calendar = createMemoryCalendar({
+    answer,
+    calendars: [{ title: "Home", events }],
+  });
+  renderApp({ calendar });
+  await press("Use without account");
+  await screen.findByText("No meetings yet");
+  expect(calendar.phone.permission).toBe("unasked");
+  await press("Allow calendar access");
+  return calendar;
+}
+
+test("allowing access lists the phone's events", async () => {
+  await askWithAnswer("granted");
+  expect(await screen.findByText("Dentist")).toBeOnTheScreen();
+});
+
+test("a refusal is explained, with a link to the system's settings", async () => {
+  const openSettings = jest.spyOn(
+    await askWithAnswer("denied"),
+    "openSettings",
+  );
+  await press("Open settings");
+  expect(openSettings).toHaveBeenCalled();
+});
