@@ -7,6 +7,9 @@ jest.mock("expo-notifications", () => ({
   ...jest.requireActual(
     "expo-notifications/build/NotificationPermissions.types",
   ),
+  ...jest.requireActual(
+    "expo-notifications/build/NotificationChannelManager.types",
+  ),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
