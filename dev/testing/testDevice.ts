@@ -2,6 +2,8 @@ import { create } from "@minutewell/domain/change/change";
 import { openReplica } from "@minutewell/sync/replica/replica";
 import { v7 } from "uuid";
 
+import { createMemoryAudio } from "../memory/memoryAudio";
+import { createMemoryFiles } from "../memory/memoryFiles";
 import { createMemoryKeyValues } from "../memory/memoryKeyValues";
 import { createMemoryRecordStores } from "../memory/memoryRecordStores";
 import { createMemoryTabs } from "../memory/memoryTabs";
@@ -23,9 +25,12 @@ export function createTestClock(start = "2027-02-08T09:00:00Z") {
 
 /** The ports that a replica and its sync need, all in memory. */
 export function createTestPorts(start?: string) {
+  const files = createMemoryFiles();
   return {
+    audio: createMemoryAudio(files),
     cipher: nodeCipher,
     clock: createTestClock(start),
+    files,
     foreground: { onReturn: () => () => {} },
     ids: { next: () => v7() },
     keyValues: createMemoryKeyValues(),

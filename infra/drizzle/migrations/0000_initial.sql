@@ -83,6 +83,7 @@ CREATE TABLE "attachments" (
 	"file_name" text NOT NULL,
 	"mime_type" text NOT NULL,
 	"size_bytes" integer NOT NULL,
+	"duration_seconds" integer,
 	"remote_key" text,
 	"creator_id" uuid NOT NULL,
 	"created_at" bigint NOT NULL,
@@ -416,6 +417,7 @@ CREATE INDEX "action_items_owner_index" ON "action_items" USING btree ("owner_id
 CREATE INDEX "action_items_creator_index" ON "action_items" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "attachments_meeting_index" ON "attachments" USING btree ("meeting_id");--> statement-breakpoint
 CREATE INDEX "attachments_creator_index" ON "attachments" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "attachments_remote_key_index" ON "attachments" USING btree ("remote_key");--> statement-breakpoint
 CREATE INDEX "kpi_values_kpi_index" ON "kpi_values" USING btree ("kpi_id");--> statement-breakpoint
 CREATE INDEX "kpi_values_meeting_index" ON "kpi_values" USING btree ("meeting_id");--> statement-breakpoint
 CREATE INDEX "note_blocks_meeting_index" ON "note_blocks" USING btree ("meeting_id");--> statement-breakpoint

@@ -102,6 +102,7 @@ export const attachments = pgTable(
     fileName: text().notNull(),
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
+    durationSeconds: integer(),
     remoteKey: text(),
     creatorId: uuid().notNull(),
     createdAt: instant().notNull(),
@@ -111,6 +112,7 @@ export const attachments = pgTable(
     recordKey(table),
     ...refersTo("attachments_meeting", table, table.meetingId, meetings),
     ...refersTo("attachments_creator", table, table.creatorId, people),
+    index("attachments_remote_key_index").on(table.remoteKey),
     oneLine("attachments_name", table.fileName),
     check(
       "attachments_audio_stays_local",

@@ -11,20 +11,32 @@ import {
 
 export const attachmentKinds = ["photo", "file", "audio"] as const;
 
+export const recordingTypes = { m4a: "audio/mp4", webm: "audio/webm" };
+export type RecordingFormat = keyof typeof recordingTypes;
+
+/** The type of a file that says nothing of its content, and that no browser renders. */
+export const ANY_BYTES = "application/octet-stream";
+
+export const mimeTypeSchema = z
+  .string()
+  .regex(/^[\w.+-]{1,127}\/[\w.+-]{1,127}$/);
+
 export const attachmentEntity = defineEntity({
   fields: z.object({
     meetingId: idSchema,
     kind: z.enum(attachmentKinds),
     fileName: nameSchema,
-    mimeType: z.string().regex(/^[\w.+-]{1,127}\/[\w.+-]{1,127}$/),
+    mimeType: mimeTypeSchema,
     sizeBytes: countSchema,
+    /** Of a recording, unless it was cut short. */
+    durationSeconds: countSchema.nullable(),
     /** Null until uploaded, and always for audio. */
     remoteKey: z.string().nullable(),
     creatorId: idSchema,
     createdAt: instantSchema,
     deleted: z.boolean(),
   }),
-  defaults: { remoteKey: null, deleted: false },
+  defaults: { durationSeconds: null, remoteKey: null, deleted: false },
   references: { meetingId: "meeting", creatorId: "person" },
   partOf: "meeting",
   fixed: [
@@ -32,6 +44,7 @@ export const attachmentEntity = defineEntity({
     "kind",
     "mimeType",
     "sizeBytes",
+    "durationSeconds",
     "creatorId",
     "createdAt",
   ],

@@ -1,0 +1,119 @@
+import { SECOND } from "@minutewell/domain/time/duration";
+import type { DeviceAudio } from "@minutewell/ports/audio";
+import {
+  AudioModule,
+  type AudioRecorder,
+  createAudioPlayer,
+  getRecordingPermissionsAsync,
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from "expo-audio";
+import { File } from "expo-file-system";
+import { Platform } from "react-native";
+
+import { createDeviceFiles } from "./deviceFiles";
+
+// A flag that is left out is switched off, so each call gives the whole mode.
+function setMode(recording: boolean, inBackground = false): Promise<void> {
+  return setAudioModeAsync({
+    allowsRecording: recording,
+    allowsBackgroundRecording: inBackground,
+    playsInSilentMode: true,
+    interruptionMode: "doNotMix",
+  });
+}
+
+async function startRecorder(inBackground: boolean): Promise<AudioRecorder> {
+  await setMode(true, inBackground);
+  const { extension, sampleRate, ios, android } = RecordingPresets.HIGH_QUALITY;
+  const recorder = new AudioModule.AudioRecorder({
+    extension,
+    sampleRate,
+    numberOfChannels: 1,
+    bitRate: 64_000,
+    directory: "document",
+    ...(Platform.OS === "ios" ? ios : android),
+  });
+  try {
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    return recorder;
+  } catch (error) {
+    recorder.release();
+    throw error;
+  }
+}
+
+// An M4A whose recorder was killed lacks its index, so no player can open it.
+function removeUnfinished(current: File): void {
+  for (const file of current.parentDirectory.list()) {
+    if (file.name !== current.name) file.delete();
+  }
+}
+
+export function createAudio(): DeviceAudio {
+  const files = createDeviceFiles();
+  let recording = false;
+
+  return {
+    format: "m4a",
+    async isDenied() {
+      const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+      return !granted && !canAskAgain;
+    },
+
+    async record(path, onCutOff) {
+      if (!(await requestRecordingPermissionsAsync()).granted) return null;
+      // Android records in the background only if it may show a notification.
+      const recorder = await startRecorder(true).catch(() =>
+        startRecorder(false),
+      );
+      recording = true;
+      const { uri } = recorder;
+      if (uri) removeUnfinished(new File(uri));
+      const ending = recorder.addListener("recordingStatusUpdate", (status) => {
+        if (status.isFinished || status.hasError) onCutOff();
+      });
+      return {
+        read() {
+          const { durationMillis, isRecording } = recorder.getStatus();
+          return { seconds: durationMillis / SECOND, paused: !isRecording };
+        },
+        async stop() {
+          ending.remove();
+          // It fails if the system has stopped it already; the file is kept either way.
+          await recorder.stop().catch(console.error);
+          recorder.release();
+          recording = false;
+          if (uri) await files.keep(path, uri);
+          await setMode(false);
+        },
+      };
+    },
+
+    openPlayer(uri, onStatus) {
+      if (!recording) setMode(false).catch(console.error);
+      const player = createAudioPlayer(uri, {
+        updateInterval: SECOND / 4,
+        keepAudioSessionActive: recording,
+      });
+      const updates = player.addListener("playbackStatusUpdate", (status) => {
+        if (status.didJustFinish) player.pause();
+        const { playing, currentTime, duration, error } = status;
+        onStatus({ playing, seconds: currentTime, duration, failed: !!error });
+      });
+      return {
+        play: () => player.play(),
+        pause: () => player.pause(),
+        seekTo: (seconds) => void player.seekTo(seconds),
+        close() {
+          updates.remove();
+          player.pause();
+          player.remove();
+          player.release();
+        },
+      };
+    },
+  };
+}
