@@ -11,7 +11,7 @@ import { Section } from "../common/Section";
 import { LeaveAccountCard } from "../sync/LeaveAccountCard";
 
 export function DataSection(): ReactNode {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "sync"]);
   const { deleteLocalData, workspace } = useSession();
   const confirm = useConfirm();
   const showFailure = useShowFailure();
@@ -27,7 +27,9 @@ export function DataSection(): ReactNode {
   }
 
   return (
-    <Section title={t("data.heading")}>
+    <Section
+      title={t(workspace?.account ? "sync:signOut.heading" : "data.heading")}
+    >
       {workspace?.account ? (
         <LeaveAccountCard />
       ) : (

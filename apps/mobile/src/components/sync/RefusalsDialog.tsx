@@ -1,8 +1,9 @@
 import type { Refusal } from "@minutewell/sync/ledger/refusals";
 import { useQuery } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
+import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -14,7 +15,6 @@ import { Dialog } from "../common/Dialog";
 import { IconButton } from "../common/IconButton";
 import { Loaded } from "../common/Loaded";
 import { Text } from "../common/Text";
-import { showNotice } from "../common/toast";
 
 const SHOWN_AT_ONCE = 50;
 
@@ -63,10 +63,7 @@ export function RefusalsDialog({ onClose }: { onClose(): void }): ReactNode {
 function RefusalRow({ code, texts }: Refusal): ReactNode {
   const { t } = useTranslation(["sync", "rules"]);
   const text = texts.join("\n");
-
-  async function copy(): Promise<void> {
-    if (await setStringAsync(text)) showNotice(t("refused.copied"));
-  }
+  const [copied, setCopied] = useState(false);
 
   return (
     <View className="flex-row items-center gap-1 py-2.5 pl-3.5 pr-1">
@@ -78,10 +75,10 @@ function RefusalRow({ code, texts }: Refusal): ReactNode {
       </View>
       {text !== "" && (
         <IconButton
-          icon={Copy}
+          icon={copied ? Check : Copy}
           tone="muted"
-          label={t("refused.copy")}
-          onPress={copy}
+          label={t(copied ? "refused.copied" : "refused.copy")}
+          onPress={() => setStringAsync(text).then(setCopied)}
         />
       )}
     </View>

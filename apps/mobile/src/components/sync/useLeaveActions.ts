@@ -23,17 +23,19 @@ export function useLeaveActions(): LeaveActions {
   const confirm = useConfirm();
   const showFailure = useShowFailure();
 
-  /** Sends what is queued, and returns how many changes could not be. */
+  /** Sends what is queued, and returns how many changes the server still lacks. */
   async function sendQueued(): Promise<number> {
-    if (sync.status.getState().unsent === 0) return 0;
-    await new Promise((resolve) => {
-      const timeout = setTimeout(resolve, LONGEST_WAIT);
-      void sync
-        .syncNow()
-        .then(resolve)
-        .finally(() => clearTimeout(timeout));
-    });
-    return sync.status.getState().unsent;
+    if (sync.status.getState().unsent > 0) {
+      await new Promise((resolve) => {
+        const timeout = setTimeout(resolve, LONGEST_WAIT);
+        void sync
+          .syncNow()
+          .then(resolve)
+          .finally(() => clearTimeout(timeout));
+      });
+    }
+    const { unsent, refused } = sync.status.getState();
+    return unsent + refused;
   }
 
   async function confirmSignOut(): Promise<boolean> {
