@@ -33,7 +33,10 @@ test("acceptance 10: a note written in airplane mode reaches a second device wit
   await expect(text(ana, OFFLINE)).toBeHidden();
 
   await test.step("its text is in no request, log line or database dump", async () => {
-    const sealed = requests.join().match(/mw1\.[^"]+/g).at(-1);
+    const sealed = requests
+      .join()
+      .match(/mw1\.[^"]+/g)
+      .at(-1);
     const dump = await server.dumpDatabase();
     const log = server.logLines.join();
     expect([dump.includes(sealed), log.includes("/sync")]).toEqual([
@@ -208,18 +211,26 @@ test("an expired trial is read-only, and its queued note uploads once it is exte
   await expect(button(ana, "Next topic")).toBeEnabled();
 });
 
-test("an edit that a restored server lacks is offered for upload", async ({ meeting, server }) => {
+test("an edit that a restored server lacks is offered for upload", async ({
+  meeting,
+  server,
+}) => {
   const { database } = server.ports;
   const { company } = meeting.ana;
-  const onServer = () => server.records.reader(company.id).get("meeting", meeting.id);
+  const onServer = () =>
+    server.records.reader(company.id).get("meeting", meeting.id);
   const backup = await onServer();
-  await meeting.run((editor) => editor.change([update("meeting", meeting.id, { title: "Board prep" })]));
+  await meeting.run((editor) =>
+    editor.change([update("meeting", meeting.id, { title: "Board prep" })]),
+  );
   const ana = await meeting.join(meeting.ana);
   await ana.context().setOffline(true);
   await expect(text(ana, OFFLINE)).toBeVisible();
 
   await database.transaction((tx) =>
-    server.records.edit(tx, company.id, ({ records }) => records.put("meeting", backup)),
+    server.records.edit(tx, company.id, ({ records }) =>
+      records.put("meeting", backup),
+    ),
   );
   await database.clocks.renewEpochs();
   await ana.context().setOffline(false);

@@ -27,18 +27,19 @@ function Generator({ seriesId }: { seriesId: string }): null {
   const { data: outline } = useRecords(["seriesOutline", seriesId], (reader) =>
     readOutline(reader, seriesId, clock.now()),
   );
+  const onError = useShowFailure();
   const { mutate: generate } = useMutation({
     mutationFn: () =>
       replica.edit((editor) => generateOccurrences(editor, seriesId)),
-    onError: useShowFailure(),
     networkMode: "always",
     // One at a time, so that a user's edit never queues behind them all.
     scope: { id: "generateOccurrences" },
   });
 
   useEffect(() => {
-    if (outline) generate();
-  }, [outline, generate]);
+    // Given here, it stays silent about work that a sign-out cut short.
+    if (outline) generate(undefined, { onError });
+  }, [outline, generate, onError]);
   return null;
 }
 
