@@ -1,4 +1,5 @@
 import { createMemoryCredentials } from "@minutewell/dev/memory/memoryCredentials";
+import { createMemoryNotifier } from "@minutewell/dev/memory/memoryNotifier";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { createSyncPorts } from "@minutewell/dev/testing/testEngine";
 import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
@@ -17,6 +18,7 @@ async function openSession() {
   const ports = {
     ...createSyncPorts(backend),
     credentials: createMemoryCredentials(),
+    notifier: createMemoryNotifier(),
   };
   const dialogs = {
     localName: "Me",
