@@ -7,6 +7,9 @@ import {
   addAccountFeatures,
 } from "./feature/accountFeatures";
 import { addHealthRoute } from "./feature/health/healthRoute";
+import { handleDeliverMinutes } from "./feature/minutes/deliverMinutes";
+import { addMinutesRoute } from "./feature/minutes/minutesRoute";
+import { createMinutesUsecase } from "./feature/minutes/minutesUsecase";
 import {
   type CompanyRecords,
   createCompanyRecords,
@@ -57,6 +60,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
     pull: createPullUsecase(ports),
     streams,
   });
+  addMinutesRoute(api, createMinutesUsecase(ports, records));
   const reminders = addReminderFeatures(api, ports, {
     records,
     streams,
@@ -66,7 +70,12 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
   return {
     ...accounts,
     app: createHttpApp({ api, config, logger: ports.logger, sessions }),
-    jobs: [...accounts.jobs, ...roster.jobs, ...reminders.jobs],
+    jobs: [
+      ...accounts.jobs,
+      ...roster.jobs,
+      ...reminders.jobs,
+      handleDeliverMinutes(ports, records, config.APP_URL),
+    ],
     records,
     roster,
     sessions,

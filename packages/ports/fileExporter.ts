@@ -1,10 +1,17 @@
 export type ExportedFile = {
   /** From `fileNameFor`. */
   name: string;
-  mimeType: string;
-  /** Text is written as UTF-8. */
-  content: string | Uint8Array<ArrayBuffer>;
-};
+} & (
+  | {
+      mimeType: string;
+      /** Text is written as UTF-8. */
+      content: string | Uint8Array<ArrayBuffer>;
+    }
+  | {
+      /** Becomes a PDF, set by the system with its own fonts. */
+      html: string;
+    }
+);
 
 /** Hands a file to the user: the share sheet on a phone, a download in the browser. */
 export type FileExporter = {

@@ -22,6 +22,8 @@ export const statusOfError = {
   providerNotConfigured: 404,
   conflict: 409,
   companyHasMembers: 409,
+  meetingNotEnded: 409,
+  noRecipients: 409,
   bodyTooLarge: 413,
   unsupportedMediaType: 415,
   rateLimited: 429,

@@ -10,6 +10,7 @@ export type ReceivedMail = {
   subject: string;
   text: string;
   html: string;
+  replyTo?: string;
   receivedAt: number;
 };
 
@@ -38,18 +39,22 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
       );
     },
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = "", text = "", html }) => {
-        for (const { address: to } of envelope.rcptTo) {
-          mails.push({
-            to,
-            subject,
-            text,
-            html: html || "",
-            receivedAt: Date.now(),
-          });
-        }
-        done();
-      }, done);
+      simpleParser(stream).then(
+        ({ subject = "", text = "", html, replyTo }) => {
+          for (const { address: to } of envelope.rcptTo) {
+            mails.push({
+              to,
+              subject,
+              text,
+              html: html || "",
+              replyTo: replyTo?.value[0]?.address,
+              receivedAt: Date.now(),
+            });
+          }
+          done();
+        },
+        done,
+      );
     },
   });
   // A sender that hangs up must not end the process.

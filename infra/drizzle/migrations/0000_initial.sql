@@ -163,6 +163,7 @@ CREATE TABLE "meetings" (
 	"started_at" bigint,
 	"ended_at" bigint,
 	"minutes_sent_at" bigint,
+	"mailing" jsonb,
 	"timer" jsonb,
 	"timer_revision" uuid,
 	"cancelled" boolean NOT NULL,

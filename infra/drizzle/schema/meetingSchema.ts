@@ -43,6 +43,7 @@ export const meetings = pgTable(
     startedAt: instant(),
     endedAt: instant(),
     minutesSentAt: instant(),
+    mailing: jsonb(),
     timer: jsonb(),
     timerRevision: uuid(),
     cancelled: boolean().notNull(),

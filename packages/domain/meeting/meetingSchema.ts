@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mailingSchema } from "../minutes/mailingSchema";
 import { defineEntity, type Stored } from "../record/entityDefinition";
 import {
   calendarDateSchema,
@@ -47,6 +48,7 @@ export const meetingEntity = defineEntity({
     startedAt: instantSchema.nullable(),
     endedAt: instantSchema.nullable(),
     minutesSentAt: instantSchema.nullable(),
+    mailing: mailingSchema.nullable(),
     timer: timerSchema.nullable(),
     /** The change that last moved the timer. */
     timerRevision: idSchema.nullable(),
@@ -62,6 +64,7 @@ export const meetingEntity = defineEntity({
     startedAt: null,
     endedAt: null,
     minutesSentAt: null,
+    mailing: null,
     timer: null,
     timerRevision: null,
     cancelled: false,
@@ -70,7 +73,7 @@ export const meetingEntity = defineEntity({
   references: { seriesId: "series", creatorId: "person" },
   fixed: ["source", "externalEventId", "creatorId"],
   managed: ["timerRevision"],
-  serverOnly: ["minutesSentAt"],
+  serverOnly: ["minutesSentAt", "mailing"],
   merge: {
     seriesId: (current, incoming) => current ?? incoming,
     startedAt: (current, incoming) => current ?? incoming,

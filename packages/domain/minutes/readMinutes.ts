@@ -27,7 +27,7 @@ export type Minutes = {
   plannedMinutes: number;
   actualSeconds: number;
   invitees: Invitee[];
-  /** Those who attended and have an address. */
+  /** Those who attended and have an address, each address once. */
   recipients: { name: string; email: string }[];
   decisions: AuthoredNote[];
   /** Also those carried in from earlier meetings, or out to later ones. */
@@ -82,9 +82,7 @@ export async function readMinutes(
     plannedMinutes: scheduledMinutes(meeting),
     actualSeconds: Math.floor((endedAt - startedAt) / SECOND),
     invitees,
-    recipients: invitees.flatMap(({ participant, person: { name, email } }) =>
-      participant.attended && email ? { name, email } : [],
-    ),
+    recipients: recipientsOf(invitees),
     decisions: unparked.filter(({ kind }) => kind === "decision"),
     items,
     kpis: kpis.flatMap(({ kpi, value }) =>
@@ -99,12 +97,30 @@ export async function readMinutes(
   };
 }
 
+function recipientsOf(invitees: Invitee[]): Minutes["recipients"] {
+  const byAddress = new Map<string, string>();
+  for (const { participant, person } of invitees) {
+    if (participant.attended && person.email)
+      byAddress.set(person.email, person.name);
+  }
+  return [...byAddress].map(([email, name]) => ({ name, email }));
+}
+
 async function readOwnedItems(
   reader: RecordReader,
   meetingId: string,
 ): Promise<Minutes["items"]> {
   const all = await reader.list("itemsOfMeeting", { key: meetingId });
-  const items = all.filter(({ removed }) => !removed);
+  return withOwnerNames(
+    reader,
+    all.filter(({ removed }) => !removed),
+  );
+}
+
+export async function withOwnerNames(
+  reader: RecordReader,
+  items: ActionItem[],
+): Promise<Minutes["items"]> {
   const owners = await reader.getMany(
     "person",
     items.map(({ ownerId }) => ownerId),

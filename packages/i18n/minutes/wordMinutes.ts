@@ -6,6 +6,7 @@ import type {
 import type { AuthoredNote } from "@minutewell/domain/note/readNotes";
 import type { TFunction } from "i18next";
 
+import { joinFacts } from "../document/wordedDocument";
 import type { Formats } from "../formats";
 import type {
   MinutesLine,
@@ -14,7 +15,7 @@ import type {
   WordedMinutes,
 } from "./wordedMinutes";
 
-type Wording = {
+export type Wording = {
   t: TFunction<["minutes", "kpis"]>;
   formats: Formats;
   locale: string;
@@ -43,10 +44,7 @@ export function wordMinutes(minutes: Minutes, wording: Wording): WordedMinutes {
 
   return {
     title: meeting.title,
-    when: join(
-      formats.fullDate(startedAt),
-      `${formats.time(startedAt)} – ${formats.time(endedAt)}`,
-    ),
+    when: wordPeriod(startedAt, endedAt, formats),
     outcome: outcomeOf(minutes, wording),
     sections: [
       ...section("attendees", attendeeLines(minutes, wording)),
@@ -76,8 +74,12 @@ export function wordMinutes(minutes: Minutes, wording: Wording): WordedMinutes {
   };
 }
 
-function join(...parts: (string | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
+export function wordPeriod(
+  from: number,
+  to: number,
+  { fullDate, time }: Formats,
+): string {
+  return joinFacts(fullDate(from), `${time(from)} – ${time(to)}`);
 }
 
 function noteLine(note: AuthoredNote): MinutesLine {
@@ -101,7 +103,7 @@ function outcomeOf(minutes: Minutes, wording: Wording): Status {
   // Without the reason, "Ran over · 40 of 45 min" would read as a mistake.
   const startedLate = !onTime && actualSeconds < plannedMinutes * 60;
   return {
-    label: join(
+    label: joinFacts(
       t(onTime ? "onTime" : "ranOver"),
       startedLate && t("startedLate"),
       lengthOf(minutes, wording),
@@ -117,7 +119,7 @@ function topicSection(topic: MinutesTopic, wording: Wording): MinutesSection {
     kind: "topic",
     heading: topic.title,
     detail: topic.reached
-      ? join(topic.parked && t("parked"), lengthOf(topic, wording))
+      ? joinFacts(topic.parked && t("parked"), lengthOf(topic, wording))
       : t("notReached"),
     lines: topic.notes.map(noteLine),
   };
@@ -144,12 +146,12 @@ function itemLines(
   { t, formats }: Wording,
 ): MinutesLine[] {
   return items.map((item) => {
-    const context = join(
+    const context = joinFacts(
       item.originMeetingId !== meeting.id && t("carriedIn"),
       item.meetingId !== meeting.id && t("carriedOn"),
     );
     const due = t("due", { date: formats.shortDate(item.dueDate) });
-    const detail = join(
+    const detail = joinFacts(
       item.ownerName,
       due,
       context,

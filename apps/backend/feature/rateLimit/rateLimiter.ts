@@ -13,6 +13,7 @@ const allowances = {
   signInsPerClient: { most: 2_000, per: 15 * MINUTE },
   strangerMailsPerClient: { most: 200, per: HOUR },
   noticeMailsPerCompany: { most: 1_000, per: DAY },
+  minutesMailsPerCompany: { most: 5_000, per: DAY },
   invitationsPerCompany: { most: 200, per: DAY },
 };
 

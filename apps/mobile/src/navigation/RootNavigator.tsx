@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { OutboxProvider } from "../components/delivery/OutboxProvider";
 import { RemindersProvider } from "../components/reminders/RemindersProvider";
 import { WelcomePage } from "../components/welcome/WelcomePage";
 import { useSession } from "../session/SessionProvider";
@@ -45,7 +46,9 @@ export function RootNavigator(): ReactNode {
         >
           {workspace ? (
             <RemindersProvider>
-              <WorkspaceNavigator />
+              <OutboxProvider>
+                <WorkspaceNavigator />
+              </OutboxProvider>
             </RemindersProvider>
           ) : (
             <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -17,12 +17,15 @@ type Props = {
   invitees: Invitee[];
   /** In place of the count of those present. */
   title?: string;
+  /** Shown for someone without an address. */
+  noAddress?: string;
 };
 
 export function AttendanceSection({
   meeting,
   invitees,
   title,
+  noAddress,
 }: Props): ReactNode {
   const { t } = useTranslation("live");
   const run = useCommand();
@@ -60,7 +63,7 @@ export function AttendanceSection({
             <View className="flex-1">
               <CheckRow
                 title={person.name}
-                caption={person.email ?? undefined}
+                caption={person.email ?? noAddress}
                 checked={participant.attended}
                 onChange={(attended) => mark([person.id], attended)}
               />

@@ -1,5 +1,6 @@
 import type { TimerPosition } from "@minutewell/domain/timer/timerPosition";
 import PencilLine from "lucide-react-native/icons/pencil-line";
+import Send from "lucide-react-native/icons/send";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,7 +23,7 @@ type Props = { position: TimerPosition; onShowKpis(): void; onClose(): void };
 export function EndSheet({ position, onShowKpis, onClose }: Props): ReactNode {
   const { t } = useTranslation("minutes");
   const { meeting } = position;
-  const { query, backdating, end } = useEndSheet(position);
+  const { query, backdating, endAndSend, end } = useEndSheet(position);
   const hasDraft = useStore(
     useDraft(meeting.id),
     ({ text }) => text.trim() !== "",
@@ -78,7 +79,14 @@ export function EndSheet({ position, onShowKpis, onClose }: Props): ReactNode {
         style={{ paddingBottom: useBottomInset() }}
       >
         <View className="gap-2.5 px-4 py-3">
-          <Button label={t("end.withoutSending")} onPress={end} />
+          {endAndSend && (
+            <Button icon={Send} label={t("end.andSend")} onPress={endAndSend} />
+          )}
+          <Button
+            variant={endAndSend ? "secondary" : "primary"}
+            label={t("end.withoutSending")}
+            onPress={end}
+          />
         </View>
       </View>
     </Sheet>

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type ListRenderItemInfo, View } from "react-native";
 
+import { useWorkspace } from "../../session/WorkspaceContext";
 import { Badge } from "../common/Badge";
 import { IconButton } from "../common/IconButton";
 import { Section } from "../common/Section";
@@ -19,9 +20,13 @@ type Props = { minutes: Minutes; warnings: ReactNode; onClose(): void };
 /** What to check before ending: the time, who was there, and the minutes as they stand. */
 export function EndSummary({ minutes, warnings, onClose }: Props): ReactNode {
   const { t } = useTranslation(["minutes", "common"]);
-  const { meeting, invitees } = minutes;
+  const { meeting, invitees, recipients } = minutes;
+  const mails = useWorkspace().account !== null;
   const worded = useWordedMinutes(minutes);
   const attended = invitees.some(({ participant }) => participant.attended);
+  const audience = mails
+    ? t("end.recipients", { count: recipients.length })
+    : undefined;
 
   return (
     <>
@@ -52,7 +57,8 @@ export function EndSummary({ minutes, warnings, onClose }: Props): ReactNode {
             <AttendanceSection
               meeting={meeting}
               invitees={invitees}
-              title={attended ? undefined : t("noAttendees")}
+              title={attended ? audience : t("noAttendees")}
+              noAddress={mails ? t("end.noAddress") : undefined}
             />
             <Section title={t("end.preview")} />
             <PreviewHead minutes={worded} />

@@ -4,11 +4,13 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useWorkspace } from "../../session/WorkspaceContext";
 import { Badge } from "../common/Badge";
 import { CardSlice } from "../common/Card";
 import { Dialog } from "../common/Dialog";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
+import { DeliveryCard } from "../delivery/DeliveryCard";
 import { PeoplePanel } from "../live/PeoplePanel";
 import { NeighbourLinks } from "../series/NeighbourLinks";
 import { MinutesLineRow, TopicHeading } from "./MinutesLineRow";
@@ -18,6 +20,7 @@ import { useWordedMinutes } from "./useMinutes";
 export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
   const { t } = useTranslation("minutes");
   const { title, when, outcome, sections } = useWordedMinutes(minutes);
+  const { account } = useWorkspace();
   const rows = useMemo(() => minutesRows(sections), [sections]);
   const [correcting, setCorrecting] = useState(false);
 
@@ -61,6 +64,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
             </Text>
             <Badge {...outcome} className="mt-1.5 self-start" />
             <NeighbourLinks meetingId={minutes.meeting.id} />
+            {account && <DeliveryCard minutes={minutes} />}
           </View>
         }
       />

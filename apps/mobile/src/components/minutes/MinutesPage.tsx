@@ -10,6 +10,7 @@ import { BackHeader } from "../common/ScreenHeader";
 import { showNotice } from "../common/toast";
 import { Composer } from "../composer/Composer";
 import { ComposerDock } from "../composer/ComposerDock";
+import { ExportMinutesButton } from "../exporting/ExportMinutesButton";
 import { MeetingAbsent } from "../meeting/MeetingAbsent";
 import { MeetingMenu } from "../meeting/MeetingMenu";
 import { NoteDialogs } from "../notes/NoteDialogs";
@@ -34,6 +35,7 @@ export function MinutesPage(props: PageProps<"Minutes">): ReactNode {
             label={t(composing ? "closeComposer" : "add")}
             onPress={toggleComposer}
           />
+          <ExportMinutesButton minutes={minutes} />
           <MeetingMenu meeting={meeting} />
         </BackHeader>
       }

@@ -8,6 +8,7 @@ import { useState } from "react";
 import { useCommand } from "../../hooks/useCommand";
 import { useTick } from "../../hooks/useTick";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { useSendMinutes } from "../delivery/useSendMinutes";
 import { useForgottenSince } from "../timer/useForgottenSince";
 import { useMinutes } from "./useMinutes";
 import { useShowMinutes } from "./useShowMinutes";
@@ -18,6 +19,8 @@ export function useEndSheet(position: TimerPosition): {
   query: UseQueryResult<Minutes | null>;
   /** Offered for a meeting that was left running. */
   backdating: { time: string; on: boolean; set(on: boolean): void } | null;
+  /** Null where there is nobody to send to, or no account to send with. */
+  endAndSend: (() => Promise<void>) | null;
   end(): Promise<void>;
 } {
   const { id, endAt } = position.meeting;
@@ -32,12 +35,22 @@ export function useEndSheet(position: TimerPosition): {
   const stepStart = endAt + Math.floor((now - endAt) / STEP) * STEP;
   const stepped = Math.min(now, stepStart + 1);
 
+  const send = useSendMinutes(id);
+  const { account } = useWorkspace();
+  const query = useMinutes(id, backdatedTo ?? stepped);
+  // While the preview loads, so that the buttons do not change places under a thumb.
+  const maySend = account && query.data?.recipients.length !== 0;
+
+  async function end(then?: () => Promise<void>): Promise<void> {
+    if (!(await run((editor) => endMeeting(editor, id, backdatedTo)))) return;
+    await then?.();
+    showMinutes();
+  }
+
   return {
-    query: useMinutes(id, backdatedTo ?? stepped),
+    query,
     backdating: forgotten && { time: forgotten.time, on, set },
-    async end() {
-      if (await run((editor) => endMeeting(editor, id, backdatedTo)))
-        showMinutes();
-    },
+    endAndSend: maySend ? () => end(send) : null,
+    end: () => end(),
   };
 }

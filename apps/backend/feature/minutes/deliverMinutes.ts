@@ -1,0 +1,114 @@
+import { isClaimedBy, withMailing } from "@minutewell/domain/minutes/mailing";
+import type { Delivery } from "@minutewell/domain/minutes/mailingSchema";
+import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
+import { sendMinutesEndpoint } from "@minutewell/protocol/minutes/minutesEndpoints";
+import { z } from "zod";
+
+import type { BackendPorts } from "../../port/backendPorts";
+import { handleJob, type JobHandler } from "../../port/jobs";
+import { type Mail, MailError } from "../../port/mailer";
+import type { CompanyRecords } from "../record/companyRecords";
+import { writeMinutesMail } from "./minutesMail";
+import { openNotes } from "./openNotes";
+
+// Mail servers allow a sender few connections, and each stored round goes to every device.
+const CONNECTIONS = 3;
+const MAILS_PER_ROUND = 30;
+
+export const deliverMinutesJob = {
+  name: "deliverMinutes",
+  payload: z.object({
+    companyId: z.string(),
+    meetingId: z.string(),
+    requestId: z.string(),
+    senderId: z.string(),
+    style: sendMinutesEndpoint.body.omit({ corrects: true }),
+  }),
+  maxAttempts: 5,
+};
+
+type Order = z.output<typeof deliverMinutesJob.payload>;
+type Outcomes = Map<string, Delivery["status"]>;
+
+/** Tries each address once. A mail that timed out may have arrived, so only a person sends it again. */
+export function handleDeliverMinutes(
+  { clock, database, logger, mailer, vault }: BackendPorts,
+  { edit, reader }: CompanyRecords,
+  appUrl: string,
+): JobHandler {
+  async function deliver(mail: Mail): Promise<Delivery["status"]> {
+    try {
+      await mailer.send(mail);
+      return "sent";
+    } catch (err) {
+      logger.warn({ err, mailId: mail.id }, "minutes not delivered");
+      return err instanceof MailError && err.isPermanent ? "refused" : "failed";
+    }
+  }
+
+  async function readClaimed(order: Order): Promise<string[]> {
+    const meeting = await reader(order.companyId).get(
+      "meeting",
+      order.meetingId,
+    );
+    return (meeting?.mailing?.deliveries ?? [])
+      .filter((delivery) => isClaimedBy(delivery, order.requestId))
+      .slice(0, MAILS_PER_ROUND)
+      .map(({ email }) => email);
+  }
+
+  async function sendRound(order: Order, emails: string[]): Promise<Outcomes> {
+    const outcomes: Outcomes = new Map(
+      emails.map((email) => [email, "failed"]),
+    );
+    const company = await database.companies.find(order.companyId);
+    const sender = await database.users.find(order.senderId);
+    if (!company || !sender) return outcomes;
+    const opened = openNotes(reader(company.id), company, vault);
+    const minutes = await readMinutes(opened, order.meetingId, clock.now());
+    if (!minutes) return outcomes;
+
+    const mailTo = writeMinutesMail(
+      minutes,
+      { ...sender, ...order.style },
+      appUrl,
+    );
+    // One iterator for all connections. It leaves out whoever was unmarked meanwhile.
+    const queue = minutes.recipients
+      .filter(({ email }) => outcomes.has(email))
+      .values();
+    await Promise.all(
+      Array.from({ length: CONNECTIONS }, async () => {
+        for (const { email } of queue) {
+          outcomes.set(email, await deliver(mailTo(email)));
+        }
+      }),
+    );
+    return outcomes;
+  }
+
+  function store(order: Order, outcomes: Outcomes): Promise<void> {
+    return database.transaction((tx) =>
+      edit(tx, order.companyId, async ({ records }) => {
+        const meeting = await records.get("meeting", order.meetingId);
+        if (!meeting?.mailing) return;
+        const deliveries = meeting.mailing.deliveries.map((delivery) => {
+          const status = outcomes.get(delivery.email);
+          return status && isClaimedBy(delivery, order.requestId)
+            ? { ...delivery, status, at: clock.now() }
+            : delivery;
+        });
+        const mailing = { ...meeting.mailing, deliveries };
+        await records.put("meeting", withMailing(meeting, mailing));
+      }),
+    );
+  }
+
+  return handleJob(deliverMinutesJob, async (order) => {
+    for (;;) {
+      const emails = await readClaimed(order);
+      if (emails.length === 0) return;
+      await store(order, await sendRound(order, emails));
+    }
+  });
+}
