@@ -1,5 +1,3 @@
-import { fileURLToPath } from "node:url";
-
 import { z } from "zod";
 
 const originSchema = z
@@ -24,9 +22,7 @@ const settingsSchema = z.object({
   PUBLIC_URL: originSchema,
   /** Where the browser build is served, if not by this server. */
   APP_URL: originSchema.optional(),
-  WEB_ROOT: z
-    .string()
-    .default(fileURLToPath(new URL("../mobile/dist", import.meta.url))),
+  WEB_ROOT: z.string().default("apps/mobile/dist"),
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumberSchema.max(65_535).default(3000),
   /** How many proxies in front of this server append to X-Forwarded-For. */

@@ -16,11 +16,11 @@ export async function createTestDatabase() {
     /** Every row of every table, as text. */
     async dump(): Promise<string> {
       const sql = connect(url.href, 1).$client;
-      const [{ rows }] =
+      const [dumped] =
         await sql`select database_to_xml(true, false, '')::text as rows`.finally(
           () => sql.end(),
         );
-      return rows;
+      return dumped?.rows;
     },
   };
 }

@@ -1,3 +1,5 @@
+import type { AxiosRequestConfig } from "axios";
+
 export type Network = {
   /** Calls back when the device gains, loses or switches its connection. */
   onChange(listener: () => void): () => void;
@@ -7,5 +9,5 @@ export type Network = {
     request: { headers: Record<string, string>; signal: AbortSignal },
   ): Promise<{ ok: boolean; body: ReadableStream<Uint8Array> | null }>;
   /** How axios reaches the server, if not in the platform's own way. */
-  transport?: { adapter: string; env: { fetch: typeof fetch } };
+  transport?: Pick<AxiosRequestConfig, "adapter" | "env">;
 };
