@@ -10,6 +10,7 @@ import { CalendarNotice } from "../calendars/CalendarNotice";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
 import { Text } from "../common/Text";
+import { ExportAgendaButton } from "../exporting/ExportAgendaButton";
 import { AudienceRow } from "../people/AudienceRow";
 import { CarriedItemsSection } from "../series/CarriedItemsSection";
 import { OfferedTopicsSection } from "../series/OfferedTopicsSection";
@@ -48,14 +49,19 @@ function Detail({
   const { time, weekdayDate } = useFormats();
   const scrollRef = useAnimatedRef<ScrollView>();
   const { title, startAt, endAt } = meeting;
-  const menu = <MeetingMenu meeting={meeting} />;
+  const menu = (
+    <>
+      <ExportAgendaButton meeting={meeting} />
+      <MeetingMenu meeting={meeting} />
+    </>
+  );
 
   return (
     <Screen
       scrollRef={scrollRef}
       header={
         isHome ? (
-          <View className="-mx-2.5 items-end py-2">{menu}</View>
+          <View className="-mx-2.5 flex-row justify-end py-2">{menu}</View>
         ) : (
           <BackHeader>{menu}</BackHeader>
         )

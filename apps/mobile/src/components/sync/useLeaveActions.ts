@@ -2,11 +2,13 @@ import { SECOND } from "@minutewell/domain/time/duration";
 import { deleteAccountEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import { useTranslation } from "react-i18next";
 
+import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useSession } from "../../session/SessionProvider";
 import { useAccount } from "../../session/WorkspaceContext";
 import { useConfirm } from "../common/ConfirmProvider";
 import { showNotice } from "../common/toast";
+import { OutboxContext } from "../delivery/OutboxProvider";
 
 const LONGEST_WAIT = 8 * SECOND;
 
@@ -22,6 +24,11 @@ export function useLeaveActions(): LeaveActions {
   const session = useSession();
   const confirm = useConfirm();
   const showFailure = useShowFailure();
+  const outbox = useRequiredContext(OutboxContext);
+
+  const countUnsent = (): number =>
+    sync.status.getState().unsent +
+    Object.keys(outbox.waiting.getState()).length;
 
   /** Sends what is queued, and returns how many changes the server still lacks. */
   async function sendQueued(): Promise<number> {
@@ -30,6 +37,7 @@ export function useLeaveActions(): LeaveActions {
         const timeout = setTimeout(resolve, LONGEST_WAIT);
         void sync
           .syncNow()
+          .then((synced) => synced && outbox.flush())
           .then(resolve)
           .finally(() => clearTimeout(timeout));
       });
