@@ -15,8 +15,8 @@ export const tab = byRole("tab");
 export const text = (scope: Page | Locator, content: string | RegExp) =>
   scope.getByText(content, { exact: true }).filter({ visible: true });
 
-export async function startWithoutAccount(page: Page) {
-  await page.goto("/");
+export async function startWithoutAccount(page: Page, url = "/") {
+  await page.goto(url);
   await button(page, "Use without account").click();
   await expect(heading(page, "Meetings")).toBeVisible();
 }

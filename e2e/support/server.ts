@@ -4,7 +4,7 @@ import { createTestDatabase } from "@minutewell/dev/testing/testDatabase";
 import { createApiClient } from "@minutewell/sync/api/apiClient";
 
 /** The real backend on a throwaway database, serving the dev build of the app. */
-export async function startServer() {
+export async function startServer(environment = {}) {
   const database = await createTestDatabase();
   let offset = 0;
   const clock = {
@@ -27,6 +27,7 @@ export async function startServer() {
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: "5",
       WEB_ROOT: "dev/dist",
+      ...environment,
     },
     standIns: { logger, clock },
   });
