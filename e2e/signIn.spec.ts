@@ -1,22 +1,18 @@
 import { otherCodeThan } from "@minutewell/dev/testing/codeIn";
 import { expect } from "@playwright/test";
 
-import { enterCode, newAddress, signIn, signUp } from "./support/accounts";
+import {
+  answerProvider,
+  enterCode,
+  newAddress,
+  signIn,
+  signUp,
+} from "./support/accounts";
 import { checkScreen } from "./support/checkScreen";
 import { button, field, heading, tab, text } from "./support/controls";
 import { test } from "./support/fixtures";
 
 const stored = (page) => page.evaluate(() => Object.keys(localStorage));
-
-async function continueWith(page, provider, email, answer = "Continue") {
-  const opened = page.waitForEvent("popup");
-  await button(page, `Continue with ${provider}`).click();
-  const popup = await opened;
-  await field(popup, "Email").fill(email);
-  const closed = popup.waitForEvent("close");
-  await button(popup, answer).click({ noWaitAfter: true });
-  await closed;
-}
 
 async function signOut(page) {
   await tab(page, "Settings").click();
@@ -121,8 +117,8 @@ test("Google signs up at once; Microsoft opens that account only after a mailed 
 }) => {
   const email = newAddress("ana");
   await page.goto("/");
-  await continueWith(page, "Google", email, "Cancel");
-  await continueWith(page, "Google", email);
+  await answerProvider(page, "Continue with Google", email, "Cancel");
+  await answerProvider(page, "Continue with Google", email);
   await tab(page, "Settings").click();
   await button(page, /Company name/).click();
   await field(page, "Company name").fill("Northwind");
@@ -130,7 +126,7 @@ test("Google signs up at once; Microsoft opens that account only after a mailed 
   await signOut(page);
   expect(inbox.mails).toEqual([]);
 
-  await continueWith(page, "Microsoft", email);
+  await answerProvider(page, "Continue with Microsoft", email);
   await enterCode(page, await inbox.nextCode(email));
   await tab(page, "Settings").click();
   await expect(text(page, "Northwind")).toBeVisible();

@@ -6,6 +6,7 @@ import {
   type AccountFeatures,
   addAccountFeatures,
 } from "./feature/accountFeatures";
+import { addConnectionFeatures } from "./feature/connectionFeatures";
 import { addHealthRoute } from "./feature/health/healthRoute";
 import { handleDeliverMinutes } from "./feature/minutes/deliverMinutes";
 import { addMinutesRoute } from "./feature/minutes/minutesRoute";
@@ -66,6 +67,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
     streams,
     appUrl: config.APP_URL,
   });
+  const connections = addConnectionFeatures(api, ports, config, records);
 
   return {
     ...accounts,
@@ -74,6 +76,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
       ...accounts.jobs,
       ...roster.jobs,
       ...reminders.jobs,
+      ...connections.jobs,
       handleDeliverMinutes(ports, records, config.APP_URL),
     ],
     records,

@@ -1,5 +1,4 @@
 import { readConfig } from "@minutewell/backend/config";
-import { createOpenIdProviders } from "@minutewell/backend/infra/openId/openIdProviders";
 import { createProductionPorts } from "@minutewell/backend/infra/productionPorts";
 import type { BackendPorts } from "@minutewell/backend/port/backendPorts";
 import {
@@ -13,6 +12,7 @@ import { type SmtpInbox, startSmtpInbox } from "./inbox/smtpInbox";
 import { type Host, listen, loopback } from "./listen";
 import {
   type LocalProvider,
+  localProviderPorts,
   startLocalProviders,
 } from "./providers/localProvider";
 
@@ -30,7 +30,7 @@ export type DevBackend = RunningBackend & {
   providers: Record<ProviderName, LocalProvider>;
 };
 
-/** The real backend and its real adapters, talking to local mail and sign-in servers. */
+/** The real backend and its real adapters, talking to a local mail server and local providers. */
 export async function startDevBackend({
   host = loopback,
   port = 0,
@@ -48,10 +48,7 @@ export async function startDevBackend({
   });
   const ports = {
     ...createProductionPorts(config),
-    identityProviders: createOpenIdProviders(
-      config,
-      (name) => providers[name].urls,
-    ),
+    ...localProviderPorts(providers, config),
     ...standIns,
   };
   const backend = await startBackend(ports, config, server);

@@ -60,6 +60,9 @@ runProgram(async () => {
     `API    ${backend.url}`,
     `Inbox  ${inbox.url}`,
     "",
+    `Google stand-in     ${backend.providers.google.url}`,
+    `Microsoft stand-in  ${backend.providers.microsoft.url}`,
+    "",
     `Test logins, all with the password ${TEST_PASSWORD}`,
     ...Object.entries(testLogins).map(
       ([role, { email }]) => `${email.padEnd(18)} ${role}`,

@@ -15,6 +15,10 @@ export function standInPage(title: string, content: Html): Html {
   pre { max-height: 14em; overflow: auto; font: inherit; white-space: pre-wrap; }
   small { color: #655f5a; }
   input, button { display: block; box-sizing: border-box; width: 100%; margin: 4px 0 12px; padding: 10px; font: inherit; }
+  ul { padding: 0; }
+  li { display: flex; align-items: center; gap: 8px; }
+  li span { flex: 1; }
+  li button { width: auto; margin: 4px 0; white-space: nowrap; }
 </style>
 <h1>${title}</h1>
 ${content}

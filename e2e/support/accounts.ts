@@ -32,3 +32,19 @@ export async function signUp(page: Page, inbox, { name, email }) {
   await button(page, "Create account").click();
   await enterCode(page, await inbox.nextCode(email));
 }
+
+/** Presses a button that opens a provider's pop-up, and answers there. */
+export async function answerProvider(
+  page: Page,
+  opener: string,
+  email: string,
+  answer = "Continue",
+) {
+  const opened = page.waitForEvent("popup");
+  await button(page, opener).click();
+  const popup = await opened;
+  await field(popup, "Email").fill(email);
+  const closed = popup.waitForEvent("close");
+  await button(popup, answer).click({ noWaitAfter: true });
+  await closed;
+}

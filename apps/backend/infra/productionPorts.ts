@@ -7,6 +7,7 @@ import { randomSecrets } from "./crypto/randomSecrets";
 import { createLogger } from "./logger";
 import { createOpenIdProviders } from "./openId/openIdProviders";
 import { createPostgresDatabase } from "./postgres/postgresDatabase";
+import { createProviderApis } from "./providerApi/providerApis";
 import { createSmtpMailer } from "./smtpMailer";
 
 /** The real adapters. None connects to anything until it is used. */
@@ -21,6 +22,7 @@ export function createProductionPorts(config: Config): BackendPorts {
     ids: { next: () => v7() },
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    providerApis: createProviderApis(),
     secrets: randomSecrets,
     vault: createMasterKeyVault(config.MASTER_KEY),
   };

@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import type { Database } from "./database";
 import type { IdentityProviders } from "./identityProvider";
 import type { Mailer } from "./mailer";
+import type { ProviderApis } from "./providerApi";
 import type { Secrets } from "./secrets";
 import type { Vault } from "./vault";
 
@@ -16,6 +17,7 @@ export type BackendPorts = {
   ids: Ids;
   logger: Logger;
   mailer: Mailer;
+  providerApis: ProviderApis;
   secrets: Secrets;
   vault: Vault;
 };

@@ -1,6 +1,7 @@
 import type { UserRepository } from "../feature/account/userRepository";
 import type { ChallengeRepository } from "../feature/challenge/challengeRepository";
 import type { CompanyRepository } from "../feature/company/companyRepository";
+import type { ConnectionRepository } from "../feature/connection/connectionRepository";
 import type { InvitationRepository } from "../feature/invitation/invitationRepository";
 import type { ProviderSignInRepository } from "../feature/providerSignIn/providerSignInRepository";
 import type { PushRepository } from "../feature/push/pushRepository";
@@ -18,6 +19,7 @@ export type Repositories = {
   challenges: ChallengeRepository;
   clocks: ClockRepository;
   companies: CompanyRepository;
+  connections: ConnectionRepository;
   feed: FeedRepository;
   invitations: InvitationRepository;
   jobs: JobQueue;

@@ -7,6 +7,7 @@ import {
   createMemorySessions,
   createMemoryUsers,
 } from "./memoryAccounts";
+import { createMemoryConnections } from "./memoryConnections";
 import { createMemoryFeed } from "./memoryFeed";
 import { createMemoryInvitations } from "./memoryInvitations";
 import { createMemoryJobs } from "./memoryJobs";
@@ -31,6 +32,7 @@ export function createMemoryDatabase(tables: MemoryTables): Database {
       challenges: createMemoryChallenges(store),
       clocks: createMemoryClocks(store),
       companies: createMemoryCompanies(store),
+      connections: createMemoryConnections(store),
       feed: createMemoryFeed(store),
       invitations: createMemoryInvitations(store),
       jobs: createMemoryJobs(store),

@@ -3,7 +3,10 @@ import { html } from "hono/html";
 
 import { type Html, standInPage } from "../standInPage";
 
-const titles = { google: "Google stand-in", microsoft: "Microsoft stand-in" };
+export const titles = {
+  google: "Google stand-in",
+  microsoft: "Microsoft stand-in",
+};
 
 /** Asks who is signing in, and passes the app's request on with the answer. */
 export function accountChooser(

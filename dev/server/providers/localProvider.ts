@@ -1,9 +1,13 @@
 import type { IncomingMessage } from "node:http";
 
 import { getRequestListener } from "@hono/node-server";
+import type { Config } from "@minutewell/backend/config";
+import { createOpenIdProviders } from "@minutewell/backend/infra/openId/openIdProviders";
 import type { ProviderUrls } from "@minutewell/backend/infra/openId/providerProfiles";
+import { createProviderApis } from "@minutewell/backend/infra/providerApi/providerApis";
+import type { BackendPorts } from "@minutewell/backend/port/backendPorts";
 import type { ProviderName } from "@minutewell/protocol/account/credentials";
-import { Hono } from "hono";
+import { Hono, type MiddlewareHandler } from "hono";
 import {
   type MutableRedirectUri,
   type MutableToken,
@@ -12,21 +16,32 @@ import {
 } from "oauth2-mock-server";
 
 import { type Host, listen, loopback } from "../listen";
-import { accountChooser } from "./accountChooser";
+import { accountChooser, titles } from "./accountChooser";
+import { type Consents, createConsents } from "./consents";
+import { createGoogleApi } from "./googleApi";
+import { createGraphApi } from "./graphApi";
+import { createMailboxPage } from "./mailboxPage";
 import {
   microsoftIssuer,
   type ProviderAccount,
   providerClaims,
 } from "./providerClaims";
 
-export type LocalProvider = {
+export type LocalProvider = Pick<Consents, "mailboxOf" | "revoke"> & {
+  url: string;
   urls: ProviderUrls;
   /** Its events let a test alter a token or an answer. */
   service: OAuth2Service;
+  /** Lets a test stand between the calendar and task APIs and their caller. */
+  intercept(handler?: MiddlewareHandler): void;
   close(): void;
 };
 
-/** An OpenID provider whose tokens and keys are shaped like Google's or Microsoft's. */
+type LocalProviders = Record<ProviderName, LocalProvider>;
+
+const apis = { google: createGoogleApi, microsoft: createGraphApi };
+
+/** Sign-in, a calendar and task lists, shaped like Google's or Microsoft's. */
 async function startLocalProvider(
   provider: ProviderName,
   host: Host,
@@ -35,14 +50,18 @@ async function startLocalProvider(
   await issuer.keys.generate("RS256");
   const service = new OAuth2Service(issuer);
   const accountsByCode = new Map<unknown, ProviderAccount>();
+  const consents = createConsents(provider);
+  let interceptor: MiddlewareHandler | undefined;
 
   service.on(
     "beforeAuthorizeRedirect",
     ({ url }: MutableRedirectUri, request: IncomingMessage) => {
       const { searchParams } = new URL(request.url ?? "", issuer.url);
-      const { email = "", name = "", deny } = Object.fromEntries(searchParams);
-      accountsByCode.set(url.searchParams.get("code"), { email, name });
-      if (!deny) return;
+      const asked = Object.fromEntries(searchParams);
+      const { email = "", name = "", deny } = asked;
+      const code = url.searchParams.get("code") ?? "";
+      accountsByCode.set(code, { email, name });
+      if (!deny) return consents.record(code, asked);
       url.searchParams.delete("code");
       url.searchParams.set("error", "access_denied");
     },
@@ -55,6 +74,7 @@ async function startLocalProvider(
         Object.assign(token.payload, providerClaims(provider, account));
     },
   );
+  service.on("beforeResponse", consents.answer);
 
   const keyIssuer =
     provider === "microsoft" ? microsoftIssuer("{tenantid}") : undefined;
@@ -66,7 +86,10 @@ async function startLocalProvider(
           .toJSON()
           .map((key) => ({ ...key, issuer: keyIssuer })),
       }),
-    );
+    )
+    .route("/", createMailboxPage(titles[provider], consents))
+    .use((c, next) => interceptor?.(c, next) ?? next())
+    .route("/", apis[provider](consents));
   const serveRoutes = getRequestListener(routes.fetch);
   const { url, close } = await listen(host, 0, (request, response) =>
     /^\/(authorize|token|revoke)\b/.test(request.url ?? "")
@@ -75,20 +98,47 @@ async function startLocalProvider(
   );
   issuer.url = url;
 
-  const urls = {
-    authorize: `${url}/choose`,
-    token: `${url}/token`,
-    keys: `${url}/keys`,
+  return {
+    ...consents,
+    url,
+    urls: {
+      authorize: `${url}/choose`,
+      token: `${url}/token`,
+      keys: `${url}/keys`,
+    },
+    service,
+    intercept(handler) {
+      interceptor = handler;
+    },
+    close,
   };
-  return { urls, service, close };
 }
 
 export async function startLocalProviders(
   host = loopback,
-): Promise<Record<ProviderName, LocalProvider>> {
+): Promise<LocalProviders> {
   const [google, microsoft] = await Promise.all([
     startLocalProvider("google", host),
     startLocalProvider("microsoft", host),
   ]);
   return { google, microsoft };
+}
+
+/** The real adapters, pointed at the stand-ins. */
+export function localProviderPorts(
+  providers: LocalProviders,
+  config: Config,
+  timeout?: number,
+): Pick<BackendPorts, "identityProviders" | "providerApis"> {
+  const { google, microsoft } = providers;
+  return {
+    identityProviders: createOpenIdProviders(
+      config,
+      (name) => providers[name].urls,
+    ),
+    providerApis: createProviderApis(
+      { google: google.url, microsoft: microsoft.url },
+      timeout,
+    ),
+  };
 }

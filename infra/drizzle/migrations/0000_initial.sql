@@ -1,4 +1,5 @@
 CREATE TYPE "public"."auth_provider" AS ENUM('password', 'google', 'microsoft');--> statement-breakpoint
+CREATE TYPE "public"."connected_service" AS ENUM('google', 'm365', 'googleTasks', 'msTodo');--> statement-breakpoint
 CREATE TYPE "public"."action_item_status" AS ENUM('open', 'done');--> statement-breakpoint
 CREATE TYPE "public"."attachment_kind" AS ENUM('photo', 'file', 'audio');--> statement-breakpoint
 CREATE TYPE "public"."kpi_band" AS ENUM('red', 'yellow', 'green');--> statement-breakpoint
@@ -40,6 +41,20 @@ CREATE TABLE "users" (
 	"time_zone" text NOT NULL,
 	"created_at" bigint NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"service" "connected_service" NOT NULL,
+	"subject" text NOT NULL,
+	"address" text,
+	"wrapped_token" text,
+	"memory" jsonb,
+	"attempts" integer NOT NULL,
+	"lease" uuid,
+	"held_until" bigint NOT NULL,
+	CONSTRAINT "connections_user_service" UNIQUE("user_id","service")
 );
 --> statement-breakpoint
 CREATE TABLE "invitations" (
@@ -323,6 +338,7 @@ CREATE TABLE "challenges" (
 CREATE TABLE "provider_attempts" (
 	"state_hash" text PRIMARY KEY NOT NULL,
 	"provider" "auth_provider" NOT NULL,
+	"purpose" text NOT NULL,
 	"nonce" text NOT NULL,
 	"return_url" text NOT NULL,
 	"expires_at" bigint NOT NULL
@@ -369,6 +385,7 @@ CREATE TABLE "receipts" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "action_items" ADD CONSTRAINT "action_items_meeting_fk" FOREIGN KEY ("meeting_id","company_id") REFERENCES "public"."meetings"("id","company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

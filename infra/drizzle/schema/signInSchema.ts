@@ -28,10 +28,11 @@ export const challenges = pgTable(
   (table) => [index().on(table.email)],
 );
 
-/** A sign-in that waits for Google's or Microsoft's answer. */
+/** A sign-in or connection that waits for Google's or Microsoft's answer. */
 export const providerAttempts = pgTable("provider_attempts", {
   stateHash: text().primaryKey(),
   provider: authProvider().notNull(),
+  purpose: text().notNull(),
   nonce: text().notNull(),
   returnUrl: text().notNull(),
   expiresAt: instant().notNull(),

@@ -7,6 +7,7 @@ import {
   recordKey,
 } from "../record/entityRegistry";
 import { idsIn, referencesFrom } from "../record/references";
+import { taskLinkId, taskProviders } from "../taskList/taskLinkSchema";
 
 /** Parents first. */
 export type WholeCompany = Map<EntityName, AnyRecord[]>;
@@ -31,7 +32,11 @@ export async function readWholeCompany({
     const parentIds = whole.get(parent.target)?.map(({ id }) => id) ?? [];
     whole.set(entity, await referrers(parent, parentIds));
   }
-  return whole;
+  const linkIds = people.flatMap(({ userId }) =>
+    userId ? taskProviders.map((name) => taskLinkId(userId, name)) : [],
+  );
+  const links = await stored.getMany("taskLink", linkIds);
+  return whole.set("taskLink", [...links.values()]);
 }
 
 /**

@@ -9,6 +9,18 @@ import { firstTimeZoneSchema, signInReplySchema } from "./signInEndpoints";
 export const PHONE_RETURN_URL = "minutewell://signed-in";
 export const BROWSER_RETURN_PATH = "/signed-in";
 
+export const providerPromptSchema = z.object({
+  authorizationEndpoint: z.url({ protocol: /^https?$/ }),
+  clientId: z.string(),
+  redirectUri: z.string(),
+  scopes: z.array(z.string()),
+  state: z.string(),
+  nonce: z.string(),
+  extraParams: z.record(z.string(), z.string()),
+});
+
+export type ProviderPrompt = z.output<typeof providerPromptSchema>;
+
 export const beginProviderSignInEndpoint = defineEndpoint({
   method: "post",
   path: "/auth/begin",
@@ -17,19 +29,10 @@ export const beginProviderSignInEndpoint = defineEndpoint({
     provider: z.enum(providerNames),
     returnTo: z.enum(["phone", "browser"]),
   }),
-  reply: z.object({
-    authorizationEndpoint: z.url({ protocol: /^https?$/ }),
-    clientId: z.string(),
-    redirectUri: z.string(),
-    scopes: z.array(z.string()),
-    state: z.string(),
-    nonce: z.string(),
-  }),
+  reply: providerPromptSchema,
 });
 
-export type ProviderPrompt = z.output<typeof beginProviderSignInEndpoint.reply>;
-
-const providerGrantSchema = z.object({
+export const providerGrantSchema = z.object({
   code: z.string().min(1).max(8_192),
   codeVerifier: z.string().regex(/^[\w.~-]{43,128}$/),
   state: issuedTokenSchema,

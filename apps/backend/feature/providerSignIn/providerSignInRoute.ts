@@ -8,10 +8,8 @@ import { z } from "zod";
 
 import type { Api } from "../../http/api";
 import { refusalResponse } from "../../http/describeEndpoint";
-import {
-  CALLBACK_PATH,
-  type ProviderSignInUsecase,
-} from "./providerSignInUsecase";
+import type { ProviderSignInUsecase } from "./providerSignInUsecase";
+import { CALLBACK_PATH } from "./providerVisits";
 
 const callbackRoute = createRoute({
   method: "get",

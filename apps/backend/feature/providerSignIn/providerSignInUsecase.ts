@@ -2,7 +2,6 @@ import {
   emailSchema,
   nameSchema,
 } from "@minutewell/domain/record/fieldSchemas";
-import { MINUTE } from "@minutewell/domain/time/duration";
 import type { ProviderName } from "@minutewell/protocol/account/credentials";
 import {
   BROWSER_RETURN_PATH,
@@ -14,7 +13,7 @@ import type { SignInReply } from "@minutewell/protocol/account/signInEndpoints";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { Config } from "../../config";
-import type { Identity, IdentityProvider } from "../../port/identityProvider";
+import type { Identity } from "../../port/identityProvider";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
 import { hashSecret } from "../session/hashSecret";
 import {
@@ -22,8 +21,9 @@ import {
   linkProvider,
   type SignInDependencies,
 } from "../signIn/admission";
+import { createProviderVisits } from "./providerVisits";
 
-export const CALLBACK_PATH = "/auth/callback";
+const PURPOSE = "signIn";
 
 export type ProviderSignInUsecase = {
   begin(
@@ -42,19 +42,13 @@ export function createProviderSignInUsecase(
   dependencies: SignInDependencies,
   config: Config,
 ): ProviderSignInUsecase {
-  const { challenges, clock, database, secrets } = dependencies;
+  const { challenges, clock, database } = dependencies;
   const { providerSignIns, users } = database;
-  const redirectUri = config.PUBLIC_URL + CALLBACK_PATH;
+  const visits = createProviderVisits(dependencies, config);
   const returnUrls = {
     phone: PHONE_RETURN_URL,
     browser: config.APP_URL + BROWSER_RETURN_PATH,
   };
-
-  function configured(name: ProviderName): IdentityProvider {
-    const provider = dependencies.identityProviders[name];
-    if (!provider) throw new ApiError("providerNotConfigured");
-    return provider;
-  }
 
   async function signInFirstTime(
     provider: ProviderName,
@@ -75,29 +69,13 @@ export function createProviderSignInUsecase(
 
   return {
     async begin({ provider, returnTo }, client) {
-      const { clientId, authorizationEndpoint } = configured(provider);
       await createRateLimiter(database, clock).spend(
         "signInsPerClient",
         client,
       );
-      const state = secrets.token();
-      const nonce = secrets.token();
-      await providerSignIns.insertAttempt({
-        stateHash: hashSecret(state),
-        provider,
-        nonce,
+      return visits.begin(provider, PURPOSE, {
         returnUrl: returnUrls[returnTo],
-        expiresAt: clock.now() + 30 * MINUTE,
       });
-      const scopes = ["openid", "email", "profile"];
-      return {
-        authorizationEndpoint,
-        clientId,
-        redirectUri,
-        scopes,
-        state,
-        nonce,
-      };
     },
 
     async returnUrlOf(state) {
@@ -105,17 +83,8 @@ export function createProviderSignInUsecase(
       return attempt?.returnUrl ?? returnUrls.browser;
     },
 
-    async finish(provider, { state, timeZone, ...grant }) {
-      const { identify } = configured(provider);
-      const attempt = await providerSignIns.takeAttempt(hashSecret(state));
-      if (attempt?.provider !== provider || attempt.expiresAt <= clock.now()) {
-        throw new ApiError("attemptExpired");
-      }
-      const identity = await identify({
-        ...grant,
-        redirectUri,
-        nonce: attempt.nonce,
-      });
+    async finish(provider, { timeZone, ...grant }) {
+      const { identity } = await visits.finish(provider, PURPOSE, grant);
       const userId = await providerSignIns.findUserId(
         provider,
         identity.subject,

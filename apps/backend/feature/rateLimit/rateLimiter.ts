@@ -10,6 +10,7 @@ const allowances = {
   passwordsPerAccount: { most: 10, per: 15 * MINUTE },
   codeMailsPerAccount: { most: 10, per: HOUR },
   codeTriesPerAccount: { most: 30, per: DAY },
+  providerCallsPerAccount: { most: 60, per: 15 * MINUTE },
   signInsPerClient: { most: 2_000, per: 15 * MINUTE },
   strangerMailsPerClient: { most: 200, per: HOUR },
   noticeMailsPerCompany: { most: 1_000, per: DAY },

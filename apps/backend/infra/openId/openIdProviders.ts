@@ -1,3 +1,4 @@
+import { SECOND } from "@minutewell/domain/time/duration";
 import type { ProviderName } from "@minutewell/protocol/account/credentials";
 import { ApiError } from "@minutewell/protocol/apiError";
 import { createRemoteJWKSet, errors, jwtVerify } from "jose";
@@ -5,14 +6,31 @@ import { z } from "zod";
 
 import type { Config } from "../../config";
 import type {
-  Identity,
+  Consent,
   IdentityProvider,
   IdentityProviders,
 } from "../../port/identityProvider";
 import { type ProviderUrls, providerProfiles } from "./providerProfiles";
 import { type OAuthClient, requestTokens } from "./requestTokens";
 
-const tokensSchema = z.object({ id_token: z.string() });
+const idTokenSchema = z.object({ id_token: z.string() });
+
+const tokensSchema = z
+  .object({
+    access_token: z.string(),
+    expires_in: z.coerce.number().catch(0),
+    refresh_token: z.string().optional(),
+    scope: z.string().optional(),
+  })
+  .transform((reply) => ({
+    accessToken: reply.access_token,
+    lifetime: reply.expires_in * SECOND,
+    refreshToken: reply.refresh_token,
+    scopes: reply.scope?.split(" "),
+  }));
+
+// Any other refusal, such as of an expired client secret, is not the user's to mend.
+const CONSENT_ENDED = /^(invalid_grant|(interaction|consent)_required)$/;
 
 function createOpenIdProvider(
   name: ProviderName,
@@ -20,9 +38,9 @@ function createOpenIdProvider(
 ): IdentityProvider {
   const keys = createRemoteJWKSet(new URL(client.urls.keys));
 
-  async function verify(tokens: unknown, nonce: string): Promise<Identity> {
+  async function verify(tokens: unknown, nonce: string): Promise<Consent> {
     const { payload, protectedHeader } = await jwtVerify(
-      tokensSchema.parse(tokens).id_token,
+      idTokenSchema.parse(tokens).id_token,
       keys,
       {
         algorithms: ["RS256"],
@@ -35,16 +53,26 @@ function createOpenIdProvider(
     const key = keys
       .jwks()
       ?.keys.find(({ kid }) => kid === protectedHeader.kid);
-    return providerProfiles[name].identityOf(payload, {
+    const identity = providerProfiles[name].identityOf(payload, {
       issuer: undefined,
       ...key,
     });
+    return { identity, tokens: tokensSchema.parse(tokens) };
   }
 
   return {
     clientId: client.clientId,
     authorizationEndpoint: client.urls.authorize,
-    async identify({ code, codeVerifier, redirectUri, nonce }) {
+    offline: providerProfiles[name].offline,
+    refresh: (refreshToken) =>
+      requestTokens(client, {
+        grant_type: "refresh_token",
+        refresh_token: refreshToken,
+      }).then(tokensSchema.parse, (error: ApiError) => {
+        if (CONSENT_ENDED.test((error.cause as Error).message)) return null;
+        throw error;
+      }),
+    async redeem({ code, codeVerifier, redirectUri, nonce }) {
       const tokens = await requestTokens(client, {
         grant_type: "authorization_code",
         code,

@@ -1,12 +1,13 @@
 import type { ProviderName } from "@minutewell/protocol/account/credentials";
 import { z } from "zod";
 
-import type { Identity } from "../../port/identityProvider";
+import type { Identity, IdentityProvider } from "../../port/identityProvider";
 
 export type ProviderUrls = { authorize: string; token: string; keys: string };
 
 export type ProviderProfile = {
   urls: ProviderUrls;
+  offline: IdentityProvider["offline"];
   /** Reads a verified token. Throws unless this provider is its issuer. */
   identityOf(claims: unknown, signingKey: { issuer?: string }): Identity;
 };
@@ -28,6 +29,11 @@ const google: ProviderProfile = {
     authorize: "https://accounts.google.com/o/oauth2/v2/auth",
     token: "https://oauth2.googleapis.com/token",
     keys: "https://www.googleapis.com/oauth2/v3/certs",
+  },
+  // Without the consent page, only an account's first visit gives a refresh token.
+  offline: {
+    scopes: [],
+    params: { access_type: "offline", prompt: "select_account consent" },
   },
   identityOf(claims) {
     const { sub, name, email, email_verified, hd } = googleClaims.parse(claims);
@@ -57,6 +63,7 @@ const microsoft: ProviderProfile = {
     token: "https://login.microsoftonline.com/common/oauth2/v2.0/token",
     keys: "https://login.microsoftonline.com/common/discovery/v2.0/keys",
   },
+  offline: { scopes: ["offline_access"], params: {} },
   identityOf(claims, signingKey) {
     const { iss, tid, oid, ...person } = microsoftClaims.parse(claims);
     // Each tenant is an issuer, and a key may sign for only one of them.

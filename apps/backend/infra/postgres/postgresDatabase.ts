@@ -5,6 +5,7 @@ import { sql } from "drizzle-orm";
 import { createUserRepository } from "../../feature/account/userRepository";
 import { createChallengeRepository } from "../../feature/challenge/challengeRepository";
 import { createCompanyRepository } from "../../feature/company/companyRepository";
+import { createConnectionRepository } from "../../feature/connection/connectionRepository";
 import { createInvitationRepository } from "../../feature/invitation/invitationRepository";
 import { createProviderSignInRepository } from "../../feature/providerSignIn/providerSignInRepository";
 import { createPushRepository } from "../../feature/push/pushRepository";
@@ -24,6 +25,7 @@ function createRepositories(db: Queries): Repositories {
     challenges: createChallengeRepository(db),
     clocks: createClockRepository(run),
     companies: createCompanyRepository(db),
+    connections: createConnectionRepository(db),
     feed: createFeedRepository(run),
     invitations: createInvitationRepository(db),
     jobs: createJobQueue(db),

@@ -3,6 +3,7 @@ import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
 import { CalendarKeeper } from "../components/calendars/CalendarKeeper";
+import { TaskListRefresher } from "../components/connections/TaskListRefresher";
 import { MeetingsPane } from "../components/meetings/MeetingsPane";
 import { ReminderBar } from "../components/reminders/ReminderBar";
 import { SeriesKeeper } from "../components/series/SeriesKeeper";
@@ -10,6 +11,7 @@ import { SyncBars } from "../components/sync/SyncBars";
 import { ReturnBar } from "../components/timer/ReturnBar";
 import { TimerCues } from "../components/timer/TimerCues";
 import { useIsWide } from "../hooks/useIsWide";
+import { useWorkspace } from "../session/WorkspaceContext";
 import { ListPaneContext } from "./ListPaneContext";
 import type { TabName } from "./routes";
 import { sectionOf } from "./sections";
@@ -27,6 +29,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
   const navigation = useNavigation();
   const route = routes.at(-1) ?? null;
   const wide = useIsWide();
+  const { account } = useWorkspace();
   const section = wide && route ? sectionOf(route) : undefined;
   const ListPane = section && listPanes[section];
   // On a phone's tabs it sits above the tab bar instead.
@@ -39,6 +42,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
       <SeriesKeeper />
+      {account && <TaskListRefresher />}
       <CalendarKeeper />
       <View className="flex-1 flex-row">
         {section && (

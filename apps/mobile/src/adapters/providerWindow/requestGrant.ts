@@ -4,13 +4,12 @@ import { AuthRequest, Prompt } from "expo-auth-session";
 import { openAuthSessionAsync } from "expo-web-browser";
 
 export async function requestGrant(
-  { authorizationEndpoint, nonce, ...client }: ProviderPrompt,
+  { authorizationEndpoint, nonce, extraParams, ...client }: ProviderPrompt,
   returnUrl: string,
 ): ReturnType<ProviderWindow["open"]> {
   const request = new AuthRequest({
     ...client,
-    prompt: Prompt.SelectAccount,
-    extraParams: { nonce },
+    extraParams: { prompt: Prompt.SelectAccount, ...extraParams, nonce },
   });
   const url = await request.makeAuthUrlAsync({ authorizationEndpoint });
   // Not `promptAsync`, which would wait for the server's callback instead of the app's address.

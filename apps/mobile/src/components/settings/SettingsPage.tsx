@@ -6,6 +6,7 @@ import { AccountSection } from "../account/AccountSection";
 import { CalendarsSection } from "../calendars/CalendarsSection";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
+import { ConnectionsSection } from "../connections/ConnectionsSection";
 import { RemindersSection } from "../reminders/RemindersSection";
 import { SyncSection } from "../sync/SyncSection";
 import { ReceivedInvitations } from "../team/ReceivedInvitations";
@@ -26,6 +27,7 @@ export function SettingsPage(): ReactNode {
       <SyncSection />
       <CalendarsSection />
       <RemindersSection />
+      {account && <ConnectionsSection />}
       <ThemeSection />
       <DataSection />
     </Screen>
