@@ -1,3 +1,4 @@
+import { groupIds } from "../record/groupIds";
 import type { RecordReader } from "../record/recordReader";
 import { applyChange, type ChangeOutcome } from "./applyChange";
 import type { Change, Write } from "./change";
@@ -39,6 +40,8 @@ export async function runCommand<Result>(
       editedAt,
       writes: writes.map(parseWrite),
     };
+    // One read for each entity, instead of one for each write.
+    for (const group of groupIds(writes)) await records.getMany(...group);
     const outcome = await applyChange(records, change, author.personId);
     if (outcome === "applied") changes.push(change);
     return outcome;

@@ -88,10 +88,9 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
       const records = await source.list(index, { ...query, limit });
       for (const record of records) stored.set(record.id, record);
       if (edits.size === 0) return records;
-      return selectByIndex(index, query, [
-        ...records.filter(({ id }) => !edits.has(id)),
-        ...[...edits.values()].flatMap(({ after }) => after ?? []),
-      ]);
+      const current = records.filter(({ id }) => !edits.has(id));
+      for (const { after } of edits.values()) if (after) current.push(after);
+      return selectByIndex(index, query, current);
     },
   };
 

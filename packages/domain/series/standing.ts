@@ -96,7 +96,9 @@ export async function addMissingCopies(
 ): Promise<void> {
   if (meetings.length === 0) return;
   const standing = await readStanding(editor, seriesId);
+  const sources = [...standing.invitees, ...standing.topics];
   for (const { id, startAt } of meetings) {
+    if (sources.every(({ appliesFrom }) => appliesFrom > startAt)) continue;
     const people = await editor.list("participantsOfMeeting", { key: id });
     const agenda = await editor.list("topicsOfMeeting", { key: id });
     const invited = new Set(people.map(({ personId }) => personId));

@@ -17,6 +17,7 @@ import {
   entityNames,
 } from "@minutewell/domain/record/entityDefinition";
 import type { RecordSource } from "@minutewell/domain/record/recordReader";
+import { DAY } from "@minutewell/domain/time/duration";
 
 import { adoptTouched } from "./adoption";
 import type { SharedStore } from "./sharedStore";
@@ -74,7 +75,7 @@ export const planEdit: Planner = (store, author, command) =>
 
 export const planMirror: Planner = async (store, author, command) => {
   const records = createWorkingSet(store.source);
-  const { from } = importWindow(author.now);
+  const { from } = importWindow(author.now - DAY);
   for (const entity of entityNames) {
     const old = await readDeviceOnly(store.rows, entity);
     // A deleted one stays, to keep its event out of the list.

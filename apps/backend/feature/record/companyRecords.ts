@@ -3,6 +3,7 @@ import type { CompanyState } from "@minutewell/domain/access/companyState";
 import { createGate } from "@minutewell/domain/access/gate";
 import { type Command, runCommand } from "@minutewell/domain/change/editor";
 import { createWorkingSet } from "@minutewell/domain/change/workingSet";
+import { groupIds } from "@minutewell/domain/record/groupIds";
 import {
   createRecordReader,
   type RecordReader,
@@ -86,6 +87,9 @@ export function createCompanyRecords({
           { personId: user.personId, now: clock.now(), newId: ids.next },
           command,
         );
+        for (const group of groupIds(changes.flatMap(({ writes }) => writes))) {
+          await state.stored.getMany(...group);
+        }
         const admit = createGate(state, user);
         for (const change of changes) await admit(change);
         return result;

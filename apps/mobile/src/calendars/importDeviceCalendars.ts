@@ -8,6 +8,7 @@ import type {
   CalendarPass,
 } from "@minutewell/domain/calendar/calendarPass";
 import { importCalendar } from "@minutewell/domain/calendar/importCalendar";
+import { HOUR } from "@minutewell/domain/time/duration";
 import type {
   CalendarInfo,
   DeviceCalendar,
@@ -32,7 +33,8 @@ export async function readDeviceCalendars(
   chosen: CalendarInfo[],
   now: number,
 ): Promise<Reading> {
-  const window = importWindow(now);
+  // Within the hour, unchanged calendars give an equal reading, which is not imported again.
+  const window = importWindow(now - (now % HOUR));
   const calendars = await Promise.all(
     chosen.map(async (calendar) => ({
       id: calendar.id,

@@ -55,11 +55,11 @@ function Importer({ device, chosen }: Props): null {
     // An old reading would move meetings back.
     gcTime: 0,
   });
-  const isIdle = chosen.length === 0;
-  const { data: outline } = useRecords(
-    ["importOutline", today, isIdle],
-    async (reader) =>
-      isIdle ? [] : readImportOutline(reader, personId, clock.now()),
+  const starts = (reading?.calendars ?? []).flatMap(({ events }) =>
+    events.map(({ startAt }) => startAt),
+  );
+  const { data: outline } = useRecords(["importOutline", starts], (reader) =>
+    readImportOutline(reader, personId, starts),
   );
   const { mutate: enqueue } = useMutation({
     mutationFn: (task: () => Promise<void>) => task(),

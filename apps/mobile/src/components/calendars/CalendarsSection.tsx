@@ -61,7 +61,7 @@ export function CalendarsSection(): ReactNode {
           />
         ))}
       </ListCard>
-      <Text variant="caption" tone="muted" className="pt-2">
+      <Text variant="caption" tone="muted" className="px-1 pt-2">
         {t("privacy")}
       </Text>
     </Section>
