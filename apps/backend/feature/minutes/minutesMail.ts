@@ -45,7 +45,7 @@ function wordFor(sender: Sender, minutes: Minutes): WordedDocument {
   })
     .formatToParts(minutes.endedAt)
     .find(({ type }) => type === "timeZoneName");
-  const when = `${worded.when} ${zone?.value ?? timeZone}`;
+  const when = `${worded.when}\u00a0${zone?.value ?? timeZone}`;
   return minutesDocument({ ...worded, when }, t);
 }
 

@@ -36,7 +36,7 @@ describe.each(testBackends)("on $name", async ({ open }) => {
     expect(addresses(mails)).toEqual([ana.user.email, ben.user.email, GIA]);
     for (const { text, html, replyTo } of mails) {
       expect(text).toContain("Vendor wants 12 weeks");
-      expect(html).toContain("10:00 CET");
+      expect(html).toContain("10:00\u00a0CET");
       expect(replyTo).toEqual({ name: "Ana", address: ana.user.email });
     }
     expect(mails.map(({ text }) => text.includes(scene.id))).toEqual([

@@ -32,7 +32,7 @@ export function useLeaveActions(): LeaveActions {
 
   /** Sends what is queued, and returns how many changes the server still lacks. */
   async function sendQueued(): Promise<number> {
-    if (sync.status.getState().unsent > 0) {
+    if (countUnsent() > 0) {
       await new Promise((resolve) => {
         const timeout = setTimeout(resolve, LONGEST_WAIT);
         void sync
@@ -42,8 +42,7 @@ export function useLeaveActions(): LeaveActions {
           .finally(() => clearTimeout(timeout));
       });
     }
-    const { unsent, refused } = sync.status.getState();
-    return unsent + refused;
+    return countUnsent() + sync.status.getState().refused;
   }
 
   async function confirmSignOut(): Promise<boolean> {
