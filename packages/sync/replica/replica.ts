@@ -5,6 +5,7 @@ import {
 } from "@minutewell/domain/record/recordReader";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 
+import { createSearchIndex, type SearchIndex } from "../search/searchIndex";
 import { type Planner, planEdit, planMirror } from "./planCommand";
 import {
   openSharedStore,
@@ -25,6 +26,7 @@ export type Replica = {
    * read like any other, and stay on this device until an edit adopts them.
    */
   mirror<Result>(command: Command<Result>): Promise<Result>;
+  search: SearchIndex;
   subscribe(listener: StoreListener): () => void;
   close(): Promise<void>;
 };
@@ -39,6 +41,7 @@ export function createReplica(
       createRecordReader(noteSubjects(store.source, subjects)),
     edit: (command) => perform(planEdit, command),
     mirror: (command) => perform(planMirror, command),
+    search: createSearchIndex(store),
     subscribe: store.subscribe,
     close: store.close,
   };

@@ -4,6 +4,7 @@ import type { RecordSource } from "@minutewell/domain/record/recordReader";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import type { RecordStore, StoreRow } from "@minutewell/ports/recordStore";
 
+import { blankEntryRows } from "../search/searchRows";
 import { refreshIndexes } from "./refreshIndexes";
 import { createStoreSource, rowOf } from "./storeSource";
 import { subjectsOf } from "./subjects";
@@ -52,7 +53,7 @@ export async function openSharedStore(
         return task();
       }),
     async commit({ edits = [], puts = [], deletes = [] }) {
-      const written = [...puts];
+      const written = [...puts, ...blankEntryRows(edits)];
       const erased = [...deletes];
       const replaced: StoreRow[] = [];
       for (const { entity, id, before, after } of edits) {

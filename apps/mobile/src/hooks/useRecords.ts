@@ -1,10 +1,10 @@
-import type { RecordReader } from "@minutewell/domain/record/recordReader";
 import {
   keepPreviousData,
   type UseQueryResult,
   useQuery,
 } from "@tanstack/react-query";
 
+import type { Read } from "../session/recordQueries";
 import { useWorkspace } from "../session/WorkspaceContext";
 
 /**
@@ -13,7 +13,7 @@ import { useWorkspace } from "../session/WorkspaceContext";
  */
 export function useRecords<Data extends NonNullable<unknown> | null>(
   key: readonly unknown[],
-  read: (reader: RecordReader) => Promise<Data>,
+  read: Read<Data>,
   options: { enabled?: boolean; keepPrevious?: boolean } = {},
 ): UseQueryResult<Data> {
   const { queries } = useWorkspace();

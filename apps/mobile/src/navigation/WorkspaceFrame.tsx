@@ -6,6 +6,7 @@ import { CalendarKeeper } from "../components/calendars/CalendarKeeper";
 import { TaskListRefresher } from "../components/connections/TaskListRefresher";
 import { MeetingsPane } from "../components/meetings/MeetingsPane";
 import { ReminderBar } from "../components/reminders/ReminderBar";
+import { SearchKeeper } from "../components/search/SearchKeeper";
 import { SeriesKeeper } from "../components/series/SeriesKeeper";
 import { SyncBars } from "../components/sync/SyncBars";
 import { ReturnBar } from "../components/timer/ReturnBar";
@@ -43,6 +44,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
       <TimerCues />
       <SeriesKeeper />
       {account && <TaskListRefresher />}
+      <SearchKeeper />
       <CalendarKeeper />
       <View className="flex-1 flex-row">
         {section && (

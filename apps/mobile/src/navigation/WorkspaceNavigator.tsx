@@ -9,6 +9,7 @@ import { LivePage } from "../components/live/LivePage";
 import { MeetingPage } from "../components/meeting/MeetingPage";
 import { MeetingFormPage } from "../components/meetingForm/MeetingFormPage";
 import { MinutesPage } from "../components/minutes/MinutesPage";
+import { SearchPage } from "../components/search/SearchPage";
 import type { Routes } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 import { WorkspaceFrame } from "./WorkspaceFrame";
@@ -24,6 +25,7 @@ export function WorkspaceNavigator(): ReactNode {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Search" component={SearchPage} />
       <Stack.Screen name="Meeting" component={MeetingPage} />
       <Stack.Screen name="MeetingForm" component={MeetingFormPage} />
       <Stack.Screen

@@ -25,6 +25,7 @@ export const workspaceLinking: LinkingOptions<Routes> = {
           Settings: { path: "settings", alias: ["invitation"] },
         },
       },
+      Search: "search",
       Meeting: "meetings/:meetingId",
       MeetingForm: "plan/:meetingId?",
       Live: "meetings/:meetingId/live",

@@ -2,6 +2,8 @@ import type { ItemFilter } from "@minutewell/domain/actionItem/readItemList";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { PanelName } from "../components/live/panel";
+
 export type TabRoutes = {
   Meetings: undefined;
   Items: Partial<ItemFilter> | undefined;
@@ -11,14 +13,18 @@ export type TabRoutes = {
 
 export type TabName = keyof TabRoutes;
 
+/** `found` is a record of the meeting to scroll to and mark. */
+type MeetingPlace = { meetingId: string; found?: string };
+
 export type Routes = {
   Welcome: { invited?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Meeting: { meetingId: string };
+  Search: undefined;
+  Meeting: MeetingPlace;
   /** Without an id, a new meeting. */
   MeetingForm: { meetingId?: string; focus?: "invitees" } | undefined;
-  Live: { meetingId: string };
-  Minutes: { meetingId: string };
+  Live: MeetingPlace & { panel?: PanelName };
+  Minutes: MeetingPlace;
   SeriesKpis: { seriesId: string };
   NewKpi: { seriesId: string };
   Kpi: { kpiId: string };

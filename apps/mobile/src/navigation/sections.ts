@@ -7,6 +7,7 @@ import type { Routes, TabName } from "./routes";
 
 /** The tab that a screen belongs to in a wide window. Other screens fill the window. */
 const sections: Partial<Record<keyof Routes, TabName>> = {
+  Search: "Meetings",
   Meeting: "Meetings",
   MeetingForm: "Meetings",
   Minutes: "Meetings",

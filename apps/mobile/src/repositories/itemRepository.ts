@@ -26,6 +26,13 @@ export async function readListedItems(
   limit: number,
 ): Promise<ListedItem[]> {
   const items = await readItemList(reader, personId, filter, limit);
+  return readItemMeetings(reader, items);
+}
+
+export async function readItemMeetings(
+  reader: RecordReader,
+  items: ActionItem[],
+): Promise<ListedItem[]> {
   const places = await reader.getMany(
     "meeting",
     items.map(({ meetingId }) => meetingId),

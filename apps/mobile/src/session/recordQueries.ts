@@ -7,11 +7,17 @@ import {
   type UseQueryOptions,
 } from "@tanstack/react-query";
 
+/** Whatever it reads past the reader, it notes in `subjects` itself. */
+export type Read<Data> = (
+  reader: RecordReader,
+  subjects: Set<string>,
+) => Promise<Data>;
+
 /** Keeps React Query's copies of what was read in step with a replica. */
 export type RecordQueries = {
   optionsFor<Data>(
     key: readonly unknown[],
-    read: (reader: RecordReader) => Promise<Data>,
+    read: Read<Data>,
   ): UseQueryOptions<Data>;
   close(): void;
 };
@@ -50,7 +56,7 @@ export function createRecordQueries(
         const subjects = new Set<string>();
         const query = cache.get(hashKey(queryKey));
         if (query) subjectsRead.set(query, subjects);
-        return read(replica.track(subjects));
+        return read(replica.track(subjects), subjects);
       },
       staleTime: Infinity,
     }),

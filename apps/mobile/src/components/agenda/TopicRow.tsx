@@ -12,6 +12,7 @@ import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { FoundMark } from "../search/FoundMark";
 import { topicRepeats, useSeriesView } from "../series/useSeriesView";
 
 type Props = {
@@ -55,6 +56,7 @@ export function TopicRow({ topic, onEdit, onMenu }: Props): ReactNode {
         label={t("common:optionsFor", { name: title })}
         onPress={() => onMenu(topic)}
       />
+      <FoundMark id={topic.id} />
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   );
 }
 
-function Spinner(): ReactNode {
+export function Spinner(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // Most reads end before a spinner could be more than a flicker.

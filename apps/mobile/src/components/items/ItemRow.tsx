@@ -13,6 +13,7 @@ import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { showNotice } from "../common/toast";
+import { FoundMark } from "../search/FoundMark";
 import { DueButton } from "./DueButton";
 import { EditItemDialog } from "./EditItemDialog";
 import { ReassignDialog } from "./ReassignDialog";
@@ -109,6 +110,7 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
           onPress={edit}
         />
       )}
+      <FoundMark id={item.id} />
       {open && <open.Dialog item={open.item} onClose={() => setOpen(null)} />}
     </View>
   );

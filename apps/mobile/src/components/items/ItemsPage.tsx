@@ -10,6 +10,7 @@ import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { ScrollArea } from "../common/ScrollArea";
+import { SearchButton } from "../search/SearchButton";
 import { ItemFilters } from "./ItemFilters";
 import { ItemList } from "./ItemList";
 import { PersonFilter } from "./PersonFilter";
@@ -32,6 +33,7 @@ export function ItemsPage(props: ItemsPageProps): ReactNode {
               disabled={exporting.pending}
               onPress={exporting.run}
             />
+            <SearchButton />
           </TitleHeader>
         </View>
         <View className="flex-1 flex-row">

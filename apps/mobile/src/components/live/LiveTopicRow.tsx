@@ -15,6 +15,7 @@ import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { FoundMark } from "../search/FoundMark";
 
 type Props = {
   topic: AgendaTopic;
@@ -69,6 +70,7 @@ export const LiveTopicRow = memo(
           small
           onPress={() => onMenu(topic)}
         />
+        <FoundMark id={id} />
       </View>
     );
   },

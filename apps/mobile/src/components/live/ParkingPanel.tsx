@@ -4,7 +4,7 @@ import { setNoteParked } from "@minutewell/domain/note/noteCommands";
 import { bringTopicBack } from "@minutewell/domain/timer/parkTopic";
 import CircleParking from "lucide-react-native/icons/circle-parking";
 import StickyNote from "lucide-react-native/icons/sticky-note";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
@@ -16,6 +16,7 @@ import { ListRow } from "../common/ListRow";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
 import { excerptOf } from "../notes/excerptOf";
+import { FoundMark } from "../search/FoundMark";
 import { PanelHint } from "./PanelHint";
 import type { PanelProps } from "./panel";
 
@@ -33,7 +34,10 @@ export function ParkingPanel({ meeting }: PanelProps): ReactNode {
           ) : (
             <ListCard>
               {parked.map((each) => (
-                <ParkedRow key={each.id} parked={each} />
+                <Fragment key={each.id}>
+                  <ParkedRow parked={each} />
+                  <FoundMark id={each.id} />
+                </Fragment>
               ))}
             </ListCard>
           )

@@ -1,10 +1,12 @@
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import type { PageProps } from "../../navigation/routes";
 import { useDraft } from "../composer/useDraft";
 import type { Panel, PanelName } from "./panel";
 import { panels } from "./panels";
@@ -36,7 +38,8 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
     useDraft(meeting.id),
     ({ kind }) => kind === "item",
   );
-  const [open, setOpen] = useState<PanelName>("notes");
+  const { params } = useRoute<PageProps<"Live">["route"]>();
+  const [open, setOpen] = useState(params.panel ?? "notes");
 
   const shown = panels.filter(({ appliesTo }) => appliesTo?.(meeting) ?? true);
   // In a column the items come last: the notes show them too, and their list keeps growing.

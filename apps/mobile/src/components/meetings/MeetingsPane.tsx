@@ -10,6 +10,7 @@ import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { Segments } from "../common/Segments";
 import { useStartMeeting } from "../live/useStartMeeting";
+import { SearchButton } from "../search/SearchButton";
 import { MeetingList } from "./MeetingList";
 import { periods, usePeriod } from "./usePeriod";
 
@@ -26,7 +27,9 @@ export function MeetingsPane(): ReactNode {
       scrolls={false}
       header={
         <View className="pb-1">
-          <TitleHeader title={t("common:tabs.meetings")} />
+          <TitleHeader title={t("common:tabs.meetings")}>
+            <SearchButton />
+          </TitleHeader>
           <Segments
             label={t("list.period")}
             options={periods.map((value) => ({

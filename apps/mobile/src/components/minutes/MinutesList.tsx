@@ -1,6 +1,12 @@
 import type { Minutes } from "@minutewell/domain/minutes/readMinutes";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import {
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,6 +18,8 @@ import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { DeliveryCard } from "../delivery/DeliveryCard";
 import { PeoplePanel } from "../live/PeoplePanel";
+import { FoundMark } from "../search/FoundMark";
+import { scrollToFound, useFoundId } from "../search/found";
 import { NeighbourLinks } from "../series/NeighbourLinks";
 import { MinutesLineRow, TopicHeading } from "./MinutesLineRow";
 import { type MinutesRow, minutesRows } from "./minutesRows";
@@ -22,6 +30,8 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
   const { title, when, outcome, sections } = useWordedMinutes(minutes);
   const { account } = useWorkspace();
   const rows = useMemo(() => minutesRows(sections), [sections]);
+  const list = useRef<FlashListRef<MinutesRow>>(null);
+  const foundId = useFoundId();
   const [correcting, setCorrecting] = useState(false);
 
   function renderRow({ item: row }: { item: MinutesRow }): ReactElement {
@@ -41,6 +51,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
             onCorrectAttendance={() => setCorrecting(true)}
           />
         )}
+        <FoundMark id={recordIdOf(row)} />
       </CardSlice>
     );
   }
@@ -48,6 +59,13 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
   return (
     <>
       <FlashList
+        ref={list}
+        onLoad={() =>
+          scrollToFound(
+            list.current,
+            rows.findIndex((row) => recordIdOf(row) === foundId),
+          )
+        }
         data={rows}
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
@@ -78,4 +96,8 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
       )}
     </>
   );
+}
+
+function recordIdOf(row: MinutesRow): string {
+  return row.type === "line" ? row.line.key : row.key;
 }

@@ -12,6 +12,7 @@ import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { FoundMark } from "../search/FoundMark";
 import { CrossedVersion } from "./CrossedVersion";
 import { excerptOf } from "./excerptOf";
 import { useOpenNote } from "./NoteDialogs";
@@ -71,6 +72,7 @@ export const NoteRow = memo(({ note, caption, unbadged }: Props): ReactNode => {
       {note.replaced.map((version) => (
         <CrossedVersion key={version.revision} note={note} version={version} />
       ))}
+      <FoundMark id={note.id} />
     </View>
   );
 });

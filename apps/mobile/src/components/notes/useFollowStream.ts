@@ -3,6 +3,7 @@ import { type Ref, useEffect, useEffectEvent, useRef, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { scrollToFound, useFoundId } from "../search/found";
 import type { Entry, StreamRow } from "./noteStream";
 
 /** Keeps the place where the meeting is in view, unless the user has scrolled back to read. */
@@ -17,6 +18,7 @@ export function useFollowStream(
 } {
   const { personId } = useWorkspace();
   const list = useRef<FlashListRef<StreamRow>>(null);
+  const foundId = useRef(useFoundId());
   const height = useRef(0);
   const [seen] = useState(() => new Set(entries.map(({ id }) => id)));
   const [loaded, setLoaded] = useState(false);
@@ -25,9 +27,13 @@ export function useFollowStream(
     void list.current?.scrollToIndex({ index, viewPosition: 1 });
   }
 
-  const showTopic = useEffectEvent((id: string | undefined) =>
-    show(rows.map(({ topic }) => topic?.id).lastIndexOf(id)),
-  );
+  // What a search found is shown first, in place of the running topic.
+  const showTopic = useEffectEvent((id: string | undefined) => {
+    const index = rows.findIndex(({ key }) => key === foundId.current);
+    foundId.current = undefined;
+    if (index >= 0) scrollToFound(list.current, index);
+    else show(rows.map(({ topic }) => topic?.id).lastIndexOf(id));
+  });
 
   const showAdded = useEffectEvent((entry: Entry) => {
     const index = rows.findIndex(({ key }) => key === entry.id);

@@ -1,0 +1,14 @@
+import type { ReactNode } from "react";
+
+import { useRecords } from "../../hooks/useRecords";
+import { readItemMeetings } from "../../repositories/itemRepository";
+import { LinkedItemRow } from "../items/LinkedItemRow";
+
+/** An item whose first meeting cannot be opened is dealt with here, as in the list of items. */
+export function LoneItem({ id }: { id: string }): ReactNode {
+  const { data } = useRecords(["loneItem", id], async (reader) => {
+    const item = await reader.get("actionItem", id);
+    return readItemMeetings(reader, item ? [item] : []);
+  });
+  return data?.[0] && <LinkedItemRow {...data[0]} />;
+}

@@ -1,0 +1,117 @@
+import { prefixRange } from "@minutewell/domain/record/indexKeys";
+import { createRecordReader } from "@minutewell/domain/record/recordReader";
+import {
+  type MeetingPassages,
+  readPassages,
+} from "@minutewell/domain/search/passages";
+import { readResults } from "@minutewell/domain/search/readResults";
+import type { SearchQuery } from "@minutewell/domain/search/searchQuery";
+
+import type { SharedStore } from "../replica/sharedStore";
+import { noteSubjects } from "../replica/subjects";
+import {
+  BLANK_ENTRIES,
+  ENTRY_PREFIX,
+  entryMatches,
+  entryRow,
+  type SearchEntry,
+} from "./searchRows";
+
+// Few enough that an edit never waits long for the store.
+const FILLED_AT_ONCE = 10;
+
+export type SearchResults = { meetings: MeetingPassages[]; hasMore: boolean };
+
+export type SearchIndex = {
+  /** Fills a few blank entries. False once none is left. */
+  fillSome(): Promise<boolean>;
+  /** Does ahead of time what the next search would have to. */
+  prepare(): Promise<unknown>;
+  /** The newest meetings with a match. Notes what it reads, as `Replica.track` does. */
+  find(
+    query: SearchQuery,
+    limit: number,
+    subjects?: Set<string>,
+  ): Promise<SearchResults>;
+};
+
+export function createSearchIndex(store: SharedStore): SearchIndex {
+  const reader = createRecordReader(store.source);
+  let loading = Promise.resolve<SearchEntry[]>([]);
+  /** Newest first. Nothing is read or held until the first search. */
+  let entries: SearchEntry[] | undefined;
+  let changedKeys: Set<string> | undefined;
+
+  store.subscribe((subjects) => {
+    if (!changedKeys) return;
+    const keys = [...subjects].filter((key) => key.startsWith(ENTRY_PREFIX));
+    for (const key of keys) changedKeys.add(key);
+    if (keys.length > 0) entries &&= without(entries, keys);
+  });
+
+  async function readBlank(): Promise<SearchEntry[]> {
+    const range = { ...prefixRange(BLANK_ENTRIES), limit: FILLED_AT_ONCE };
+    return (await store.rows.range(range)) as SearchEntry[];
+  }
+
+  function fillSome(): Promise<boolean> {
+    return store.exclusive(async () => {
+      const blank = await readBlank();
+      const meetings = await Promise.all(
+        blank.map(({ meetingId }) => readPassages(reader, meetingId)),
+      );
+      const empty = meetings.filter(({ passages }) => passages.length === 0);
+      await store.commit({
+        puts: meetings.filter((each) => !empty.includes(each)).map(entryRow),
+        deletes: empty.map(({ meetingId }) => ENTRY_PREFIX + meetingId),
+      });
+      return blank.length === FILLED_AT_ONCE;
+    });
+  }
+
+  async function load(): Promise<SearchEntry[]> {
+    while (await fillSome());
+    const keys = [...(changedKeys ?? [])];
+    if (entries && keys.length === 0) return entries;
+
+    // Dropped meanwhile, so that after a failed read all are read afresh.
+    const kept = entries;
+    entries = undefined;
+    changedKeys = new Set();
+    const read = await (kept
+      ? store.rows.get(keys)
+      : store.rows.scan(prefixRange(ENTRY_PREFIX)));
+    entries = without(kept ?? [], keys)
+      .concat(read.filter(Boolean) as SearchEntry[])
+      .sort((a, b) => b.at - a.at || (a.meetingId < b.meetingId ? 1 : -1));
+    return entries;
+  }
+
+  function prepare(): Promise<SearchEntry[]> {
+    loading = loading.then(load, load);
+    return loading;
+  }
+
+  return {
+    fillSome,
+    prepare,
+    async find(query, limit, subjects = new Set()) {
+      subjects.add(BLANK_ENTRIES);
+      const ids: string[] = [];
+      for (const entry of await prepare()) {
+        if (entryMatches(entry, query)) ids.push(entry.meetingId);
+        if (ids.length > limit) break;
+      }
+      const tracked = createRecordReader(noteSubjects(store.source, subjects));
+      return {
+        meetings: await readResults(tracked, ids.slice(0, limit), query),
+        hasMore: ids.length > limit,
+      };
+    },
+  };
+}
+
+function without(entries: SearchEntry[], keys: string[]): SearchEntry[] {
+  const ids = new Set(keys.map((key) => key.slice(ENTRY_PREFIX.length)));
+  return entries.filter(({ meetingId }) => !ids.has(meetingId));
+}
