@@ -1,5 +1,6 @@
 const path = require("node:path");
 
+const withoutCloudBackup = require("./plugins/withoutCloudBackup");
 const { light, dark } = require("./src/theme/tokens.json");
 
 // Relative to whichever project loads this file, since dev/ does too.
@@ -34,6 +35,25 @@ module.exports = ({ projectRoot }) => {
           remindersPermission: false,
         },
       ],
+      [
+        "expo-audio",
+        {
+          microphonePermission:
+            "Minutewell records a meeting when you ask it to. Recordings stay on this device.",
+          enableBackgroundRecording: true,
+          enableBackgroundPlayback: false,
+        },
+      ],
+      [
+        "expo-image-picker",
+        {
+          cameraPermission:
+            "Minutewell uses the camera to attach a photo, such as a whiteboard, to a meeting.",
+          photosPermission:
+            "Minutewell attaches the photos that you choose to a meeting.",
+        },
+      ],
+      withoutCloudBackup,
       "expo-localization",
       ["expo-secure-store", { faceIDPermission: false }],
       "expo-sqlite",

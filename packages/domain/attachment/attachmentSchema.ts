@@ -21,6 +21,10 @@ export const mimeTypeSchema = z
   .string()
   .regex(/^[\w.+-]{1,127}\/[\w.+-]{1,127}$/);
 
+export function isTooLarge(file: { kind: string; sizeBytes: number }): boolean {
+  return file.kind !== "audio" && file.sizeBytes > limits.attachmentBytes;
+}
+
 export const attachmentEntity = defineEntity({
   fields: z.object({
     meetingId: idSchema,
@@ -50,10 +54,7 @@ export const attachmentEntity = defineEntity({
   ],
   serverOnly: ["remoteKey"],
   merge: { deleted: (current, incoming) => current || incoming },
-  check: ({ kind, sizeBytes }) =>
-    kind === "audio" || sizeBytes <= limits.attachmentBytes
-      ? null
-      : "attachmentTooLarge",
+  check: (fields) => (isTooLarge(fields) ? "attachmentTooLarge" : null),
 });
 
 export type Attachment = Stored<typeof attachmentEntity>;

@@ -17,6 +17,7 @@ export type Worker = {
 export function createWorker(
   task: (signal: AbortSignal) => Promise<void>,
   onFailure: (error: unknown) => void,
+  longestDelay = LONGEST_DELAY,
 ): Worker {
   const waiting: ((succeeded: boolean) => void)[] = [];
   let attempt: AbortController | null = null;
@@ -32,7 +33,7 @@ export function createWorker(
   }
 
   function backOff(): void {
-    const delay = Math.min(FIRST_DELAY * 2 ** failures++, LONGEST_DELAY);
+    const delay = Math.min(FIRST_DELAY * 2 ** failures++, longestDelay);
     // Spread out, so that a server coming back is not met by every device at once.
     backoff = setTimeout(endBackoff, delay * (1 - Math.random() / 2));
   }

@@ -9,6 +9,9 @@ import { createFileExporter } from "./fileExporter";
 import { createForeground } from "./foreground";
 import { createHaptics } from "./haptics";
 import { createIds } from "./ids";
+import { createAudio } from "./media/audio";
+import { createDeviceFiles } from "./media/deviceFiles";
+import { createPickers } from "./media/pickers";
 import { createNetwork } from "./network";
 import { createNotifier } from "./notifier";
 import { createProviderWindow } from "./providerWindow/providerWindow";
@@ -24,17 +27,20 @@ export function createDevicePorts(): DevicePorts {
   return {
     appUpdates: createAppUpdates(),
     calendar: createDeviceCalendar(),
+    audio: createAudio(),
     cipher: createCipher(),
     clock: { now: () => Date.now() },
     credentials: createCredentialStore(),
     foreground: createForeground(),
     haptics: createHaptics(),
     fileExporter: createFileExporter(),
+    files: createDeviceFiles(),
     ids: createIds(),
     keyValues: AsyncStorage,
     network: createNetwork(),
     notifier: createNotifier(),
     openPushGateway: (link) => createStreamGateway(link, createIds()),
+    pickers: createPickers(),
     providerWindow: createProviderWindow(),
     recordStores: createRecordStores(),
     region: createRegion(),

@@ -16,6 +16,7 @@ export function renderApp(overrides = {}) {
     notifier: createMemoryNotifier(),
     openPushGateway: () => createFakePush().open(),
     credentials: createMemoryCredentials(),
+    pickers: { takePhoto: null, recoverPhotos: async () => [] },
     providerWindow: { returnTo: "phone", open: async () => "cancelled" },
     serverAddress: { preset: "http://localhost:3000", canChange: true },
     haptics: { play: jest.fn() },
