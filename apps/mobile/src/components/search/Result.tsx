@@ -7,7 +7,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Gavel from "lucide-react-native/icons/gavel";
 import List from "lucide-react-native/icons/list";
 import StickyNote from "lucide-react-native/icons/sticky-note";
-import { Children, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
