@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
 import ChartLine from "lucide-react-native/icons/chart-line";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -11,14 +12,17 @@ import {
 } from "../../repositories/kpiRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Button } from "../common/Button";
-import { ListCard } from "../common/Card";
+import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
+import { ScrollArea } from "../common/ScrollArea";
 import { Section } from "../common/Section";
 import { NoRecords } from "../sync/NoRecords";
 import { SeriesHeading } from "./SeriesHeading";
 import { SeriesScores } from "./SeriesScores";
+
+const LEAST_KPI_HEIGHT = 56;
 
 export function KpisPage(): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +31,11 @@ export function KpisPage(): ReactNode {
     readAllSeriesKpis(reader, personId),
   );
   return (
-    <Screen fullWidth header={<TitleHeader title={t("tabs.kpis")} />}>
+    <Screen
+      fullWidth
+      scrolls={false}
+      header={<TitleHeader title={t("tabs.kpis")} />}
+    >
       <Loaded query={query}>{(all) => <AllSeries all={all} />}</Loaded>
     </Screen>
   );
@@ -41,44 +49,67 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
 
   if (all.length === 0) {
     return (
-      <NoRecords
-        icon={ChartLine}
-        title={t("noSeries.title")}
-        body={t("noSeries.body")}
-      >
-        <Button
-          label={t("noSeries.action")}
-          onPress={() => navigation.navigate("MeetingForm")}
-        />
-      </NoRecords>
-    );
-  }
-  return (
-    <View className="gap-3">
-      {tracked.length === 0 && (
+      <ScrollArea contentContainerClassName="grow">
         <NoRecords
           icon={ChartLine}
-          title={t("noKpis.title")}
-          body={t("noKpis.body")}
-        />
-      )}
-      {tracked.map(({ series }) => (
-        <View key={series.id}>
-          <SeriesHeading series={series} />
-          <SeriesScores seriesId={series.id} />
+          title={t("noSeries.title")}
+          body={t("noSeries.body")}
+        >
+          <Button
+            label={t("noSeries.action")}
+            onPress={() => navigation.navigate("MeetingForm")}
+          />
+        </NoRecords>
+      </ScrollArea>
+    );
+  }
+
+  function renderSeries({ item }: { item: SeriesKpis }): ReactElement {
+    const heading = <SeriesHeading series={item.series} />;
+    if (item.active.length > 0) {
+      return (
+        <View className="pb-3">
+          {heading}
+          {/* Its room is kept while it loads, or the list would take every series to be in view. */}
+          <View style={{ minHeight: item.active.length * LEAST_KPI_HEIGHT }}>
+            <SeriesScores key={item.series.id} seriesId={item.series.id} />
+          </View>
         </View>
-      ))}
-      {others.length > 0 && (
-        <Section title={t("otherSeries")}>
-          <ListCard>
-            {others.map(({ series }) => (
-              <View key={series.id} className="px-3.5 py-1">
-                <SeriesHeading series={series} />
-              </View>
-            ))}
-          </ListCard>
-        </Section>
-      )}
-    </View>
+      );
+    }
+    const first = item === others[0];
+    return (
+      <>
+        {first && <Section title={t("otherSeries")} />}
+        <CardSlice
+          first={first}
+          last={item === others.at(-1)}
+          className="px-3.5 py-1"
+        >
+          {heading}
+        </CardSlice>
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      data={[...tracked, ...others]}
+      renderItem={renderSeries}
+      keyExtractor={({ series }) => series.id}
+      getItemType={({ active }) => (active.length > 0 ? "tracked" : "other")}
+      ListHeaderComponent={
+        tracked.length === 0 ? (
+          <NoRecords
+            icon={ChartLine}
+            title={t("noKpis.title")}
+            body={t("noKpis.body")}
+          />
+        ) : null
+      }
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+    />
   );
 }
