@@ -2,6 +2,7 @@ import { createBackend } from "./backend";
 import { readConfig } from "./config";
 import { runOperatorCommand } from "./feature/company/operatorCommands";
 import { migrateDatabase } from "./infra/postgres/migrateDatabase";
+import { rewrapSecrets } from "./infra/postgres/rewrapSecrets";
 import { createProductionPorts } from "./infra/productionPorts";
 import { runProgram } from "./lifecycle";
 
@@ -10,8 +11,12 @@ runProgram(async () => {
   const ports = createProductionPorts(config);
   await migrateDatabase(config.DATABASE_URL, ports.logger);
   const backend = createBackend(ports, config);
+  const operations = {
+    ...backend.companies,
+    rewrapSecrets: () => rewrapSecrets(config.DATABASE_URL, ports.vault),
+  };
   console.log(
-    await runOperatorCommand(ports, backend.companies, process.argv.slice(2)),
+    await runOperatorCommand(ports, operations, process.argv.slice(2)),
   );
   await backend.close();
   await ports.database.close();

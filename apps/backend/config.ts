@@ -7,17 +7,21 @@ const originSchema = z
 
 const wholeNumberSchema = z.coerce.number().int().min(0);
 
+const keySchema = z
+  .string()
+  .regex(
+    /^[A-Za-z0-9+/]{43}=$/,
+    "must be 32 bytes in base64 (openssl rand -base64 32)",
+  );
+
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, "must be a postgres:// address"),
   DATABASE_POOL_SIZE: wholeNumberSchema.min(2).default(10),
-  MASTER_KEY: z
-    .string()
-    .regex(
-      /^[A-Za-z0-9+/]{43}=$/,
-      "must be 32 bytes in base64 (openssl rand -base64 32)",
-    ),
+  MASTER_KEY: keySchema,
+  /** Also opens stored secrets, while the master key is being rotated. */
+  SECOND_MASTER_KEY: keySchema.optional(),
   /** Where devices reach this server. */
   PUBLIC_URL: originSchema,
   /** Where the browser build is served, if not by this server. */

@@ -24,6 +24,6 @@ export function createProductionPorts(config: Config): BackendPorts {
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     providerApis: createProviderApis(),
     secrets: randomSecrets,
-    vault: createMasterKeyVault(config.MASTER_KEY),
+    vault: createMasterKeyVault(config.MASTER_KEY, config.SECOND_MASTER_KEY),
   };
 }

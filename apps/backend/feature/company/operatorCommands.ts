@@ -10,7 +10,13 @@ import type { CompanyUsecase } from "./companyUsecase";
 const USAGE = `Usage: npm run admin -- <command>
 
   companies                       List the companies and their trials
-  extend-trial <company> <days>   Add 1 to 36500 days; <company> is its id or a member's address`;
+  extend-trial <company> <days>   Add 1 to 36500 days; <company> is its id or a member's address
+  new-epoch                       After a restore: make every device sync afresh
+  rotate-master-key               Wrap every stored secret under MASTER_KEY`;
+
+type Operations = Pick<CompanyUsecase, "extendTrial"> & {
+  rewrapSecrets(): Promise<number>;
+};
 
 const daysSchema = z.coerce.number().int().min(1).max(36_500);
 
@@ -60,14 +66,21 @@ async function findCompany(
 /** Returns what to print. */
 export async function runOperatorCommand(
   ports: BackendPorts,
-  companies: CompanyUsecase,
+  { extendTrial, rewrapSecrets }: Operations,
   [command, name, daysText]: string[],
 ): Promise<string> {
   if (!command || command === "--help") return USAGE;
   if (command === "companies") return listCompanies(ports);
+  if (command === "new-epoch" && !name) {
+    await ports.database.clocks.renewEpochs();
+    return "Every device will sync afresh, and offer to upload its user's missing work";
+  }
+  if (command === "rotate-master-key" && !name) {
+    return `All stored secrets (${await rewrapSecrets()}) are now under MASTER_KEY. Remove SECOND_MASTER_KEY, but keep its value for as long as older backups.`;
+  }
   const days = daysSchema.safeParse(daysText).data;
   if (command !== "extend-trial" || !name || !days) throw new SetupError(USAGE);
   const company = await findCompany(ports, name);
-  const trialEndsAt = await companies.extendTrial(company.id, days);
+  const trialEndsAt = await extendTrial(company.id, days);
   return `The trial of ${company.name} now ends ${formatInstant(trialEndsAt)}`;
 }
