@@ -7,8 +7,8 @@ import { SECOND } from "@minutewell/domain/time/duration";
 import { type Backend, createBackend } from "./backend";
 import type { Config } from "./config";
 import { checkMasterKey } from "./feature/company/checkMasterKey";
-import { startJobWorker } from "./infra/postgres/jobWorker";
 import { migrateDatabase } from "./infra/postgres/migrateDatabase";
+import { superviseJobs } from "./infra/postgres/superviseJobs";
 import type { BackendPorts } from "./port/backendPorts";
 
 const SHUTDOWN_GRACE = 8 * SECOND;
@@ -39,11 +39,7 @@ export async function startBackend(
   await migrateDatabase(config.DATABASE_URL, logger);
   await checkMasterKey(ports);
   const backend = createBackend(ports, config);
-  const worker = await startJobWorker(
-    config.DATABASE_URL,
-    backend.jobs,
-    logger,
-  );
+  const worker = await superviseJobs(config.DATABASE_URL, backend.jobs, logger);
 
   // Longer than proxies keep idle connections, or they would reuse one as it closes.
   server.keepAliveTimeout = 125 * SECOND;

@@ -11,6 +11,7 @@ export type ReceivedMail = {
   text: string;
   html: string;
   replyTo?: string;
+  messageId?: string;
   receivedAt: number;
 };
 
@@ -19,6 +20,8 @@ export type SmtpInbox = {
   mails: ReceivedMail[];
   /** Addresses to turn away, with the SMTP status: 450 for now, 550 for good. */
   refusals: Map<string, number>;
+  /** Runs between keeping a mail and telling its sender so. */
+  beforeAccepting?(): Promise<unknown>;
   close(): Promise<void>;
 };
 
@@ -40,7 +43,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
     },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(
-        ({ subject = "", text = "", html, replyTo }) => {
+        async ({ subject = "", text = "", html, replyTo, messageId }) => {
           for (const { address: to } of envelope.rcptTo) {
             mails.push({
               to,
@@ -48,9 +51,11 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
               text,
               html: html || "",
               replyTo: replyTo?.value[0]?.address,
+              messageId,
               receivedAt: Date.now(),
             });
           }
+          await inbox.beforeAccepting?.();
           done();
         },
         done,
@@ -61,10 +66,11 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
   server.on("error", () => {});
   const socket = server.listen(0, "127.0.0.1");
   await once(socket, "listening");
-  return {
+  const inbox: SmtpInbox = {
     smtpUrl: `smtp://127.0.0.1:${(socket.address() as AddressInfo).port}`,
     mails,
     refusals,
     close: () => new Promise((resolve) => server.close(resolve)),
   };
+  return inbox;
 }

@@ -65,6 +65,11 @@ CREATE TABLE "invitations" (
 	"expires_at" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "worker_heartbeats" (
+	"worker_id" text PRIMARY KEY NOT NULL,
+	"seen_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "action_items" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -380,6 +385,7 @@ CREATE TABLE "receipts" (
 	"user_id" uuid NOT NULL,
 	"change_id" uuid NOT NULL,
 	"outcome" "change_outcome" NOT NULL,
+	"stored_on" date DEFAULT now() NOT NULL,
 	CONSTRAINT "receipts_user_id_company_id_change_id_pk" PRIMARY KEY("user_id","company_id","change_id")
 );
 --> statement-breakpoint

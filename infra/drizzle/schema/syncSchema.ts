@@ -1,6 +1,7 @@
 import { entityNames } from "@minutewell/domain/record/entityDefinition";
 import {
   boolean,
+  date,
   index,
   integer,
   pgEnum,
@@ -57,6 +58,7 @@ export const receipts = pgTable(
     userId: uuid().notNull(),
     changeId: uuid().notNull(),
     outcome: changeOutcome().notNull(),
+    storedOn: date().notNull().defaultNow(),
   },
   ({ companyId, userId, changeId }) => [
     primaryKey({ columns: [userId, companyId, changeId] }),

@@ -1,6 +1,7 @@
 import { userInfo } from "node:os";
 
 import {
+  type Job,
   parseCronItems,
   type Runner,
   run,
@@ -29,21 +30,29 @@ export function workerOptions(
   };
 }
 
-function toTask(handler: JobHandler, logger: Logger): Task {
+function toTask(handler: JobHandler, logger: Logger, running?: Set<Job>): Task {
   return async (payload, { job }) => {
+    running?.add(job);
     try {
       await handler.run(payload, { isLast: job.attempts >= job.max_attempts });
     } catch (err) {
       logger.error({ err, job: handler.name }, "job failed");
       // The worker stores and prints the message, which could hold a query's values.
       throw new Error("see the server's log");
+    } finally {
+      running?.delete(job);
     }
   };
 }
 
-export function workerTasks(handlers: JobHandler[], logger: Logger): TaskList {
+/** Keeps the jobs under way in `running`. */
+export function workerTasks(
+  handlers: JobHandler[],
+  logger: Logger,
+  running?: Set<Job>,
+): TaskList {
   return Object.fromEntries(
-    handlers.map((handler) => [handler.name, toTask(handler, logger)]),
+    handlers.map((handler) => [handler.name, toTask(handler, logger, running)]),
   );
 }
 
@@ -51,6 +60,7 @@ export function startJobWorker(
   databaseUrl: string,
   handlers: JobHandler[],
   logger: Logger,
+  running: Set<Job>,
 ): Promise<Runner> {
   return run({
     ...workerOptions(databaseUrl, logger),
@@ -58,7 +68,7 @@ export function startJobWorker(
     // Tasks query through the server's pool; this one only hands out jobs.
     maxPoolSize: 3,
     noHandleSignals: true,
-    taskList: workerTasks(handlers, logger),
+    taskList: workerTasks(handlers, logger, running),
     parsedCronItems: parseCronItems(
       handlers.flatMap(({ name, cron }) =>
         cron ? { task: name, match: cron, options: { jobKey: name } } : [],
