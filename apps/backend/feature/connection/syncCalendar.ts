@@ -6,16 +6,32 @@ import {
 } from "@minutewell/domain/calendar/calendarEvent";
 import type { CalendarMemory } from "@minutewell/domain/calendar/calendarPass";
 import { importCalendar } from "@minutewell/domain/calendar/importCalendar";
+import { groupBy } from "@minutewell/domain/groupBy";
 import { HOUR } from "@minutewell/domain/time/duration";
 import { createI18n } from "@minutewell/i18n/i18n";
 
 import type { BackendPorts } from "../../port/backendPorts";
+import type { CalendarReading } from "../../port/providerApi";
 import type { CompanyRecords } from "../record/companyRecords";
 import type { ConnectionRun } from "./connectionRun";
 
 type Memory = { calendar: CalendarMemory; digest: string; importedAt: number };
 
+const EVENTS_PER_SLICE = 15;
+
 const untitled = createI18n().t("calendars:untitled");
+
+/** A first import writes thousands of records. In slices, live notes get through between them. */
+function slicesOf({ events }: CalendarReading): CalendarReading[] {
+  const slices: CalendarReading[] = [];
+  const groups = groupBy(events, ({ id, seriesId }) => seriesId ?? id);
+  for (const group of groups.values()) {
+    const last = slices.at(-1);
+    if (last && last.events.length < EVENTS_PER_SLICE) last.events.push(...group);
+    else slices.push({ events: group, complete: false });
+  }
+  return slices;
+}
 
 export async function syncCalendar(
   { clock, database }: BackendPorts,
@@ -32,18 +48,23 @@ export async function syncCalendar(
   const digest = hash("sha256", JSON.stringify(reading));
   if (earlier?.digest === digest && earlier.importedAt > now - HOUR) return;
 
-  await database.transaction(async (tx) => {
-    const calendar = await records.run(tx, member, (editor) =>
-      importCalendar(editor, {
-        ...reading,
-        source,
-        window,
-        memory: earlier?.calendar ?? null,
-        timeZone: account.timeZone,
-        untitled,
-        company: records.reader(member.companyId, tx),
-      }),
-    );
-    await remember(tx, { calendar, digest, importedAt: now } satisfies Memory);
-  });
+  let calendar = earlier?.calendar ?? null;
+  const slices = earlier?.importedAt ? [] : slicesOf(reading);
+  for (const part of [...slices, reading]) {
+    await database.transaction(async (tx) => {
+      calendar = await records.run(tx, member, (editor) =>
+        importCalendar(editor, {
+          ...part,
+          source,
+          window,
+          memory: calendar,
+          timeZone: account.timeZone,
+          untitled,
+          company: records.reader(member.companyId, tx),
+        }),
+      );
+      const importedAt = part === reading ? now : 0;
+      await remember(tx, { calendar, digest, importedAt } satisfies Memory);
+    });
+  }
 }
