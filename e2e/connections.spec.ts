@@ -22,7 +22,7 @@ for (const [name, calendar, taskList, series] of providers) {
     const [ana] = await createTeam(["Ana Ruiz"]);
     const { email } = ana.user;
     const [laptop, phone] = [await openDevice(ana), await openDevice(ana)];
-    const connected = text(laptop, `Connected · ${email}`);
+    const connected = text(laptop, `Connected ${email}`);
 
     await tab(laptop, "Settings").click();
     await answerProvider(laptop, `Connect ${calendar}`, email, "Cancel");

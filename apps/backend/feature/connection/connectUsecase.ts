@@ -53,7 +53,7 @@ export function createConnectUsecase(
         throw new ApiError("trialExpired");
       }
       await createRateLimiter(database, clock).spend(
-        "providerCallsPerAccount",
+        "consentsPerAccount",
         caller.userId,
       );
       return visits.begin(providerOf[service], purposeOf(caller, service), {

@@ -62,12 +62,12 @@ export function createConnectionUsecase(
     },
 
     async syncNow(caller, service) {
-      await createRateLimiter(database, clock).spend(
-        "providerCallsPerAccount",
-        caller.userId,
-      );
       const connection = (await connectionsOf(caller)).get(service);
       if (!connection) throw new ApiError("notFound");
+      await createRateLimiter(database, clock).spend(
+        "syncsPerConnection",
+        connection.id,
+      );
       const outcome = await sync(connection.id);
       if (outcome === "lost") throw new ApiError("connectionLost");
       if (outcome === "failed") throw new ApiError("providerUnavailable");

@@ -67,7 +67,9 @@ describe.each(["google", "m365"])("%s", (service) => {
     });
 
     const item = sample.item(first, ana);
-    await ana.write(item);
+    const kpi = sample.kpi({ id: first.seriesId });
+    await ana.write(item, kpi, sample.value(kpi, first));
+    expect(await held("kpiValue", ben)).toHaveLength(1);
     for (const command of [startMeeting, endMeeting]) {
       await backend.ports.database.transaction((tx) =>
         backend.records.run(tx, ana, (editor) => command(editor, first.id)),

@@ -27,7 +27,8 @@ function slicesOf({ events }: CalendarReading): CalendarReading[] {
   const groups = groupBy(events, ({ id, seriesId }) => seriesId ?? id);
   for (const group of groups.values()) {
     const last = slices.at(-1);
-    if (last && last.events.length < EVENTS_PER_SLICE) last.events.push(...group);
+    if (last && last.events.length < EVENTS_PER_SLICE)
+      last.events.push(...group);
     else slices.push({ events: group, complete: false });
   }
   return slices;

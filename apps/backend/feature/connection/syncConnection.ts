@@ -77,6 +77,11 @@ export function createSyncConnection(
   }
 
   async function tryLater(held: Held, error: unknown): Promise<Outcome> {
+    // Waiting does not mend a refused request, and would keep later edits from the list.
+    if (isFault(error, "invalid")) {
+      await database.connections.update(held, FREE);
+      return "failed";
+    }
     const asked = error instanceof ProviderError ? error.retryAfter : 0;
     const wait = Math.min(FIRST_WAIT * 2 ** (held.attempts - 1), LONGEST_WAIT);
     const heldUntil = clock.now() + Math.max(wait, Math.min(asked, DAY));

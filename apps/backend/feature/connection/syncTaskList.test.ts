@@ -148,14 +148,16 @@ describe.each(["googleTasks", "msTodo"])("%s", (service) => {
   );
 
   test("a task that the provider refuses holds up no other", async () => {
-    const { provider, give, tasks, poll } = await openTasks(service);
+    const { provider, give, edit, tasks, poll } = await openTasks(service);
     provider.intercept(async (c, next) =>
       (await c.req.text()).includes("Refused") ? c.json({}, 400) : next(),
     );
     await give({ title: "Refused" });
-    await give({ title: "Taken" });
+    const id = await give({ title: "Taken" });
     await poll();
     expect(tasks()).toMatchObject([{ title: "Taken" }]);
+    await edit(id, DONE);
+    expect(tasks()).toMatchObject([{ done: true }]);
   });
 
   test("syncs that start together write each task once", async () => {

@@ -1,7 +1,7 @@
 import type { ServiceName } from "@minutewell/domain/connection/serviceNames";
 import { isTaskProvider } from "@minutewell/domain/taskList/taskLinkSchema";
 import type { ConnectionStatus } from "@minutewell/protocol/connection/connectionEndpoints";
-import CalendarSync from "lucide-react-native/icons/calendar-sync";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -42,13 +42,13 @@ export function ConnectionRow({
   const hasMenu = canChange && state && !canConnect && state !== "notOffered";
   const caption =
     state && !canConnect
-      ? [t(`states.${state}`), address].filter(Boolean).join(" · ")
+      ? [t(`states.${state}`), address].filter(Boolean).join("\n")
       : t(`${kind}.purpose`);
 
   return (
     <>
       <ListRow
-        icon={kind === "tasks" ? ListChecks : CalendarSync}
+        icon={kind === "tasks" ? ListChecks : CalendarDays}
         title={name}
         caption={caption}
         trailing={

@@ -33,7 +33,7 @@ test("a phone shows each connection's state, and sends the user to the web to ch
   await press("button", "Sign in");
   await press("tab", "Settings");
 
-  await screen.findByText("Connected · ana@example.com");
+  await screen.findByText("Connected ana@example.com");
   expect(screen.getAllByText("Not connected")).toHaveLength(2);
   expect(screen.getByText(/Reconnect it on the web/)).toBeVisible();
   expect(
