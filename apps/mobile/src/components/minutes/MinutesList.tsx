@@ -51,7 +51,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
             onCorrectAttendance={() => setCorrecting(true)}
           />
         )}
-        <FoundMark id={recordIdOf(row)} />
+        {!marksItself(row) && <FoundMark id={recordIdOf(row)} />}
       </CardSlice>
     );
   }
@@ -100,4 +100,8 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
 
 function recordIdOf(row: MinutesRow): string {
   return row.type === "line" ? row.line.key : row.key;
+}
+
+function marksItself(row: MinutesRow): boolean {
+  return row.type === "line" && Boolean(row.line.note ?? row.line.item);
 }
