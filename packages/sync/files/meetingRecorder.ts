@@ -66,25 +66,32 @@ export function createMeetingRecorder(
     const ended = new Promise<void>((resolve) => {
       end = resolve;
     });
-    const starting = audio.record(recordingPath(storeName, file), end);
+    const path = recordingPath(storeName, file);
+    const starting = audio.record(path, end).then((recording) => {
+      running.setState(recording, true);
+      return recording;
+    });
 
     async function recordToEnd(): Promise<void> {
       const recording = await starting.catch(() => null);
       if (!recording) return;
-      running.setState(recording, true);
-      await ended.then(whenOver(meetingId, end));
+      await ended;
       running.setState(null, true);
       const { seconds } = recording.read();
       await recording.stop();
+      const meeting = await replica.reader.get("meeting", meetingId);
+      if (!meeting || meeting.deleted) return files.remove(path);
       await save(file, Math.round(seconds));
       voice.tellRecordingSaved();
     }
 
+    const stopWatching = whenOver(meetingId, end);
     // The lock tells the tidying in every tab that this file is no stray.
     const over = tabs
       .exclusive(file.id, recordToEnd)
       .catch(voice.tellRecordingFailed)
       .finally(() => {
+        stopWatching();
         session = null;
       });
     session = { end, over };
