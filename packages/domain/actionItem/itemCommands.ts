@@ -4,6 +4,7 @@ import { create, update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import { requireMeeting } from "../meeting/requireMeeting";
 import type { NoteBlock } from "../note/noteBlockSchema";
+import { removalOf } from "../note/noteCommands";
 import { readOwnPersonIds } from "../people/identity";
 import { RuleError } from "../ruleError";
 import { actionItemEntity } from "./actionItemSchema";
@@ -45,22 +46,22 @@ export function addItem(editor: Editor, item: NewItem): Promise<string> {
 /** The item takes the note's place, under the same topic. */
 export function turnNoteIntoItem(
   editor: Editor,
-  { id, meetingId, topicId, revision }: NoteBlock,
+  note: NoteBlock,
   input: ItemInput,
 ): Promise<string> {
-  return createItem(editor, { ...input, meetingId, topicId }, [
-    update("noteBlock", id, { body: "", removed: true }, { from: revision }),
-  ]);
+  const { meetingId, topicId } = note;
+  return createItem(editor, { ...input, meetingId, topicId }, removalOf(note));
 }
 
 export async function turnItemBackIntoNote(
   editor: Editor,
   itemId: string,
-  { id, kind, body }: NoteBlock,
+  { id, kind, body, revision }: NoteBlock,
 ): Promise<void> {
-  const { revision } = await editor.require("noteBlock", id);
+  const note = await editor.require("noteBlock", id);
+  const from = note.removed ? note.revision : revision;
   await editor.change([
-    update("noteBlock", id, { kind, body, removed: false }, { from: revision }),
+    update("noteBlock", id, { kind, body, removed: false }, { from }),
     update("actionItem", itemId, { removed: true }),
   ]);
 }

@@ -30,12 +30,14 @@ export function mergeNote(note: NoteBlock, update: NoteUpdate): NoteBlock {
   if (crossed && !beats(update, note)) {
     return { ...merged, replaced: withText([...replaced, incoming]) };
   }
-  const kept = crossed ? withText([...replaced, current]) : replaced;
+  // A removal first dismisses the versions that its maker saw.
+  const unseen = body === "" && replaced.pop();
+  if (unseen) return { ...merged, ...unseen, replaced };
   return {
     ...merged,
     ...incoming,
     removed: body === "",
-    replaced: body === "" ? [] : kept,
+    replaced: crossed ? withText([...replaced, current]) : replaced,
     editTimes: { ...merged.editTimes, body: update.editedAt },
   };
 }

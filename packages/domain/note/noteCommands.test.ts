@@ -72,3 +72,23 @@ test.each([
     expect(await read()).toMatchObject({ body, replaced: [] });
   },
 );
+
+test("removing a note takes only the versions that were on screen", async () => {
+  const { act, read } = await withNote();
+  const first = await read();
+  await act(editNote, first, { kind: "decision", body: "Launch June" });
+  await act(editNote, first, { kind: "note", body: "Launch July" });
+
+  const removed = await act(removeNote, { ...(await read()), replaced: [] });
+  expect(await read()).toMatchObject({
+    kind: "decision",
+    body: "Launch June",
+    removed: false,
+    replaced: [],
+  });
+
+  await act(editNote, removed, { kind: "note", body: "Launch July" });
+  expect((await read()).replaced).toMatchObject([{ body: "Launch June" }]);
+  await act(removeNote, await read());
+  expect(await read()).toMatchObject({ removed: true, replaced: [] });
+});

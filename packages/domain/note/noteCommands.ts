@@ -13,6 +13,10 @@ function writeText(seen: SeenNote, { kind, body }: NoteText): Write {
   return update("noteBlock", seen.id, { kind, body }, { from: seen.revision });
 }
 
+function dismissalOf(noteId: string, { revision }: NoteVersion): Write {
+  return update("noteBlock", noteId, { dismissedRevision: revision });
+}
+
 export async function addNote(
   editor: Editor,
   {
@@ -45,13 +49,23 @@ export async function editNote(
   await editor.change([writeText(seen, text)]);
 }
 
+/** The writes that remove a note as the user saw it, losing versions included. */
+export function removalOf(seen: NoteBlock): Write[] {
+  return [
+    ...seen.replaced.map((version) => dismissalOf(seen.id, version)),
+    writeText(seen, { kind: seen.kind, body: "" }),
+  ];
+}
+
 /** Clears the text. Undo is `editNote` on the result, with the text as it was. */
 export async function removeNote(
   editor: Editor,
-  seen: SeenNote & Pick<NoteBlock, "kind">,
+  seen: NoteBlock,
 ): Promise<NoteBlock> {
-  await editor.change([writeText(seen, { kind: seen.kind, body: "" })]);
-  return editor.require("noteBlock", seen.id);
+  await editor.change(removalOf(seen));
+  const note = await editor.require("noteBlock", seen.id);
+  // Where a teammate's text has stayed, Undo must cross it, not replace it.
+  return note.removed ? note : seen;
 }
 
 export async function switchNoteKind(
@@ -84,11 +98,9 @@ export async function setNoteParked(
 export async function dismissVersion(
   editor: Editor,
   noteId: string,
-  { revision }: NoteVersion,
+  version: NoteVersion,
 ): Promise<void> {
-  await editor.change([
-    update("noteBlock", noteId, { dismissedRevision: revision }),
-  ]);
+  await editor.change([dismissalOf(noteId, version)]);
 }
 
 /** Makes the losing side of a crossed edit the note's text. Undo is as for `removeNote`. */
