@@ -3,7 +3,7 @@ import { createdIn } from "../change/createdIn";
 import type { WorkingSet } from "../change/workingSet";
 import type { Meeting } from "../meeting/meetingSchema";
 import { participantId } from "../people/participantSchema";
-import { alignSchedule } from "./alignSchedule";
+import { alignSchedule, restartGeneration } from "./alignSchedule";
 import { inherit } from "./inherit";
 import { isWaiting, readWaiting } from "./occurrence";
 import type { Series, SeriesInvitee, SeriesTopic } from "./seriesSchema";
@@ -36,7 +36,10 @@ export async function alignFollowing(
     if (entity === "series") {
       const series = await records.require(entity, id);
       if ("title" in fields) sourcesOf(id).series = series;
-      if ("scheduleFrom" in fields) await alignSchedule(records, series);
+      if ("scheduleFrom" in fields) {
+        await alignSchedule(records, series);
+        await restartGeneration(records, series);
+      }
     } else if (entity === "seriesInvitee") {
       const invitee = await records.require(entity, id);
       sourcesOf(invitee.seriesId).invitees.push(invitee);

@@ -1,6 +1,7 @@
 import type { WorkingSet } from "../change/workingSet";
+import { holdsWork } from "../meeting/holdsWork";
 import type { Meeting } from "../meeting/meetingSchema";
-import type { RecordReader } from "../record/recordReader";
+import { addDays } from "../time/calendarDate";
 import { inherit } from "./inherit";
 import { hasRule, isWaiting, timesOn } from "./occurrence";
 import { datesOf } from "./recurrence";
@@ -38,7 +39,7 @@ export async function alignSchedule(
         series.editTimes.firstStart,
       );
     } else {
-      const deleted = !(await holdsOwnContent(records, id));
+      const deleted = !(await holdsWork(records, id));
       await records.put("meeting", { ...meeting, slot: null, deleted });
     }
   }
@@ -51,20 +52,20 @@ function claimOf({ status, editTimes }: Meeting): number {
     : Number.MAX_SAFE_INTEGER;
 }
 
-async function holdsOwnContent(
-  reader: RecordReader,
-  key: string,
-): Promise<boolean> {
-  const topics = await reader.list("topicsOfMeeting", { key });
-  const items = await reader.list("itemsOfMeeting", { key });
-  const attachments = await reader.list("attachmentsOfMeeting", { key });
-  return (
-    attachments.some(({ deleted }) => !deleted) ||
-    [
-      ...topics.filter(({ seriesTopicId }) => !seriesTopicId),
-      ...items.filter(({ originMeetingId }) => originMeetingId === key),
-      ...(await reader.list("notesOfMeeting", { key })),
-      ...(await reader.list("valuesOfMeeting", { key })),
-    ].some(({ removed }) => !removed)
-  );
+/**
+ * Every change of schedule counts a revision, also one that loses. After two
+ * that crossed, neither device's progress stands, and the days are filled anew.
+ */
+export async function restartGeneration(
+  records: WorkingSet,
+  series: Series,
+): Promise<void> {
+  if (!series.scheduleFrom) return;
+  const eve = addDays(series.scheduleFrom, -1);
+  const { revision = 0, through = eve } = series.generated ?? {};
+  const generated = {
+    revision: revision + 1,
+    through: through < series.scheduleFrom ? through : eve,
+  };
+  await records.put("series", { ...series, generated });
 }

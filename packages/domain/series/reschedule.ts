@@ -24,14 +24,9 @@ export async function reschedule(
     key: series.id,
     from: scheduleFrom,
   });
-  const revision = Math.max(editor.now, (series.generated?.revision ?? 0) + 1);
 
   await editor.change([
-    update("series", series.id, {
-      ...schedule,
-      scheduleFrom,
-      generated: { revision, through: slot },
-    }),
+    update("series", series.id, { ...schedule, scheduleFrom }),
     update("meeting", meeting.id, { slot, ...timesOn(schedule, slot) }),
     ...shiftSlots(
       following.filter(({ id }) => id !== meeting.id),

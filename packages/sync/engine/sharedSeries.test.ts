@@ -105,3 +105,37 @@ test("when a guest of one week ends it, the server carries its items on", async 
   });
   expect(await days(cleo)).toEqual([]);
 });
+
+test.each(["first", "last"])(
+  "of two changes of rule made offline, the later has all its days, arriving %s",
+  async (arrival) => {
+    const { ana, ben, first, key, syncAll, days } = await openTeam();
+    const repeatOn = (device, weekdays) => {
+      device.ports.network.setOnline(false);
+      for (const { clock } of [backend, ana.ports, ben.ports])
+        clock.advance(1_000);
+      const repeat = { ...repeatEvery("weekly"), weekdays };
+      return device.edit((editor) =>
+        editFollowing(editor, first.id, async () => {}, repeat),
+      );
+    };
+    await repeatOn(ana, [5]);
+    await repeatOn(ben, [1, 2]);
+    const expected = await days(ben);
+
+    for (const device of arrival === "first" ? [ben, ana] : [ana, ben]) {
+      device.ports.network.setOnline(true);
+      await device.syncNow();
+    }
+    await syncAll();
+    await Promise.all(
+      [ana, ben].map((device) =>
+        device.edit((editor) => generateOccurrences(editor, key)),
+      ),
+    );
+    await syncAll();
+
+    expect(expected).toHaveLength(10);
+    expect([await days(ana), await days(ben)]).toEqual([expected, expected]);
+  },
+);
