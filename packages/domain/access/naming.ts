@@ -1,6 +1,7 @@
 import type { RecordEdit } from "../change/workingSet";
 import { kpiValueId } from "../kpi/kpiSchema";
 import { participantId } from "../people/participantSchema";
+import { mayHaveId } from "../record/derivedId";
 import type { EntityName } from "../record/entityDefinition";
 import type { AnyRecord, RecordOf } from "../record/entityRegistry";
 import type { RecordReader } from "../record/recordReader";
@@ -76,7 +77,7 @@ async function isSignedBy(
   return userId === actor.userId && creatorId === null;
 }
 
-/** Refuses a record that newly names what the actor cannot see, or another author. */
+/** Refuses a record that newly names what the actor cannot see, another author, or an id kept for others. */
 export async function checkNaming(
   { earlier, later }: Versions,
   actor: Actor,
@@ -100,7 +101,14 @@ export async function checkNaming(
     }
   }
 
-  if (!before && !(await isSignedBy(actor, later, entity, after))) {
+  const parentId = String(after.meetingId ?? after.seriesId ?? after.creatorId);
+  if (
+    !before &&
+    !(
+      mayHaveId(after.id, parentId) &&
+      (await isSignedBy(actor, later, entity, after))
+    )
+  ) {
     throw new RuleError("notAllowed");
   }
   const fits = fitRules[entity] as FitRule<AnyRecord> | undefined;

@@ -47,8 +47,16 @@ async function seesAllThatNames({
 const reservedUpdates: {
   [Entity in EntityName]?: (attempt: Attempt) => Promise<boolean>;
 } = {
-  meeting: async ({ actor, record, alters }) =>
-    !alters("deleted") || actor.is(record.creatorId),
+  async meeting({ actor, record: { creatorId, seriesId }, alters }) {
+    if (await actor.is(creatorId)) return true;
+    // A series' edits can delete its meetings and remove their people.
+    if (alters("deleted") || alters("seriesId")) return false;
+    if (!alters("slot")) return true;
+    return (
+      typeof seriesId === "string" &&
+      actor.isIn({ entity: "series", id: seriesId })
+    );
+  },
 
   async participant({ state, actor, record, alters }) {
     if (record.removed || !alters("removed")) return true;
@@ -101,12 +109,7 @@ export async function checkPermission(
   const record: AnyRecord | undefined = await state.records.get(entity, id);
   if (!record) return;
   if (!(await actor.sees(entity, record))) throw new RuleError("recordGone");
-  if (action === "create") {
-    // An occurrence's id can be foreseen, so another meeting may have been given it.
-    const isTaken = fields.slot && fields.seriesId !== record.seriesId;
-    if (isTaken) throw new RuleError("notAllowed");
-    return;
-  }
+  if (action === "create") return;
 
   const room = roomOf(entity, record);
   const alters = (field: string): boolean =>

@@ -1,6 +1,6 @@
 import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
-import { derivedId } from "../record/derivedId";
+import { derivedIdWithin } from "../record/derivedId";
 import { addDays } from "../time/calendarDate";
 import { DAY } from "../time/duration";
 import { dateAt } from "../time/wallClock";
@@ -103,7 +103,7 @@ async function fillSlots(
   for (const slot of slots.filter((date) => !taken.has(date))) {
     // An earlier rule may have used the id for a meeting that has since left the slot.
     let id = occurrenceId(seriesId, slot);
-    while (await editor.get("meeting", id)) id = derivedId("occurrence", id);
+    while (await editor.get("meeting", id)) id = derivedIdWithin(seriesId, id);
 
     await editor.generate([
       create("meeting", id, {

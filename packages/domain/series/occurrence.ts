@@ -1,5 +1,5 @@
 import type { Meeting } from "../meeting/meetingSchema";
-import { derivedId } from "../record/derivedId";
+import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { MINUTE } from "../time/duration";
 import { dateAt, instantAt, isTimeZone } from "../time/wallClock";
@@ -18,7 +18,7 @@ export function hasRule(series: Series): series is Series & Schedule {
 }
 
 export function occurrenceId(seriesId: string, slot: string): string {
-  return derivedId("occurrence", seriesId, slot);
+  return derivedIdWithin(seriesId, slot);
 }
 
 export function timesOn(

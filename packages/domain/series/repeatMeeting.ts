@@ -2,7 +2,7 @@ import { readTopics } from "../agenda/agenda";
 import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
 import { requireOwnMeeting } from "../meeting/requireMeeting";
-import { derivedId } from "../record/derivedId";
+import { derivedIdWithin } from "../record/derivedId";
 import { RuleError } from "../ruleError";
 import { generateOccurrences } from "./generateOccurrences";
 import { timesOn } from "./occurrence";
@@ -22,7 +22,7 @@ export async function repeatMeeting(
   if (meeting.seriesId) throw new RuleError("notAllowed");
 
   const { title, creatorId } = meeting;
-  const seriesId = derivedId("series", meetingId);
+  const seriesId = derivedIdWithin(creatorId, meetingId);
   const schedule = scheduleOf(meeting, repeat, timeZone);
   const slot = firstDateOf(schedule);
   const times = timesOn(schedule, slot);
@@ -54,7 +54,7 @@ export async function repeatMeeting(
     ),
     update("meeting", meetingId, { seriesId, ...place }),
     ...topics.flatMap(({ id, order, title, plannedMinutes }) => {
-      const seriesTopicId = derivedId("seriesTopic", id);
+      const seriesTopicId = derivedIdWithin(seriesId, id);
       return [
         create("seriesTopic", seriesTopicId, {
           seriesId,

@@ -4,7 +4,7 @@ import { limits } from "../limits";
 import type { Meeting } from "../meeting/meetingSchema";
 import { readOwnPersonIds } from "../people/identity";
 import { participantId } from "../people/participantSchema";
-import { derivedId } from "../record/derivedId";
+import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { RuleError } from "../ruleError";
 import {
@@ -73,7 +73,7 @@ export function standingCopies(
     ...topics
       .slice(0, limits.topicsPerMeeting)
       .map(({ id, order, title, plannedMinutes }) =>
-        create("agendaTopic", derivedId("standingTopic", meetingId, id), {
+        create("agendaTopic", derivedIdWithin(meetingId, id), {
           meetingId,
           seriesTopicId: id,
           order,

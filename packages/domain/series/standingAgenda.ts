@@ -1,7 +1,7 @@
 import type { AgendaTopic } from "../agenda/agendaTopicSchema";
 import { create, update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
-import { derivedId } from "../record/derivedId";
+import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { readWaiting } from "./occurrence";
 import {
@@ -34,7 +34,7 @@ function standingWrites(
       update("seriesTopic", topic.seriesTopicId, { ...fields, removed: false }),
     ];
   }
-  const seriesTopicId = derivedId("seriesTopic", topic.id);
+  const seriesTopicId = derivedIdWithin(seriesId, topic.id);
   return [
     create("seriesTopic", seriesTopicId, { seriesId, ...fields }),
     update("agendaTopic", topic.id, { seriesTopicId }),

@@ -5,6 +5,8 @@ import {
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { create, update } from "@minutewell/domain/change/change";
+import { occurrenceId } from "@minutewell/domain/series/occurrence";
+import { standingCopies } from "@minutewell/domain/series/standing";
 import { v7 } from "uuid";
 import { beforeEach, expect, test } from "vitest";
 
@@ -47,6 +49,7 @@ test("any participant runs the meeting", () =>
 test("a participant cannot do what is kept for creators, owners and standing invitees", () =>
   expectEach(ben, "notAllowed", [
     edit("meeting", { deleted: true }),
+    edit("meeting", { slot: "2027-06-07" }),
     edit("participant", { removed: true }),
     edit("actionItem", { ownerId: ben.personId }),
     edit("person", { email: "other@example.com" }),
@@ -69,18 +72,33 @@ test("a standing invitee generates occurrences, which inherit the series' creato
   ]);
 });
 
-test("taking an occurrence's id first draws nobody into one's own meeting", async () => {
-  const next = sample.meeting(ana, {
-    seriesId: made.series.id,
-    slot: "2027-02-15",
+test("nobody takes the ids that a series will generate", async () => {
+  const { id: seriesId } = made.series;
+  const own = sample.meeting(ben);
+  const ownSeries = sample.series(ben);
+  await ben.write(own, ownSeries);
+  const id = occurrenceId(seriesId, "2027-02-15");
+  const [topic] = standingCopies(id, {
+    invitees: [],
+    topics: [{ ...made.seriesTopic.fields, id: made.seriesTopic.id }],
   });
-  await ben.write(
-    { ...sample.meeting(ben), id: next.id },
-    sample.participant(next, ana),
-  );
-  expect(await ana.attempt([next, sample.participant(next, cleo)])).toBe(
-    "notAllowed",
-  );
+
+  await expectEach(ben, "notAllowed", [
+    { ...sample.meeting(ben), id },
+    { ...sample.meeting(ben, { seriesId: ownSeries.id }), id },
+    { ...sample.topic(own), id: topic.id },
+  ]);
+  await ana.write({ ...sample.meeting(ana, { seriesId }), id }, topic);
+});
+
+test("only its creator puts a meeting into a series, whose edits could remove people or delete it", async () => {
+  const single = sample.meeting(ana);
+  const series = sample.series(ben);
+  await ana.write(single, sample.participant(single, ben));
+  await ben.write(series);
+  await expectEach(ben, "notAllowed", [
+    update("meeting", single.id, { seriesId: series.id }),
+  ]);
 });
 
 test("nobody sets what only the server may, or signs as another", async () => {
