@@ -74,7 +74,6 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
     app: createHttpApp({ api, config, logger: ports.logger, sessions }),
     jobs: [
       ...accounts.jobs,
-      ...roster.jobs,
       ...reminders.jobs,
       ...connections.jobs,
       handleDeliverMinutes(ports, records, config.APP_URL),

@@ -1,12 +1,7 @@
 import type { CompanyState } from "../access/companyState";
-import type { WorkingSet } from "../change/workingSet";
 import { type EntityName, entityNames } from "../record/entityDefinition";
-import {
-  type AnyRecord,
-  definitionOf,
-  recordKey,
-} from "../record/entityRegistry";
-import { idsIn, referencesFrom } from "../record/references";
+import { type AnyRecord, definitionOf } from "../record/entityRegistry";
+import { referencesFrom } from "../record/references";
 import { taskLinkId, taskProviders } from "../taskList/taskLinkSchema";
 
 /** Parents first. */
@@ -39,37 +34,14 @@ export async function readWholeCompany({
   return whole.set("taskLink", [...links.values()]);
 }
 
-/**
- * Copies a lone user's records into the company they join, with what no upload
- * may carry: stored files, sent minutes, former colleagues' authorship. Their
- * device uploads the rest: notes, which need the new key, and whatever meets an
- * id that is taken, where the access rules must decide.
- */
-export async function copyIntoCompany(
-  whole: WholeCompany,
-  records: WorkingSet,
-): Promise<void> {
-  const copied = new Set<string>();
-  for (const [entity, found] of whole) {
-    if (entity === "noteBlock") continue;
-    const taken = await records.getMany(
-      entity,
-      found.map(({ id }) => id),
-    );
-    for (const record of found) {
-      const hasParents = referencesFrom(entity).every(({ field, target }) =>
-        idsIn(record, field).every((id) => copied.has(recordKey(target, id))),
-      );
-      if (taken.has(record.id) || !hasParents) continue;
-      copied.add(recordKey(entity, record.id));
-      await records.putAny(entity, record);
-    }
-  }
-}
-
-export async function eraseWholeCompany(state: CompanyState): Promise<void> {
+/** Returns what it erased. */
+export async function eraseWholeCompany(
+  state: CompanyState,
+): Promise<WholeCompany> {
+  const whole = await readWholeCompany(state);
   await state.records.erase("company", state.companyId);
-  for (const [entity, found] of await readWholeCompany(state)) {
+  for (const [entity, found] of whole) {
     for (const { id } of found) await state.records.erase(entity, id);
   }
+  return whole;
 }

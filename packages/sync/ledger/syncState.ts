@@ -14,7 +14,7 @@ export type SyncStep =
   | "review"
   /** Wait for the user to say whether that work is uploaded. */
   | "offer"
-  /** Drop what a restored server still lacks. */
+  /** Drop what the server still lacks. */
   | "sweep";
 
 export const STATE_KEY = "meta/sync";
@@ -46,6 +46,17 @@ const FROM_THE_START = {
   upload: NO_PROGRESS,
 };
 
+// The server brings a user's records to their new company, so the device only reads them anew.
+const MOVING_STEPS: SyncStep[] = ["unstamp", "download", "sweep"];
+
+function joiningSteps(holdsRecords: boolean, previous?: SyncState): SyncStep[] {
+  if (previous?.steps.every((step) => MOVING_STEPS.includes(step)))
+    return MOVING_STEPS;
+  return holdsRecords
+    ? ["unstamp", "upload", "download", "resend"]
+    : ["download"];
+}
+
 /** The state in which a store first meets a company. Records that it already holds go along. */
 export function joiningState(
   companyId: string,
@@ -62,9 +73,7 @@ export function joiningState(
     companyId,
     epoch: null,
     trialEndsAt: null,
-    steps: holdsRecords
-      ? ["unstamp", "upload", "download", "resend"]
-      : ["download"],
+    steps: joiningSteps(holdsRecords, previous),
   };
 }
 

@@ -3,8 +3,8 @@ import type { Ledger } from "../ledger/ledger";
 import { lostEditKey, readLostEdits } from "../ledger/lostEdits";
 import { reviseBaseRecords } from "./baseSlices";
 import {
-  foreignMaker,
   isMissing,
+  isOwnMissingWork,
   readOwnIds,
   readOwnLostEdits,
 } from "./ownWork";
@@ -16,7 +16,7 @@ export async function reviewMissingWork(ledger: Ledger): Promise<void> {
   const ownIds = await readOwnIds(ledger);
   let total = (await readOwnLostEdits(ledger, ownIds)).length;
   await reviseBaseRecords(ledger, (_, record) => {
-    if (isMissing(record) && !foreignMaker(record, ownIds)) total += 1;
+    if (isOwnMissingWork(record, ownIds)) total += 1;
     return record;
   });
   await finishStep(ledger, "review", {

@@ -21,15 +21,12 @@ export function isSelf(record: AnyRecord, ownIds: OwnIds): boolean {
   return ownIds.has(record.id) && record.creatorId === null;
 }
 
-/** The field that says someone else made this record, if one does. */
-export function foreignMaker(
-  record: AnyRecord,
-  ownIds: OwnIds,
-): string | undefined {
-  if (isSelf(record, ownIds)) return undefined;
-  return ["authorId", "creatorId"].find(
+/** Whether the server lacks it, and it is this user's to send: nobody writes in another's name. */
+export function isOwnMissingWork(record: AnyRecord, ownIds: OwnIds): boolean {
+  const isForeign = ["authorId", "creatorId"].some(
     (field) => field in record && !ownIds.has(record[field]),
   );
+  return isMissing(record) && (!isForeign || isSelf(record, ownIds));
 }
 
 export async function readOwnLostEdits(

@@ -13,7 +13,7 @@ export async function unstampRecords(ledger: Ledger): Promise<void> {
     if (serverOnly === "all") return null;
     if (!record.deviceOnly) total += 1;
 
-    // A new company starts revisions afresh, and edits made meanwhile must name those.
+    // An upload starts revisions afresh, and edits made meanwhile must name those.
     const reset = (joining ? managed : [])
       .filter((field) => String(record[field]) !== String(defaults[field]))
       .map((field) => [field, defaults[field]]);

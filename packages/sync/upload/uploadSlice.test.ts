@@ -18,24 +18,13 @@ import { repeatMeeting } from "@minutewell/domain/series/repeatMeeting";
 import { DAY, MINUTE } from "@minutewell/domain/time/duration";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { startMeeting } from "@minutewell/domain/timer/startMeeting";
-import {
-  acceptInvitationEndpoint,
-  inviteEndpoint,
-  receivedInvitationsEndpoint,
-} from "@minutewell/protocol/account/invitationEndpoints";
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import { expect, test } from "vitest";
 
 import { releaseStore } from "../ledger/closedStores";
 import { sendableFields } from "../ledger/sendableFields";
 import { openReplica } from "../replica/replica";
 import { walkEntity } from "../replica/storeSource";
-import {
-  closing,
-  meetingHelpers,
-  openScene,
-  planMeeting,
-} from "../testing/syncScene";
+import { closing, meetingHelpers, planMeeting } from "../testing/syncScene";
 
 async function openLocalUser(backend) {
   const ports = createSyncPorts(backend);
@@ -183,34 +172,4 @@ test("edits made between two attempts at an upload are not lost to the first", a
   expect(await onServer.get("meeting", meetingId)).toMatchObject({
     title: "Renamed",
   });
-});
-
-test("records come along to an inviting company, under its key and still private", async () => {
-  const { backend, logins, ana, ben, write, notes } = await openScene();
-  await write(ana, "Ana's");
-  await write(ben, "Left behind");
-  await ben.syncNow();
-  const api = backend.client(logins[0].token);
-  await api.call(removeMemberEndpoint, {
-    params: { userId: logins[1].user.id },
-  });
-  await ana.syncNow();
-
-  const [host] = await backend.createTeam(["Cleo Lind"]);
-  await backend
-    .client(host.token)
-    .call(inviteEndpoint, { body: { emails: [logins[0].user.email] } });
-  const [{ id }] = await api.call(receivedInvitationsEndpoint, {});
-  const joined = await api.call(acceptInvitationEndpoint, { params: { id } });
-  const moved = await closing(ana.restart(joined));
-  const tablet = await closing(openTestEngine(backend, joined));
-  const cleo = await closing(openTestEngine(backend, host));
-  for (const device of [moved, tablet, cleo]) await device.syncNow();
-
-  expect(await moved.readRefusals(5)).toEqual([]);
-  expect(await notes(tablet)).toEqual(["Ana's", "Left behind"]);
-  expect(await notes(cleo)).toEqual([]);
-  expect(
-    await moved.reader.get("company", logins[0].company.id),
-  ).toBeUndefined();
 });

@@ -3,8 +3,8 @@ import { finishStep } from "../ledger/finishStep";
 import { creationOf } from "../ledger/sendableFields";
 import { readBaseSlice } from "./baseSlices";
 import {
-  foreignMaker,
   isMissing,
+  isOwnMissingWork,
   isSelf,
   type OwnIds,
   readOwnIds,
@@ -17,7 +17,7 @@ import { sendWrites } from "./sendWrites";
  */
 export async function uploadSlice(exchange: Exchange): Promise<void> {
   const { ledger } = exchange;
-  const { upload, steps } = ledger.state.getState();
+  const { upload } = ledger.state.getState();
   const ownIds = await readOwnIds(ledger);
   if (!upload.last) return uploadSelf(exchange, ownIds);
 
@@ -26,15 +26,9 @@ export async function uploadSlice(exchange: Exchange): Promise<void> {
   if (!slice) return finishStep(ledger, "upload");
 
   const { entity } = slice;
-  const restoring = steps.includes("sweep");
-  const records = slice.records.flatMap((record) => {
-    if (!isMissing(record) || isSelf(record, ownIds)) return [];
-    const maker = foreignMaker(record, ownIds);
-    if (!maker) return record;
-    // Nobody writes in another's name. Teammates restore their own work,
-    // while what former members left behind goes along as the user's.
-    return restoring ? [] : { ...record, [maker]: ledger.personId };
-  });
+  const records = slice.records.filter(
+    (record) => isOwnMissingWork(record, ownIds) && !isSelf(record, ownIds),
+  );
   const work = records.map((record) => creationOf(entity, record));
   await sendWrites(exchange, work, (count) => {
     const id = count < records.length && records[count - 1]?.id;

@@ -1,14 +1,9 @@
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 import { createI18n } from "@minutewell/i18n/i18n";
-import {
-  parseSealedNote,
-  sealContext,
-} from "@minutewell/protocol/sync/sealedNote";
 
-import { decryptText } from "../../infra/crypto/aesGcm";
 import type { Vault } from "../../port/vault";
-import { unwrapCompanyKey } from "../company/companyKey";
 import type { Company } from "../company/companyRepository";
+import { createNoteCipher } from "../company/noteCipher";
 
 const UNREADABLE = createI18n().getFixedT(null, "sync")("unreadable");
 
@@ -18,23 +13,16 @@ export function openNotes(
   company: Company,
   vault: Vault,
 ): RecordReader {
-  const key = Buffer.from(unwrapCompanyKey(vault, company).base64, "base64");
-
-  function open(noteId: string, sealed: string): string {
-    try {
-      const base64 = parseSealedNote(sealed)?.base64 ?? "";
-      return decryptText(key, base64, sealContext(company.id, noteId));
-    } catch {
-      return UNREADABLE;
-    }
-  }
-
+  const { open } = createNoteCipher(vault, company);
   return {
     ...reader,
     list: async (index, query) =>
       (await reader.list(index, query)).map((record) =>
         "body" in record
-          ? { ...record, body: open(record.id, String(record.body)) }
+          ? {
+              ...record,
+              body: open(record.id, String(record.body)) ?? UNREADABLE,
+            }
           : record,
       ),
   };

@@ -9,7 +9,7 @@ import type { CompanyRecords } from "../record/companyRecords";
 import type { FeedOwner } from "../record/feedRepository";
 import type { Caller } from "../session/caller";
 import { endMembershipSessions } from "../session/endSessions";
-import { forgetMember } from "./dropCompany";
+import { forgetMember } from "./forgetMember";
 import type { Roster } from "./roster";
 
 export type DepartureUsecase = {

@@ -6,7 +6,6 @@ import {
 import { testBackends } from "@minutewell/dev/testing/testBackend";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { update } from "@minutewell/domain/change/change";
-import { DAY } from "@minutewell/domain/time/duration";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import { readStored } from "../sync/testing/expectedSight";
@@ -60,7 +59,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
     });
   });
 
-  test("a lone user's records come along, still private, and the old company goes later", async () => {
+  test("a lone user's records come along, still private, and the old company goes", async () => {
     const made = sampleOfEverything(gia);
     await gia.write(...Object.values(made));
     await backend.ports.database.transaction((tx) =>
@@ -71,10 +70,6 @@ describe.each(testBackends)("on $name", ({ open }) => {
     );
 
     const joined = await gia.join(ana);
-    expect(await joined.get("noteBlock", made.noteBlock.id)).toBeUndefined();
-    await joined.write(...Object.values(made));
-    backend.clock.advance(31 * DAY);
-    await backend.runJobs();
 
     const keys = Object.values(made).map(keyOf);
     expect([...(await joined.pull()).keys()]).toEqual(
@@ -94,22 +89,46 @@ describe.each(testBackends)("on $name", ({ open }) => {
     );
   });
 
-  test("bringing a meeting with a taken id opens nothing", async () => {
-    const secret = sample.meeting(ana);
-    await ana.write(secret);
-    const item = sample.item(secret, gia);
+  // Two people who adopt one calendar event arrive at the same id.
+  async function bringTwinOf(meeting) {
+    const note = sample.note(meeting, gia);
+    const item = sample.item(meeting, gia);
     await gia.write(
-      { ...sample.meeting(gia), id: secret.id },
-      sample.participant(secret, gia),
+      { ...sample.meeting(gia), id: meeting.id },
+      sample.participant(meeting, gia),
+      note,
       item,
     );
+    return { note, item, joined: await gia.join(ana) };
+  }
 
+  test("a meeting whose id is taken comes along under another, and opens nothing", async () => {
+    const secret = sample.meeting(ana);
+    await ana.write(secret);
+    const { note, item, joined } = await bringTwinOf(secret);
+
+    const { meetingId: id } = await joined.get("noteBlock", note.id);
+    expect(await joined.get("actionItem", item.id)).toMatchObject({
+      meetingIds: [id],
+    });
     expect(
-      await (await gia.join(ana)).get("meeting", secret.id),
-    ).toBeUndefined();
+      await joined.get("participant", sample.participant({ id }, gia).id),
+    ).toBeDefined();
+    expect(await joined.get("meeting", secret.id)).toBeUndefined();
     expect(await ana.get("meeting", secret.id)).toMatchObject({
       creatorId: ana.personId,
     });
     expect(await ana.get("actionItem", item.id)).toBeUndefined();
+  });
+
+  test("a meeting that the company has invited them to stays one meeting", async () => {
+    const meeting = sample.meeting(ana);
+    const guest = sample.guest(ana, { email: gia.email });
+    await ana.write(meeting, guest, sample.participant(meeting, guest));
+    const { note } = await bringTwinOf(meeting);
+
+    expect(await ana.get("noteBlock", note.id)).toMatchObject({
+      meetingId: meeting.id,
+    });
   });
 });

@@ -1,21 +1,21 @@
+import { copyIntoCompany } from "@minutewell/domain/company/copyIntoCompany";
 import { mirrorTeam } from "@minutewell/domain/company/mirrorTeam";
 import {
-  copyIntoCompany,
-  readWholeCompany,
+  eraseWholeCompany,
+  type WholeCompany,
 } from "@minutewell/domain/company/wholeCompany";
+import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
-import { handleJob, type JobHandler } from "../../port/jobs";
 import type { User } from "../account/userRepository";
+import type { Company } from "../company/companyRepository";
+import { createNoteCipher, resealNote } from "../company/noteCipher";
 import type { CompanyRecords } from "../record/companyRecords";
-import {
-  dropCompany,
-  dropCompanyJob,
-  forgetMember,
-  LEFT_COMPANY_LIFETIME,
-} from "./dropCompany";
+import { createRecordCache } from "../record/recordCache";
+import { openCompanyState } from "../record/recordSources";
+import { forgetMember } from "./forgetMember";
 
 /** Keeps the synced records in step with who is in which company. */
 export type Roster = {
@@ -23,18 +23,24 @@ export type Roster = {
   publish(tx: Repositories, companyId: string): Promise<void>;
   /** Takes a company's only member, and their records, into another. */
   move(tx: Repositories, user: User, toCompanyId: string): Promise<void>;
-  jobs: JobHandler[];
 };
 
+async function requireCompany(tx: Repositories, id: string): Promise<Company> {
+  const company = await tx.companies.find(id);
+  if (!company) throw new ApiError("conflict");
+  return company;
+}
+
 export function createRoster(
-  { clock, database }: Pick<BackendPorts, "clock" | "database">,
+  { clock, ids, vault }: BackendPorts,
   records: CompanyRecords,
 ): Roster {
   const publish: Roster["publish"] = (tx, companyId) =>
     records.edit(tx, companyId, async (state) => {
-      const company = await tx.companies.find(companyId);
-      if (!company) throw new ApiError("conflict");
-      const { name, adminId, trialEndsAt } = company;
+      const { name, adminId, trialEndsAt } = await requireCompany(
+        tx,
+        companyId,
+      );
       const members = await tx.users.listOfCompany(companyId);
       await mirrorTeam(
         state,
@@ -43,31 +49,38 @@ export function createRoster(
       );
     });
 
+  // Not through `records.edit`, whose listeners would delete files that the copies still name.
+  async function takeRecords(
+    tx: Repositories,
+    companyId: string,
+  ): Promise<WholeCompany> {
+    await tx.clocks.advance(companyId, clock.now());
+    const state = openCompanyState(tx, companyId, createRecordCache());
+    const whole = await eraseWholeCompany(state);
+    await tx.records.save(companyId, state.records.edits());
+    return whole;
+  }
+
   return {
     publish,
-    async move(tx, { id: userId, companyId }, toCompanyId) {
-      const whole = await records.edit(tx, companyId, async (state) => {
-        // Turns away a push that was already on its way here.
-        await state.records.erase("company", companyId);
-        return readWholeCompany(state);
-      });
+    async move(tx, { id: userId, personId, companyId }, toCompanyId) {
+      const whole = await takeRecords(tx, companyId);
+      const from = createNoteCipher(vault, await requireCompany(tx, companyId));
+      const to = createNoteCipher(vault, await requireCompany(tx, toCompanyId));
+      const notes = whole.get("noteBlock") as NoteBlock[];
+      whole.set(
+        "noteBlock",
+        notes.map((note) => resealNote(note, from, to)),
+      );
+
       await forgetMember(tx, { companyId, userId });
       await tx.invitations.delete({ companyId });
       await tx.users.update(userId, { companyId: toCompanyId });
-      await records.edit(tx, toCompanyId, (state) =>
-        copyIntoCompany(whole, state.records),
-      );
+      await tx.companies.delete(companyId);
       await publish(tx, toCompanyId);
-      await tx.jobs.enqueue(
-        dropCompanyJob,
-        { companyId },
-        { runAt: clock.now() + LEFT_COMPANY_LIFETIME },
+      await records.edit(tx, toCompanyId, (state) =>
+        copyIntoCompany(state, { userId, personId }, whole, ids.next),
       );
     },
-    jobs: [
-      handleJob(dropCompanyJob, ({ companyId }) =>
-        database.transaction((tx) => dropCompany(tx, companyId)),
-      ),
-    ],
   };
 }

@@ -10,19 +10,6 @@ import { openReplica } from "@minutewell/sync/replica/replica";
 import { type Profiles, readProfiles } from "./profiles";
 import type { Workspace } from "./WorkspaceContext";
 
-/** Whether an account's records may stay for a new sign-in: renewed, or moved to another company. */
-export async function continuesWith(
-  { account, replica }: Workspace,
-  { user, company }: SavedSignIn,
-): Promise<boolean> {
-  if (account?.userId !== user.id) return false;
-  if (account.companyId === company.id) return true;
-  if (account.sync.status.getState().bringing) return true;
-  // Records belong to their company, so only its sole member takes them along.
-  const previous = await replica.reader.get("company", account.companyId);
-  return previous?.memberIds.every((id) => id === user.id) ?? false;
-}
-
 async function holdsMeetings(reader: RecordReader): Promise<boolean> {
   // The phone's untouched events are not the user's work.
   async function holdsAny(query: IndexQuery): Promise<boolean> {

@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { eraseDiscarded, leaveWorkspace, type Parting } from "./leaveWorkspace";
 import { createLocalProfile, openWorkspace } from "./openWorkspace";
-import { admitUser, continuesWith, hasLocalMeetings } from "./planSignIn";
+import { admitUser, hasLocalMeetings } from "./planSignIn";
 import { type Profiles, readProfiles, writeProfiles } from "./profiles";
 import type { SessionDialogs } from "./useSessionDialogs";
 import type { Workspace } from "./WorkspaceContext";
@@ -96,7 +96,7 @@ export function createSessionController(
 
   const signIn: SessionActions["signIn"] = async (next, { created } = {}) => {
     const previous = current.getState();
-    const continues = previous && (await continuesWith(previous, next));
+    const continues = previous?.account?.userId === next.user.id;
     const replaced = continues ? null : previous?.account;
     if (replaced && !(await dialogs.confirmSwitch(replaced))) return;
 

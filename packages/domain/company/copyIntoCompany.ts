@@ -1,0 +1,88 @@
+import { createActor, type Member } from "../access/actor";
+import { roomOf } from "../access/audience";
+import type { CompanyState } from "../access/companyState";
+import { mergeFields } from "../change/mergeFields";
+import { kpiValueId } from "../kpi/kpiSchema";
+import { participantId } from "../people/participantSchema";
+import type { EntityName } from "../record/entityDefinition";
+import {
+  type AnyRecord,
+  type RecordOf,
+  recordKey,
+} from "../record/entityRegistry";
+import { idsIn, referencesFrom } from "../record/references";
+import { seriesInviteeId } from "../series/seriesSchema";
+import type { WholeCompany } from "./wholeCompany";
+
+type Adjustment<Moved> = (record: Moved, mover: Member) => Partial<Moved>;
+
+const adjustments: { [E in EntityName]?: Adjustment<RecordOf<E>> } = {
+  // Former colleagues become the mover's guests, whom other members do not see.
+  person: ({ userId, creatorId }, { personId }) => ({
+    creatorId: creatorId ?? (userId ? null : personId),
+  }),
+  seriesInvitee: (one) => ({ id: seriesInviteeId(one.seriesId, one.personId) }),
+  participant: (one) => ({ id: participantId(one.meetingId, one.personId) }),
+  kpiValue: (one) => ({ id: kpiValueId(one.kpiId, one.meetingId) }),
+};
+
+/**
+ * Copies a lone user's records into the company that they have joined. An id
+ * may be taken, as a calendar event has the same one everywhere: the two become
+ * one if the user is invited to both, and otherwise theirs gets a new id.
+ */
+export async function copyIntoCompany(
+  state: CompanyState,
+  mover: Member,
+  whole: WholeCompany,
+  newId: () => string,
+): Promise<void> {
+  const { records } = state;
+  const actor = createActor(state, mover);
+  const newIds = new Map<string, string>();
+
+  function copyOf(entity: EntityName, record: AnyRecord): AnyRecord {
+    const copy = { ...record };
+    for (const { field, target } of referencesFrom(entity)) {
+      const ids = idsIn(record, field).map(
+        (id) => newIds.get(recordKey(target, id)) ?? id,
+      );
+      copy[field] = Array.isArray(record[field]) ? ids : (ids[0] ?? null);
+    }
+    const adjust = adjustments[entity] as Adjustment<AnyRecord> | undefined;
+    return { ...copy, ...adjust?.(copy, mover) };
+  }
+
+  async function isTheirs(
+    entity: EntityName,
+    held: AnyRecord,
+  ): Promise<boolean> {
+    const room = roomOf(entity, held);
+    return room
+      ? !held.deleted && actor.isIn(room)
+      : held.userId === mover.userId;
+  }
+
+  for (const [entity, found] of whole) {
+    // One query, instead of one for each record below.
+    await records.getMany(
+      entity,
+      found.map(({ id }) => id),
+    );
+    for (const record of found) {
+      const copy = copyOf(entity, record);
+      const held: AnyRecord | undefined = await records.get(entity, copy.id);
+      if (!held) {
+        await records.putAny(entity, copy);
+      } else if (!(await isTheirs(entity, held))) {
+        const id = newId();
+        newIds.set(recordKey(entity, copy.id), id);
+        await records.putAny(entity, { ...copy, id });
+      } else if (entity === "meeting") {
+        const { status, startedAt, endedAt } = copy;
+        const progress = { status, startedAt, endedAt };
+        await records.putAny(entity, mergeFields(entity, held, progress, 0));
+      }
+    }
+  }
+}
