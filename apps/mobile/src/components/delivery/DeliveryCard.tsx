@@ -62,7 +62,11 @@ export function DeliveryCard({ minutes }: { minutes: Minutes }): ReactNode {
     <ListCard className="mt-2" aria-live="polite">
       <ListRow
         title={t(`delivery.${stage}.title`, facts)}
-        caption={t(`delivery.${stage}.caption`, facts)}
+        caption={
+          missed.some(({ status }) => status === "refused")
+            ? t("delivery.checkAddress")
+            : t(`delivery.${stage}.caption`, facts)
+        }
         leading={<Icon {...marks[stage]} />}
         {...(recipients.length > 0 && {
           "aria-expanded": open,
