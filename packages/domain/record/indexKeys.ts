@@ -22,7 +22,7 @@ const indexesOfEntity = new Map(
 
 function sortable(value: unknown): string {
   return typeof value === "number"
-    ? Math.max(0, value).toString(36).padStart(10, "0")
+    ? String(Math.max(0, value)).padStart(16, "0")
     : String(value ?? "");
 }
 
@@ -55,7 +55,9 @@ function keysIn(name: IndexName, record: AnyRecord): string[] {
 
 export function indexKeysOf(entity: EntityName, record: AnyRecord): string[] {
   const names = indexesOfEntity.get(entity) ?? [];
-  return names.flatMap((name) => keysIn(name, record));
+  const keys: string[] = [];
+  for (const name of names) keys.push(...keysIn(name, record));
+  return keys;
 }
 
 export function prefixRange(prefix: string): KeyRange {

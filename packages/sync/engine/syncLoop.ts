@@ -34,6 +34,7 @@ export function startSyncLoop(
 ): SyncLoop {
   const { ledger, server, clock, ids } = parts;
   let streaming = false;
+  let heardSincePoll = false;
 
   function nextWork(exchange: Exchange): Promise<void> | null {
     const state = ledger.state.getState();
@@ -71,6 +72,7 @@ export function startSyncLoop(
     };
     await server
       .stream(signal, onOpen, async (event) => {
+        heardSincePoll = true;
         if (await takeEvent(ledger, event)) report({ syncedAt: clock.now() });
         else receiver.wake();
       })
@@ -99,7 +101,9 @@ export function startSyncLoop(
     const live = await ledger.store.source
       .list("meetingsWithStatus", { key: "live", limit: 1 })
       .catch(() => []);
-    if (!streaming || live.length > 0) receiver.wake();
+    // In a meeting a quiet stream may be a dead one. One that delivers is not.
+    if (!streaming || (live.length > 0 && !heardSincePoll)) receiver.wake();
+    heardSincePoll = false;
   }
 
   const polling = setInterval(poll, POLL_INTERVAL);

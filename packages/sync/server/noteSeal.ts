@@ -6,7 +6,6 @@ import type {
 import type { KeyedCipher } from "@minutewell/ports/cipher";
 import {
   formatSealedNote,
-  parseSealedNote,
   sealContext,
 } from "@minutewell/protocol/sync/sealedNote";
 import type {
@@ -25,19 +24,26 @@ export function createNoteSeal(
   options: { companyId: string; keyVersion: number; unreadableText: string },
 ): NoteSeal {
   const { companyId, keyVersion, unreadableText } = options;
+  const header = formatSealedNote({ keyVersion, base64: "" });
+  // The last push's notes come back twice: in its reply, and on the stream.
+  const lastSent = new Map<string, { text: string; sealed: string }>();
 
   async function sealText(text: string, noteId: string): Promise<string> {
     if (text === "") return "";
     const base64 = await cipher.seal(text, sealContext(companyId, noteId));
-    return formatSealedNote({ keyVersion, base64 });
+    const sealed = header + base64;
+    lastSent.set(noteId, { text, sealed });
+    return sealed;
   }
 
-  async function openText(text: string, noteId: string): Promise<string> {
-    if (text === "") return "";
-    const sealed = parseSealedNote(text);
-    if (sealed?.keyVersion !== keyVersion) return unreadableText;
+  async function openText(sealed: string, noteId: string): Promise<string> {
+    if (sealed === "") return "";
+    const sent = lastSent.get(noteId);
+    if (sent?.sealed === sealed) return sent.text;
+    if (!sealed.startsWith(header)) return unreadableText;
     try {
-      return await cipher.open(sealed.base64, sealContext(companyId, noteId));
+      const base64 = sealed.slice(header.length);
+      return await cipher.open(base64, sealContext(companyId, noteId));
     } catch {
       return unreadableText;
     }
@@ -70,13 +76,15 @@ export function createNoteSeal(
   }
 
   return {
-    seal: (changes) =>
-      Promise.all(
+    seal(changes) {
+      lastSent.clear();
+      return Promise.all(
         changes.map(async (change) => ({
           ...change,
           writes: await Promise.all(change.writes.map(sealWrite)),
         })),
-      ),
+      );
+    },
     async open(batch) {
       if (!batch.records.noteBlock) return batch;
       const noteBlock = await Promise.all(

@@ -40,6 +40,12 @@ export type SyncServer = {
   ): Promise<void>;
 };
 
+// A request leaves only once the thread is free, and opening a page holds it.
+function afterPause(page: PullReply): Promise<PullReply> {
+  if (!page.hasMore) return Promise.resolve(page);
+  return new Promise((resolve) => setTimeout(() => resolve(page)));
+}
+
 export function createSyncServer(
   { serverUrl, token }: { serverUrl: string; token: string },
   parts: {
@@ -76,7 +82,9 @@ export function createSyncServer(
         // The next page travels while this one is opened and stored.
         const [next, wanted]: [PullReply | null, boolean] = await Promise.all([
           page.hasMore ? fetchPage(page.cursor) : null,
-          notes.open(page).then((opened) => onPage(opened, from)),
+          afterPause(page)
+            .then(notes.open)
+            .then((opened) => onPage(opened, from)),
         ]);
         from = page.cursor;
         page = wanted ? next : null;
