@@ -3,6 +3,7 @@ import { preparedStatements } from "@minutewell/drizzle/preparedStatements";
 import { sessions } from "@minutewell/drizzle/schema/accountSchema";
 import { and, eq, gt, ne } from "drizzle-orm";
 
+import { createBatcher } from "../batcher";
 import type { Caller } from "./caller";
 
 export type Session = typeof sessions.$inferSelect;
@@ -23,17 +24,27 @@ export type SessionRepository = {
 };
 
 export function createSessionRepository(db: Queries): SessionRepository {
-  return {
-    async findByToken(tokenHash) {
-      const [session] = await preparedStatements(db)<FoundSession>(
-        `select id, expires_at::float8 as "expiresAt", (
+  // Every request asks, so those that come during one lookup share the next.
+  const lookUp = createBatcher<string, FoundSession | undefined>({
+    lanes: 2,
+    fullSize: 500,
+    async run(_, tokenHashes) {
+      const found = await preparedStatements(db)<
+        FoundSession & { hash: string }
+      >(
+        `select token_hash as hash, id, expires_at::float8 as "expiresAt", (
           select json_build_object('userId', id, 'companyId', company_id, 'personId', person_id)
           from users where users.id = sessions.user_id
-        ) as member from sessions where token_hash = $1`,
-        [tokenHash],
+        ) as member from sessions where token_hash = any($1::text[])`,
+        [tokenHashes],
       );
-      return session;
+      const byHash = new Map(found.map((session) => [session.hash, session]));
+      return tokenHashes.map((hash) => byHash.get(hash));
     },
+  });
+
+  return {
+    findByToken: (tokenHash) => lookUp("", tokenHash),
     async insert(session) {
       await db.insert(sessions).values(session);
     },

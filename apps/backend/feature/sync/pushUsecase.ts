@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { limits } from "@minutewell/domain/limits";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import { ApiError } from "@minutewell/protocol/apiError";
@@ -9,6 +11,7 @@ import { LRUCache } from "lru-cache";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
+import { createBatcher } from "../batcher";
 import type { ClockReading, Tick } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
 import { createRecordCache, type RecordCache } from "../record/recordCache";
@@ -24,11 +27,13 @@ import {
 } from "./applyPush";
 import { batchJson, type Parcel, parcelsByUser } from "./batchJson";
 import type { FeedRelay } from "./feedRelay";
-import { createGroupCommit } from "./groupCommit";
 import { replyParcel } from "./pushReply";
 import { readChanges, type SentChanges } from "./readChanges";
+import { createSharedTransactions } from "./sharedTransactions";
 
 const MOST_CACHED_RECORDS = 50_000;
+// A larger one would keep other companies waiting.
+const LARGEST_SHARED_ROUND = 50;
 
 /** Answers with a `PushReply` as JSON. */
 export type PushUsecase = (
@@ -39,6 +44,10 @@ export type PushUsecase = (
 type Round = PushRound & { tick: Tick; cache: RecordCache };
 type Answer = (Parcel & { results: ChangeResult[] }) | ApiError;
 type Played = Round & { parcels: Map<string, Parcel>; answers: Answer[] };
+
+function sizeOf({ changes }: Push): number {
+  return changes.reduce((sum, { writes }) => sum + writes.length, 1);
+}
 
 export function createPushUsecase(
   { clock, database }: BackendPorts,
@@ -99,9 +108,9 @@ export function createPushUsecase(
     for (const push of pushes)
       applied.push([push, await applyPush(round, push)]);
 
-    const [deliveries] = await Promise.all([
-      saveState(tx, state, stamp),
+    const [, deliveries] = await Promise.all([
       tx.receipts.insert(companyId, round.newReceipts),
+      saveState(tx, state, stamp),
     ]);
     await records.react({
       ...state,
@@ -120,13 +129,25 @@ export function createPushUsecase(
     return { ...round, parcels, answers };
   }
 
-  const submit = createGroupCommit<Push, string | ApiError>({
-    sizeOf: ({ changes }) =>
-      changes.reduce((sum, { writes }) => sum + writes.length, 1),
+  const share = createSharedTransactions<Played>(database);
+
+  function storeRound(companyId: string, pushes: Push[]): Promise<Played> {
+    const play = (tx: Repositories): Promise<Played> =>
+      playRound(tx, companyId, pushes);
+    const size = pushes.reduce((sum, push) => sum + sizeOf(push), 0);
+    return size > LARGEST_SHARED_ROUND
+      ? database.transaction(play)
+      : share(companyId, play);
+  }
+
+  const submit = createBatcher<Push, string | ApiError>({
+    sizeOf,
     fullSize: limits.changesPerPush,
-    async commit(companyId, pushes) {
-      const { state, cache, tick, parcels, answers } =
-        await database.transaction((tx) => playRound(tx, companyId, pushes));
+    async run(companyId, pushes) {
+      const { state, cache, tick, parcels, answers } = await storeRound(
+        companyId,
+        pushes,
+      );
       relay.publish(companyId, tick, parcels);
       cache.absorb(state.records.edits());
       caches.set(companyId, { ...tick, cache });
@@ -144,6 +165,8 @@ export function createPushUsecase(
     const changes = readChanges(sent);
     const reply = await submit(caller.companyId, { caller, changes });
     if (reply instanceof ApiError) throw reply;
+    // The streams go first: unlike their readers, the writer has these records already.
+    await setImmediate();
     return reply;
   };
 }

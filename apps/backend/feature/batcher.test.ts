@@ -1,13 +1,13 @@
 import { expect, test } from "vitest";
 
-import { createGroupCommit } from "./groupCommit";
+import { createBatcher } from "./batcher";
 
 function record() {
   const groups = [];
-  const submit = createGroupCommit({
+  const submit = createBatcher({
     sizeOf: (item) => item.length,
     fullSize: 3,
-    async commit(key, items) {
+    async run(key, items) {
       groups.push(`${key}:${items}`);
       if (items.includes("!")) throw new Error("faulty");
       return items.map((item) => item.toUpperCase());
@@ -16,7 +16,7 @@ function record() {
   return { groups, submit };
 }
 
-test("groups what arrives during a commit, by key and up to a size", async () => {
+test("groups what arrives during a run, by key and up to a size", async () => {
   const { groups, submit } = record();
   const results = await Promise.all([
     ...["a", "b", "cc", "d"].map((item) => submit("x", item)),
