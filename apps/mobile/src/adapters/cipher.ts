@@ -23,9 +23,10 @@ export function createCipher(): Cipher {
         },
         async open(combined, additionalData) {
           const sealed = AESSealedData.fromCombined(toByteArray(combined));
-          return decoder.decode(
-            await aesDecryptAsync(sealed, key, { additionalData }),
-          );
+          const bytes = await aesDecryptAsync(sealed, key, { additionalData });
+          // Android returns its whole buffer, which on older versions has room for the tag too.
+          const size = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
+          return decoder.decode(bytes.subarray(0, size));
         },
       };
     },
