@@ -28,3 +28,15 @@ it("shows an instant in the device's zone and clock style", () => {
     formatsIn("UTC", { locale: "en-US", uses24HourClock: true }).time(instant),
   ).toBe("23:05");
 });
+
+it.each([
+  ["en-US", true, /^00:30$/],
+  ["en-GB", false, /^12:30\sam$/],
+])(
+  "writes half past midnight in %s by the phone's clock",
+  (locale, uses24HourClock, written) => {
+    const formats = formatsIn("UTC", { locale, uses24HourClock });
+    expect(formats.timeOfDay("00:30")).toMatch(written);
+    expect(formats.twelveHours).toBe(!uses24HourClock);
+  },
+);

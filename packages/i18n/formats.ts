@@ -27,6 +27,16 @@ export type Formats = {
   dateWith(value: DateOrInstant, options: Intl.DateTimeFormatOptions): string;
 };
 
+function clockOptions(
+  uses24HourClock?: boolean | null,
+): Intl.DateTimeFormatOptions {
+  if (typeof uses24HourClock !== "boolean") return { timeStyle: "short" };
+  // Beside a `timeStyle`, Hermes ignores the cycle on iOS and writes 00:30 as 24:30 on Android.
+  return uses24HourClock
+    ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
+    : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
+}
+
 export function createFormats(settings: FormatSettings): Formats {
   const { locale, timeZone, uses24HourClock, today } = settings;
   const formats = new Map<string, Intl.DateTimeFormat>();
@@ -57,11 +67,7 @@ export function createFormats(settings: FormatSettings): Formats {
     return dateWith(value, thisYear ? options : { ...options, ...year });
   }
 
-  const clock: Intl.DateTimeFormatOptions = { timeStyle: "short" };
-  if (typeof uses24HourClock === "boolean") {
-    clock.hourCycle = uses24HourClock ? "h23" : "h12";
-  }
-
+  const clock = clockOptions(uses24HourClock);
   const timeOfDay = (time: string): string =>
     dateWith(`2000-01-01T${time}:00Z`, clock);
 
