@@ -6,10 +6,6 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import {
-  SafeAreaInsetsContext,
-  useSafeAreaInsets,
-} from "react-native-safe-area-context";
 
 import { ItemsPage } from "../components/items/ItemsPage";
 import { KpisPage } from "../components/kpis/KpisPage";
@@ -72,16 +68,11 @@ function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
 }
 
 function TabScene({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
-  // The bottom bar already clears the home bar.
-  const bottom = useIsWide() ? insets.bottom : 0;
   // In a browser, a tab that is merely covered would still take the keyboard's focus.
   const hidden = !useIsFocused() && Platform.OS === "web";
   return (
-    <SafeAreaInsetsContext value={{ ...insets, bottom }}>
-      <View style={{ flex: 1, display: hidden ? "none" : "flex" }}>
-        {children}
-      </View>
-    </SafeAreaInsetsContext>
+    <View style={{ flex: 1, display: hidden ? "none" : "flex" }}>
+      {children}
+    </View>
   );
 }

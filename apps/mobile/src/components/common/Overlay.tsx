@@ -1,7 +1,13 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, View } from "react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
+import { type ReactNode, useLayoutEffect } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FullWindowOverlay } from "react-native-screens";
 
 import { ThemeScope } from "../../theme/ThemeScope";
@@ -25,7 +31,13 @@ export function Overlay({
   toBottomEdge,
   children,
 }: Props): ReactNode {
-  const { top, bottom } = initialWindowMetrics?.insets ?? {};
+  const { top, bottom } = useSafeAreaInsets();
+
+  // KeyboardAvoidingView misses a keyboard that is already open, which would hide a menu.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   const content = (
     <ThemeScope>
       <View
@@ -48,6 +60,8 @@ export function Overlay({
         <OverlayError />
         <View
           pointerEvents="box-none"
+          // A view that only lays out is flattened away, and VoiceOver's escape with it.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           className={clsx("flex-1", className)}
         >

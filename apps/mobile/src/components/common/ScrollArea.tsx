@@ -1,4 +1,10 @@
-import { type ReactNode, type RefObject, useEffect, useRef } from "react";
+import {
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useRef,
+} from "react";
 import {
   Keyboard,
   ScrollView,
@@ -17,6 +23,7 @@ type Props = ScrollViewProps & { ref?: RefObject<ScrollView | null> };
 /** Scrolls, lets taps through an open keyboard, and keeps the focused field in view. */
 export function ScrollArea({
   ref,
+  onLayout,
   onScroll,
   onContentSizeChange,
   ...props
@@ -26,21 +33,24 @@ export function ScrollArea({
   const offset = useRef(0);
   const focusedPart = useRef<View>(null);
 
-  useEffect(() => {
-    const shown = Keyboard.addListener("keyboardDidShow", () => {
-      const field = TextInput.State.currentlyFocusedInput();
-      const area = scroller.current?.getNativeScrollRef();
-      if (!field || !area) return;
-      area.measure((_x, _y, _width, areaHeight) => {
-        // Never calls back for a field outside this area.
-        field.measureLayout(area, (_left, top, _fieldWidth, height) => {
-          const y = top + height + MARGIN - areaHeight;
-          if (y > offset.current) scroller.current?.scrollTo({ y });
-        });
+  const revealFocusedField = useCallback(() => {
+    if (!Keyboard.isVisible()) return;
+    const field = TextInput.State.currentlyFocusedInput();
+    const area = scroller.current?.getNativeScrollRef();
+    if (!field || !area) return;
+    area.measure((_x, _y, _width, areaHeight) => {
+      // Never calls back for a field outside this area.
+      field.measureLayout(area, (_left, top, _fieldWidth, height) => {
+        const y = top + height + MARGIN - areaHeight;
+        if (y > offset.current) scroller.current?.scrollTo({ y });
       });
     });
-    return () => shown.remove();
   }, [scroller]);
+
+  useEffect(() => {
+    const shown = Keyboard.addListener("keyboardDidShow", revealFocusedField);
+    return () => shown.remove();
+  }, [revealFocusedField]);
 
   function revealFocusedPart(): void {
     const area = scroller.current?.getNativeScrollRef();
@@ -62,7 +72,13 @@ export function ScrollArea({
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={50}
+        // Every frame: a dragged row follows these events while the area scrolls under it.
+        scrollEventThrottle={16}
+        // On Android the area shrinks only after the keyboard has shown.
+        onLayout={(event) => {
+          revealFocusedField();
+          onLayout?.(event);
+        }}
         onScroll={(event) => {
           offset.current = event.nativeEvent.contentOffset.y;
           onScroll?.(event);

@@ -92,6 +92,8 @@ export function TextField({
           )}
           blurOnSubmit={onSubmit ? false : undefined}
           multiline={multiline}
+          // Android would centre the first line in a tall field.
+          textAlignVertical={multiline ? "top" : undefined}
           submitBehavior={takesLists ? "submit" : undefined}
           {...(takesLists && Platform.OS === "web" && { rows: 1 })}
           onSubmitEditing={() => (takesLists || !multiline) && onSubmit?.()}

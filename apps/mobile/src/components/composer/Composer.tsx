@@ -23,6 +23,7 @@ type Props = {
   /** Where a new draft goes. */
   currentTopicId: string | null;
   autoFocus?: boolean;
+  /** Also called just before, because iOS announces the keyboard ahead of the focus. */
   onFocus?(): void;
   onAdded?(): void;
   ref?: Ref<ComposerHandle>;
@@ -45,6 +46,7 @@ export function Composer({
 
   function write(kind: Draft["kind"]): void {
     change({ kind });
+    field.onFocus?.();
     input.current?.focus();
   }
 
@@ -85,6 +87,7 @@ export function Composer({
           value={entry.text}
           onChangeText={composer.type}
           onSubmit={add}
+          onPressIn={field.onFocus}
           {...field}
         />
         <Button label={t("common:add")} disabled={readOnly} onPress={add} />
