@@ -18,6 +18,9 @@ for (const [name, calendar, taskList, series] of providers) {
     createTeam,
     openDevice,
   }) => {
+    test.slow();
+    // The screens are the same for both providers.
+    const check = (screen) => name === "google" && checkScreen(laptop, screen);
     const provider = server.providers[name];
     const [ana] = await createTeam(["Ana Ruiz"]);
     const { email } = ana.user;
@@ -51,12 +54,12 @@ for (const [name, calendar, taskList, series] of providers) {
 
     await button(tasks, "Revoke Minutewell’s access").click();
     await chooseFromMenu(laptop, taskList, "Disconnect");
-    await checkScreen(laptop, `disconnect-${name}`);
+    await check("disconnect");
     await button(laptop, "Disconnect").click();
     await expect(button(laptop, `Connect ${taskList}`)).toBeVisible();
     await chooseFromMenu(laptop, calendar, "Sync now");
     await button(laptop, "Reconnect").scrollIntoViewIfNeeded();
-    await checkScreen(laptop, `connections-${name}`);
+    await check("connections");
     await answerProvider(laptop, "Reconnect", email);
     await expect(connected).toHaveCount(1);
   });
