@@ -6,6 +6,12 @@ import {
   type AccountFeatures,
   addAccountFeatures,
 } from "./feature/accountFeatures";
+import { addAttachmentRoutes } from "./feature/attachment/attachmentRoute";
+import { createAttachmentUsecase } from "./feature/attachment/attachmentUsecase";
+import {
+  deleteMediaOfDeleted,
+  handleMediaRemoval,
+} from "./feature/attachment/removeMedia";
 import { addConnectionFeatures } from "./feature/connectionFeatures";
 import { addHealthRoute } from "./feature/health/healthRoute";
 import { handleDeliverMinutes } from "./feature/minutes/deliverMinutes";
@@ -62,6 +68,8 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
     streams,
   });
   addMinutesRoute(api, createMinutesUsecase(ports, records));
+  addAttachmentRoutes(api, createAttachmentUsecase(ports, records));
+  records.onEdits(deleteMediaOfDeleted);
   const reminders = addReminderFeatures(api, ports, {
     records,
     streams,
@@ -75,6 +83,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
     jobs: [
       ...accounts.jobs,
       ...reminders.jobs,
+      ...handleMediaRemoval(ports),
       ...connections.jobs,
       handleDeliverMinutes(ports, records, config.APP_URL),
     ],

@@ -33,6 +33,15 @@ const settingsSchema = z.object({
   TRUSTED_PROXIES: wholeNumberSchema.default(0),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.email(),
+  /** Where photos and files are kept, unless S3_URL is set. */
+  MEDIA_FOLDER: z.string().default(".data/media"),
+  S3_URL: z
+    .url({ abort: true })
+    .regex(
+      /^https?:\/\/[^/:]+:[^/]+@[^/]+\/[\w.-]+(\?region=[\w-]+)?$/,
+      "must look like https://KEY:SECRET@host/bucket?region=eu-west-1",
+    )
+    .optional(),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
   MICROSOFT_CLIENT_ID: z.string().optional(),

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 
 import { getRequestListener } from "@hono/node-server";
-import { SECOND } from "@minutewell/domain/time/duration";
+import { HOUR, SECOND } from "@minutewell/domain/time/duration";
 
 import { type Backend, createBackend } from "./backend";
 import type { Config } from "./config";
@@ -43,6 +43,8 @@ export async function startBackend(
 
   // Longer than proxies keep idle connections, or they would reuse one as it closes.
   server.keepAliveTimeout = 125 * SECOND;
+  // The default of five minutes would cut off a large upload on a slow connection.
+  server.requestTimeout = HOUR;
   server.on("request", getRequestListener(backend.app.fetch));
   if (!server.listening) {
     await once(server.listen(config.PORT, config.HOST), "listening");

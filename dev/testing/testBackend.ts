@@ -8,6 +8,7 @@ import { createApiClient } from "@minutewell/sync/api/apiClient";
 import { createMailRecorder } from "../memory/server/mailRecorder";
 import { createMemoryDatabase } from "../memory/server/memoryDatabase";
 import { runMemoryJobs } from "../memory/server/memoryJobs";
+import { createMemoryMedia } from "../memory/server/memoryMedia";
 import { createMemoryTables } from "../memory/server/memoryTables";
 import {
   createTeam,
@@ -27,6 +28,7 @@ function assemble(standIns: Partial<BackendPorts>, environment = {}) {
     ...createProductionPorts(config),
     clock,
     mailer,
+    media: createMemoryMedia(clock),
     ...standIns,
   };
   const backend = createBackend(ports, config);

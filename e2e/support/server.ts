@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
 import { createLogger } from "@minutewell/backend/infra/logger";
 import { startDevBackend } from "@minutewell/dev/server/devBackend";
 import { createTestDatabase } from "@minutewell/dev/testing/testDatabase";
@@ -6,6 +10,7 @@ import { createApiClient } from "@minutewell/sync/api/apiClient";
 /** The real backend on a throwaway database, serving the dev build of the app. */
 export async function startServer(environment = {}) {
   const database = await createTestDatabase();
+  const mediaFolder = await mkdtemp(join(tmpdir(), "minutewell-media-"));
   let offset = 0;
   const clock = {
     now: () => Date.now() + offset,
@@ -26,6 +31,7 @@ export async function startServer(environment = {}) {
     environment: {
       DATABASE_URL: database.url,
       DATABASE_POOL_SIZE: "5",
+      MEDIA_FOLDER: mediaFolder,
       WEB_ROOT: "dev/dist",
       ...environment,
     },
@@ -41,6 +47,7 @@ export async function startServer(environment = {}) {
     async stop() {
       await backend.stop();
       await database.drop();
+      await rm(mediaFolder, { recursive: true });
     },
   };
 }

@@ -5,6 +5,8 @@ import type { BackendPorts } from "../port/backendPorts";
 import { createMasterKeyVault } from "./crypto/masterKeyVault";
 import { randomSecrets } from "./crypto/randomSecrets";
 import { createLogger } from "./logger";
+import { createFolderStore } from "./media/folderStore";
+import { createS3Store } from "./media/s3Store";
 import { createOpenIdProviders } from "./openId/openIdProviders";
 import { createPostgresDatabase } from "./postgres/postgresDatabase";
 import { createProviderApis } from "./providerApi/providerApis";
@@ -23,6 +25,9 @@ export function createProductionPorts(config: Config): BackendPorts {
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     providerApis: createProviderApis(),
+    media: config.S3_URL
+      ? createS3Store(config.S3_URL)
+      : createFolderStore(config.MEDIA_FOLDER),
     secrets: randomSecrets,
     vault: createMasterKeyVault(config.MASTER_KEY, config.SECOND_MASTER_KEY),
   };

@@ -5,6 +5,7 @@ import type { Logger } from "pino";
 import type { Database } from "./database";
 import type { IdentityProviders } from "./identityProvider";
 import type { Mailer } from "./mailer";
+import type { MediaStore } from "./mediaStore";
 import type { ProviderApis } from "./providerApi";
 import type { Secrets } from "./secrets";
 import type { Vault } from "./vault";
@@ -18,6 +19,7 @@ export type BackendPorts = {
   logger: Logger;
   mailer: Mailer;
   providerApis: ProviderApis;
+  media: MediaStore;
   secrets: Secrets;
   vault: Vault;
 };

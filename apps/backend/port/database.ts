@@ -1,4 +1,5 @@
 import type { UserRepository } from "../feature/account/userRepository";
+import type { AttachmentRepository } from "../feature/attachment/attachmentRepository";
 import type { ChallengeRepository } from "../feature/challenge/challengeRepository";
 import type { CompanyRepository } from "../feature/company/companyRepository";
 import type { ConnectionRepository } from "../feature/connection/connectionRepository";
@@ -16,6 +17,7 @@ import type { JobQueue } from "./jobs";
 import type { Listen, Signals } from "./signals";
 
 export type Repositories = {
+  attachments: AttachmentRepository;
   challenges: ChallengeRepository;
   clocks: ClockRepository;
   companies: CompanyRepository;

@@ -11,6 +11,7 @@ import { createMemoryConnections } from "./memoryConnections";
 import { createMemoryFeed } from "./memoryFeed";
 import { createMemoryInvitations } from "./memoryInvitations";
 import { createMemoryJobs } from "./memoryJobs";
+import { createMemoryAttachments } from "./memoryMedia";
 import {
   createMemoryClocks,
   createMemoryReceipts,
@@ -29,6 +30,7 @@ export function createMemoryDatabase(tables: MemoryTables): Database {
 
   function createRepositories(store: MemoryStore): Repositories {
     return {
+      attachments: createMemoryAttachments(store),
       challenges: createMemoryChallenges(store),
       clocks: createMemoryClocks(store),
       companies: createMemoryCompanies(store),

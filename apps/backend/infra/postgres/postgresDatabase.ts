@@ -3,6 +3,7 @@ import { preparedStatements } from "@minutewell/drizzle/preparedStatements";
 import { sql } from "drizzle-orm";
 
 import { createUserRepository } from "../../feature/account/userRepository";
+import { createAttachmentRepository } from "../../feature/attachment/attachmentRepository";
 import { createChallengeRepository } from "../../feature/challenge/challengeRepository";
 import { createCompanyRepository } from "../../feature/company/companyRepository";
 import { createConnectionRepository } from "../../feature/connection/connectionRepository";
@@ -22,6 +23,7 @@ import { createJobQueue } from "./jobQueue";
 function createRepositories(db: Queries): Repositories {
   const run = preparedStatements(db);
   return {
+    attachments: createAttachmentRepository(run),
     challenges: createChallengeRepository(db),
     clocks: createClockRepository(run),
     companies: createCompanyRepository(db),
