@@ -6,7 +6,7 @@ import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import type { SyncEngine } from "../engine/syncEngine";
 import { createWorker } from "../engine/worker";
 import type { Replica } from "../replica/replica";
-import { type RecordingFile, readPath } from "./filePaths";
+import { attachmentPath, type RecordingFile, readPath } from "./filePaths";
 
 const ATTACHMENT = recordKey("attachment", "");
 
@@ -68,8 +68,12 @@ export function followRecords(
         tabs
           .exclusive(id, () => settleStray(path, signal))
           .catch(console.error);
-      } else if (record.kind !== "audio" && !record.remoteKey) {
-        if (ownIds.includes(record.creatorId)) waiting.set(id, record);
+      } else if (record.kind === "audio") {
+        // Its meeting may have got a new id on moving to another company.
+        const proper = attachmentPath(storeName, record);
+        if (path !== proper) await files.move(path, proper);
+      } else if (!record.remoteKey && ownIds.includes(record.creatorId)) {
+        waiting.set(id, record);
       }
     }
     if (waiting.size > 0) report.onWaiting();

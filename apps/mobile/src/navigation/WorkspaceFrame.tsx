@@ -2,6 +2,8 @@ import { type Route, useNavigation } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
+import { RecordingBar } from "../components/attachments/RecordingBar";
+import { PhotoRecovery } from "../components/attachments/useAttach";
 import { CalendarKeeper } from "../components/calendars/CalendarKeeper";
 import { TaskListRefresher } from "../components/connections/TaskListRefresher";
 import { MeetingsPane } from "../components/meetings/MeetingsPane";
@@ -40,8 +42,10 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
     <View className="flex-1">
       <SyncBars />
       <ReminderBar />
+      <RecordingBar />
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
+      <PhotoRecovery />
       <SeriesKeeper />
       {account && <TaskListRefresher />}
       <SearchKeeper />

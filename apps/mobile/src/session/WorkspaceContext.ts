@@ -3,6 +3,7 @@ import type { SavedSignIn } from "@minutewell/ports/credentialStore";
 import type { KeyValueStore } from "@minutewell/ports/keyValueStore";
 import type { ApiClient } from "@minutewell/sync/api/apiClient";
 import type { SyncEngine } from "@minutewell/sync/engine/syncEngine";
+import type { AttachmentFiles } from "@minutewell/sync/files/attachmentFiles";
 import type { Replica } from "@minutewell/sync/replica/replica";
 import { createContext } from "react";
 
@@ -23,12 +24,20 @@ export type Workspace = Profile & {
   /** Null for a local user. */
   account: Account | null;
   replica: Replica;
+  files: AttachmentFiles;
   queries: RecordQueries;
   /** The time that all of a team's devices agree on. */
   clock: Clock;
   /** Small values, such as drafts, that are deleted with the records. */
   keyValues: Pick<KeyValueStore, "getItem" | "setItem" | "removeItem">;
 };
+
+/** The changes, photos and files that the server lacks. */
+export function countUnsent({ account, files }: Workspace): number {
+  return account
+    ? account.sync.status.getState().unsent + files.countWaiting()
+    : 0;
+}
 
 export const WorkspaceContext = createContext<Workspace | null>(null);
 

@@ -1,5 +1,6 @@
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
+import { keepRecordings } from "@minutewell/sync/files/keptRecordings";
 import { eraseStore, releaseStore } from "@minutewell/sync/ledger/closedStores";
 
 import { clearReminders } from "../reminders/clearReminders";
@@ -23,7 +24,16 @@ const forgetSignIn: CleanUp = async ({ credentials }, { account }) => {
   await credentials.clear();
 };
 
-const cleanUps: CleanUp[] = [forgetSignIn, clearReminders];
+const setRecordingsAside: CleanUp = async (
+  { files },
+  { account, storeName },
+  parting,
+) => {
+  if (!account || parting !== "signOut") return;
+  await keepRecordings(files, { storeName, userId: account.userId });
+};
+
+const cleanUps: CleanUp[] = [setRecordingsAside, forgetSignIn, clearReminders];
 
 /** Gives up a closed workspace, and returns the profiles that remain. */
 export async function leaveWorkspace(
@@ -54,8 +64,9 @@ export async function eraseDiscarded(
   { discarded, ...profiles }: Profiles,
 ): Promise<void> {
   if (!discarded) return;
-  const { keyValues } = ports;
+  const { files, keyValues } = ports;
   await eraseStore(ports, discarded);
+  for (const path of await files.list(discarded)) await files.remove(path);
   const keys = await keyValues.getAllKeys();
   const own = keys.filter((key) => key.startsWith(`${discarded}/`));
   if (own.length > 0) await keyValues.multiRemove(own);

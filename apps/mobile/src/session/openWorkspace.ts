@@ -2,21 +2,24 @@ import { create } from "@minutewell/domain/change/change";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import { createApiClient } from "@minutewell/sync/api/apiClient";
 import { openSyncEngine } from "@minutewell/sync/engine/syncEngine";
+import { openAttachmentFiles } from "@minutewell/sync/files/attachmentFiles";
+import { returnRecordings } from "@minutewell/sync/files/keptRecordings";
 import { openReplica } from "@minutewell/sync/replica/replica";
 import type { QueryClient } from "@tanstack/react-query";
 
 import type { Profile, Profiles } from "./profiles";
 import { createRecordQueries } from "./recordQueries";
+import type { SessionDialogs } from "./useSessionDialogs";
 import type { Workspace } from "./WorkspaceContext";
 
 /** The signed-in account's workspace, else the local user's if it is in use. Waits for no network. */
 export async function openWorkspace(
   ports: DevicePorts,
   { account, local }: Profiles,
-  options: { queryClient: QueryClient; unreadableText: string },
+  options: { queryClient: QueryClient; dialogs: SessionDialogs },
 ): Promise<Workspace | null> {
   const { clock, credentials, ids, keyValues, network } = ports;
-  const { queryClient, unreadableText } = options;
+  const { queryClient, dialogs } = options;
 
   function assemble(
     { storeName, personId }: Profile,
@@ -26,6 +29,11 @@ export async function openWorkspace(
       ...parts,
       storeName,
       personId,
+      files: openAttachmentFiles(
+        ports,
+        { ...parts, storeName, personId },
+        dialogs,
+      ),
       queries: createRecordQueries(queryClient, parts.replica, ids.next()),
       keyValues: {
         getItem: (key) => keyValues.getItem(`${storeName}/${key}`),
@@ -38,10 +46,11 @@ export async function openWorkspace(
 
   const signIn = account && (await credentials.read());
   if (account && signIn?.user.id === account.userId) {
+    await returnRecordings(ports.files, account);
     const sync = await openSyncEngine(ports, {
       ...account,
       account: signIn,
-      unreadableText,
+      unreadableText: dialogs.unreadableText,
     });
     const api = createApiClient({ ...signIn, transport: network.transport });
     const companyId = signIn.company.id;

@@ -42,12 +42,12 @@ export function createSessionController(
     if (!workspace) return;
     current.setState(undefined, true);
     workspace.queries.close();
+    await workspace.files.close();
     await workspace.replica.close();
   }
 
   async function open(profiles: Profiles): Promise<void> {
-    const { unreadableText } = dialogs;
-    const options = { queryClient, unreadableText };
+    const options = { queryClient, dialogs };
     const workspace = await openWorkspace(ports, profiles, options);
     current.setState(workspace, true);
     workspace?.account?.sync.status.subscribe(({ problem }, previous) => {
@@ -97,7 +97,7 @@ export function createSessionController(
   const signIn: SessionActions["signIn"] = async (next, { created } = {}) => {
     const previous = current.getState();
     const continues = previous?.account?.userId === next.user.id;
-    const replaced = continues ? null : previous?.account;
+    const replaced = !continues && previous?.account && previous;
     if (replaced && !(await dialogs.confirmSwitch(replaced))) return;
 
     const agreed = created && previous?.account === null;

@@ -1,23 +1,26 @@
 import type { SavedSignIn } from "@minutewell/ports/credentialStore";
+import type { RecorderVoice } from "@minutewell/sync/files/meetingRecorder";
 import { useTranslation } from "react-i18next";
 
 import { useConfirm } from "../components/common/ConfirmProvider";
 import { showNotice } from "../components/common/toast";
-import type { Account } from "./WorkspaceContext";
+import { useShowFailure } from "../hooks/useShowFailure";
+import { countUnsent, type Workspace } from "./WorkspaceContext";
 
 /** What the session has to say to the user, or ask them. */
-export type SessionDialogs = {
+export type SessionDialogs = RecorderVoice & {
   localName: string;
   unreadableText: string;
   confirmUpload(signIn: SavedSignIn): Promise<boolean>;
   /** Asks only if the account that is being replaced has unsent changes. */
-  confirmSwitch(replaced: Account): Promise<boolean>;
+  confirmSwitch(replaced: Workspace): Promise<boolean>;
   tellMembershipEnded(): void;
 };
 
 export function useSessionDialogs(): SessionDialogs {
-  const { t } = useTranslation(["sync", "welcome"]);
+  const { t } = useTranslation(["sync", "attachments", "welcome"]);
   const confirm = useConfirm();
+  const showFailure = useShowFailure();
   return {
     localName: t("welcome:defaultName"),
     unreadableText: t("unreadable"),
@@ -28,16 +31,19 @@ export function useSessionDialogs(): SessionDialogs {
         confirmLabel: t("upload.confirm"),
         cancelLabel: t("upload.decline"),
       }),
-    async confirmSwitch({ signIn, sync }) {
-      const count = sync.status.getState().unsent;
+    async confirmSwitch(replaced) {
+      const count = countUnsent(replaced);
       if (count === 0) return true;
       return confirm({
         title: t("signOut.unsentTitle", { count }),
-        body: t("switch.body", { email: signIn.user.email }),
+        body: t("switch.body", { email: replaced.account?.signIn.user.email }),
         confirmLabel: t("switch.confirm"),
         destructive: true,
       });
     },
+    nameRecording: (number) => t("attachments:recording.name", { number }),
+    tellRecordingSaved: () => showNotice(t("attachments:recording.saved")),
+    tellRecordingFailed: showFailure,
     tellMembershipEnded: () => showNotice(t("membershipEnded")),
   };
 }

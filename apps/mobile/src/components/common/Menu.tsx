@@ -16,6 +16,7 @@ export type MenuItem = {
   label: string;
   icon: LucideIcon;
   destructive?: boolean;
+  disabled?: boolean;
   onPress(): unknown;
 };
 
@@ -30,7 +31,8 @@ export function Menu({
   title,
   items,
   onClose,
-}: Props & { onClose(): void }): ReactNode {
+  children,
+}: Props & { onClose(): void; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const place = useIsWide() ? "justify-center" : "justify-end";
   return (
@@ -62,18 +64,20 @@ export function Menu({
         >
           {items
             .filter((item) => item !== false)
-            .map(({ label, icon, destructive, onPress }) => (
+            .map(({ label, icon, destructive, disabled, onPress }) => (
               <ListRow
                 key={label}
                 title={label}
                 icon={icon}
                 tone={destructive ? "red" : undefined}
+                disabled={disabled}
                 onPress={() => {
                   onClose();
                   onPress();
                 }}
               />
             ))}
+          {children}
         </ScrollView>
       </Card>
     </Overlay>

@@ -1,6 +1,7 @@
 import { readInvitees } from "@minutewell/domain/people/invitees";
 
 import { readParked } from "../../repositories/liveRepository";
+import { filesPanel } from "../attachments/FilesSection";
 import { kpiPanel } from "../kpis/logging/KpiPanel";
 import { AgendaPanel } from "./AgendaPanel";
 import { ItemsPanel } from "./ItemsPanel";
@@ -39,4 +40,5 @@ export const panels: Panel[] = [
     column: "left",
     readCount: async (reader, { id }) => (await readParked(reader, id)).length,
   },
+  filesPanel,
 ];

@@ -6,6 +6,7 @@ import { useFormats } from "../../contexts/FormatsContext";
 import type { PageProps } from "../../navigation/routes";
 import type { MeetingDetail } from "../../repositories/meetingRepository";
 import { AgendaSection } from "../agenda/AgendaSection";
+import { FilesSection } from "../attachments/FilesSection";
 import { CalendarNotice } from "../calendars/CalendarNotice";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
@@ -80,6 +81,7 @@ function Detail({
       <AgendaSection meeting={meeting} topics={topics} scrollRef={scrollRef} />
       <OfferedTopicsSection meetingId={meeting.id} />
       <CarriedItemsSection meetingId={meeting.id} />
+      <FilesSection meeting={meeting} />
       <PreviousMinutesLink meetingId={meeting.id} />
     </Screen>
   );

@@ -5,7 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useSession } from "../../session/SessionProvider";
-import { useAccount } from "../../session/WorkspaceContext";
+import {
+  countUnsent,
+  useAccount,
+  useWorkspace,
+} from "../../session/WorkspaceContext";
 import { useConfirm } from "../common/ConfirmProvider";
 import { showNotice } from "../common/toast";
 import { OutboxContext } from "../delivery/OutboxProvider";
@@ -21,28 +25,29 @@ type LeaveActions = Record<
 export function useLeaveActions(): LeaveActions {
   const { t } = useTranslation(["sync", "settings"]);
   const { api, sync } = useAccount();
+  const workspace = useWorkspace();
   const session = useSession();
   const confirm = useConfirm();
   const showFailure = useShowFailure();
   const outbox = useRequiredContext(OutboxContext);
 
-  const countUnsent = (): number =>
-    sync.status.getState().unsent +
-    Object.keys(outbox.waiting.getState()).length;
+  const countQueued = (): number =>
+    countUnsent(workspace) + Object.keys(outbox.waiting.getState()).length;
 
   /** Sends what is queued, and returns how many changes the server still lacks. */
   async function sendQueued(): Promise<number> {
-    if (countUnsent() > 0) {
+    if (countQueued() > 0) {
       await new Promise((resolve) => {
         const timeout = setTimeout(resolve, LONGEST_WAIT);
         void sync
           .syncNow()
           .then((synced) => synced && outbox.flush())
+          .then(workspace.files.sendWaiting)
           .then(resolve)
           .finally(() => clearTimeout(timeout));
       });
     }
-    return countUnsent() + sync.status.getState().refused;
+    return countQueued() + sync.status.getState().refused;
   }
 
   async function confirmSignOut(): Promise<boolean> {
