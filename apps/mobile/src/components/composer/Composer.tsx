@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, type TextInput, View } from "react-native";
 
 import { useReadOnly } from "../../session/useSyncStatus";
+import { AttachButton } from "../attachments/AttachButton";
 import { Button } from "../common/Button";
 import { FieldError } from "../common/FieldError";
 import { Segments } from "../common/Segments";
@@ -77,6 +78,7 @@ export function Composer({
         onChange={write}
       />
       <View className="flex-row items-end gap-2.5 pt-2.5">
+        <AttachButton meeting={meeting} />
         <TextField
           ref={input}
           className="flex-1"

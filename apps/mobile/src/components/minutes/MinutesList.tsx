@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { FilesSection } from "../attachments/FilesSection";
 import { Badge } from "../common/Badge";
 import { CardSlice } from "../common/Card";
 import { Dialog } from "../common/Dialog";
@@ -29,7 +30,11 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
   const { t } = useTranslation("minutes");
   const { title, when, outcome, sections } = useWordedMinutes(minutes);
   const { account } = useWorkspace();
-  const rows = useMemo(() => minutesRows(sections), [sections]);
+  // The files themselves follow, in place of the list of their names.
+  const rows = useMemo(
+    () => minutesRows(sections.filter(({ kind }) => kind !== "attachments")),
+    [sections],
+  );
   const list = useRef<FlashListRef<MinutesRow>>(null);
   const foundId = useFoundId();
   const [correcting, setCorrecting] = useState(false);
@@ -72,6 +77,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
         getItemType={({ type }) => type}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
+        ListFooterComponent={<FilesSection meeting={minutes.meeting} />}
         ListHeaderComponent={
           <View className="gap-1">
             <Text variant="title" level={2}>
