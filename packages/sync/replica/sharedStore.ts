@@ -5,6 +5,7 @@ import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import type { RecordStore, StoreRow } from "@minutewell/ports/recordStore";
 
 import { blankEntryRows } from "../search/searchRows";
+import { closeWhenIdle } from "./closeWhenIdle";
 import { refreshIndexes } from "./refreshIndexes";
 import { createStoreSource, rowOf } from "./storeSource";
 import { subjectsOf } from "./subjects";
@@ -34,7 +35,7 @@ export async function openSharedStore(
   { recordStores, tabs }: Pick<DevicePorts, "recordStores" | "tabs">,
   name: string,
 ): Promise<SharedStore> {
-  const store = await recordStores.open(name);
+  const store = closeWhenIdle(await recordStores.open(name));
   await tabs.exclusive(name, () => refreshIndexes(store));
 
   const listeners = new Set<StoreListener>();
