@@ -30,9 +30,14 @@ export type ApiClient = {
 };
 
 /** The error in a refusal's body. Any other body came from a proxy or a captive portal. */
-export function errorFromReply(body: unknown): ApiError | RuleError {
-  const reply = errorReplySchema.safeParse(body).data;
-  if (!reply) return new ApiError("unreachable");
+export function errorFromReply(
+  body: unknown,
+  { status, headers }: Partial<AxiosResponse> = {},
+): ApiError | RuleError {
+  const reply = errorReplySchema.safeParse(body).data ?? {
+    code: status === 413 ? "bodyTooLarge" : "unreachable",
+    retryAfterSeconds: Number(headers?.["retry-after"]) || undefined,
+  };
   return isRuleCode(reply.code)
     ? new RuleError(reply.code)
     : new ApiError(reply.code, reply);
@@ -54,9 +59,9 @@ export function createApiClient({
 
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
     // An axios error carries the request's token, so it is not kept as the cause.
-    const response = await http.request(request).catch(() => null);
+    const response = await http.request(request).catch(() => undefined);
     if (response && response.status < 300) return response;
-    throw errorFromReply(response?.data);
+    throw errorFromReply(response?.data, response);
   }
 
   async function call(

@@ -245,3 +245,20 @@ test("a removed member's device learns that the membership has ended", async () 
 
   await eventually(() => ben.status.getState().problem).toBe("membershipEnded");
 });
+
+test("a proxy that takes only small requests does not block the queue", async () => {
+  const { ana, ben, write, notes } = await openScene();
+  const { network } = ana.ports;
+  network.setOnline(false);
+  for (const letter of "abcd") await write(ana, letter.repeat(3_000));
+  network.intercept(async (request, send) =>
+    (await request.clone().text()).length > 6_000
+      ? new Response("Request Entity Too Large", { status: 413 })
+      : send(),
+  );
+  network.setOnline(true);
+
+  expect(await ana.syncNow()).toBe(true);
+  await ben.syncNow();
+  expect(await notes(ben)).toHaveLength(4);
+});

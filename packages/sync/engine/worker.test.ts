@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
+import { createApiClient } from "../api/apiClient";
 import { createWorker } from "./worker";
 
 beforeEach(() => {
@@ -49,4 +50,30 @@ test("a restart gives up a hanging attempt without counting it as a failure", as
   expect(await outcome).toBe(true);
   expect(task).toHaveBeenCalledTimes(2);
   expect(onFailure).not.toHaveBeenCalled();
+});
+
+test.each([
+  ["the server", '{"code":"rateLimited","retryAfterSeconds":90}', {}],
+  ["a proxy", "Busy", { "Retry-After": "90" }],
+])("the wait is as long as %s asks", async (_, data, headers) => {
+  const adapter = vi.fn(async (config) => ({
+    status: 429,
+    data,
+    headers,
+    config,
+  }));
+  const api = createApiClient({
+    serverUrl: "http://localhost",
+    transport: { adapter },
+  });
+  const worker = createWorker(
+    () => api.send({ url: "/sync" }),
+    () => {},
+  );
+  worker.wake();
+  await vi.advanceTimersByTimeAsync(90_000);
+  expect(adapter).toHaveBeenCalledTimes(1);
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(adapter).toHaveBeenCalledTimes(2);
+  worker.stop();
 });

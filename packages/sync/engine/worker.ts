@@ -1,4 +1,5 @@
-import { SECOND } from "@minutewell/domain/time/duration";
+import { HOUR, SECOND } from "@minutewell/domain/time/duration";
+import { ApiError } from "@minutewell/protocol/apiError";
 
 const FIRST_DELAY = SECOND / 2;
 const LONGEST_DELAY = 30 * SECOND;
@@ -32,10 +33,12 @@ export function createWorker(
     wake();
   }
 
-  function backOff(): void {
+  function backOff(error: unknown): void {
+    const asked = (error instanceof ApiError && error.retryAfterSeconds) || 0;
     const delay = Math.min(FIRST_DELAY * 2 ** failures++, longestDelay);
     // Spread out, so that a server coming back is not met by every device at once.
-    backoff = setTimeout(endBackoff, delay * (1 - Math.random() / 2));
+    const spread = delay * (1 - Math.random() / 2);
+    backoff = setTimeout(endBackoff, Math.min(asked * SECOND, HOUR) + spread);
   }
 
   async function run(): Promise<void> {
@@ -50,7 +53,7 @@ export function createWorker(
       failures = 0;
     } catch (error) {
       if (!signal.aborted) {
-        if (waiting.length === 0) backOff();
+        if (waiting.length === 0) backOff(error);
         onFailure(error);
       }
     }
