@@ -7,6 +7,7 @@ import { checkScreen } from "./support/checkScreen";
 import {
   button,
   dialog,
+  field,
   startWithoutAccount,
   tab,
   text,
@@ -99,6 +100,7 @@ test("a local user's meeting goes into a new account, and on to a company that i
 });
 
 test("removing a member wipes their device, and deleting the account wipes one's own", async ({
+  inbox,
   meeting,
   openDevice,
   server,
@@ -118,6 +120,9 @@ test("removing a member wipes their device, and deleting the account wipes one's
   await checkScreen(ana, "settings-account");
   await button(ana, "Delete account").click();
   await checkScreen(ana, "delete-account");
+  await button(ana, "Send code").click();
+  await field(ana, "Code").fill(await inbox.nextCode(meeting.ana.user.email));
+  await checkScreen(ana, "delete-account-code");
   await button(ana, "Delete my account").click();
   await expect(text(ana, "Your account was deleted")).toBeVisible();
   expect(await storedOn(ana)).toEqual([]);

@@ -7,6 +7,10 @@ import {
 } from "@minutewell/domain/record/entityRegistry";
 import type { Credentials } from "@minutewell/protocol/account/credentials";
 import {
+  deleteAccountEndpoint,
+  requestDeletionEndpoint,
+} from "@minutewell/protocol/roster/rosterEndpoints";
+import {
   pullEndpoint,
   pushEndpoint,
   STREAM_PATH,
@@ -20,6 +24,7 @@ import type {
 import { v7 } from "uuid";
 
 import type { TeamMember } from "../server/createTeam";
+import { codeIn } from "./codeIn";
 import type { TestBackend } from "./testBackend";
 
 /** Has the form of a sealed note, which is all that the server can check. */
@@ -105,6 +110,12 @@ export function createSyncClient(
     return { first: await next(), next };
   }
 
+  async function deletionCode() {
+    const { challenge } = await api.call(requestDeletionEndpoint, {});
+    const mail = backend.mailer.sent.findLast(({ to }) => to === user.email);
+    return { challenge, code: (mail && codeIn(mail)) ?? "" };
+  }
+
   return {
     ...user,
     userId: user.id,
@@ -121,6 +132,9 @@ export function createSyncClient(
     get: async (entity: EntityName, id: string) =>
       (await pull()).get(recordKey(entity, id)),
     listen,
+    deletionCode,
+    deleteAccount: async () =>
+      api.call(deleteAccountEndpoint, { body: await deletionCode() }),
     /** Joins another's company as by invitation, and returns the client for there. */
     join: ({ companyId }: { companyId: string }) =>
       backend.ports.database.transaction(async (tx): Promise<unknown> => {

@@ -1,6 +1,10 @@
 import { idSchema } from "@minutewell/domain/record/fieldSchemas";
 import { z } from "zod";
 
+import {
+  confirmCodeEndpoint,
+  requestResetEndpoint,
+} from "../account/signInEndpoints";
 import { defineEndpoint } from "../endpoint";
 
 export const removeMemberEndpoint = defineEndpoint({
@@ -10,8 +14,16 @@ export const removeMemberEndpoint = defineEndpoint({
   params: z.object({ userId: idSchema }),
 });
 
+export const requestDeletionEndpoint = defineEndpoint({
+  method: "post",
+  path: "/account/deletion",
+  summary: "Mail a code for deleting the account",
+  reply: requestResetEndpoint.reply,
+});
+
 export const deleteAccountEndpoint = defineEndpoint({
-  method: "delete",
-  path: "/account",
+  method: "post",
+  path: "/account/deletion/confirm",
   summary: "Delete the account, and what nobody else can see",
+  body: confirmCodeEndpoint.body,
 });

@@ -7,7 +7,6 @@ import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { update } from "@minutewell/domain/change/change";
 import { limits } from "@minutewell/domain/limits";
 import { DAY } from "@minutewell/domain/time/duration";
-import { deleteAccountEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import { beforeAll, describe, expect, test } from "vitest";
 
 describe.each(testBackends)("attachments on $name", ({ open }) => {
@@ -120,7 +119,7 @@ describe.each(testBackends)("attachments on $name", ({ open }) => {
       ({ id }) => ana.write(update("attachment", id, { deleted: true })),
       ({ meetingId }) =>
         ana.write(update("meeting", meetingId, { deleted: true })),
-      () => ana.api.call(deleteAccountEndpoint, {}),
+      () => ana.deleteAccount(),
     ]) {
       const file = await store(ana);
       expect(await storedKeys()).toContain(file.remoteKey);

@@ -13,6 +13,7 @@ export type ProviderLink = Newcomer & {
 export type Intent =
   | { kind: "twoFactor" }
   | { kind: "reset" }
+  | { kind: "deletion" }
   | ({ kind: "signUp"; passwordHash: string } & Newcomer)
   | ({ kind: "link" } & ProviderLink);
 

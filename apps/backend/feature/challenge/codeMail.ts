@@ -22,6 +22,11 @@ export function deadEndMail(to: string, reason: DeadEnd): Mail {
   });
 }
 
+function warningFor({ kind }: Intent): string {
+  if (kind === "twoFactor") return mailText("code.notYourSignIn");
+  return mailText(kind === "deletion" ? "code.notYourDeletion" : "notYou");
+}
+
 export function codeMail(to: string, intent: Intent, code: string): Mail {
   const purpose = intent.kind === "link" ? intent.provider : intent.kind;
   return composeMail({
@@ -31,7 +36,7 @@ export function codeMail(to: string, intent: Intent, code: string): Mail {
     code,
     footnote: [
       mailText("code.validity", { minutes: CODE_MINUTES }),
-      mailText(purpose === "twoFactor" ? "code.notYourSignIn" : "notYou"),
+      warningFor(intent),
     ].join(" "),
   });
 }

@@ -3,7 +3,6 @@ import { testBackends } from "@minutewell/dev/testing/testBackend";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { DAY, HOUR } from "@minutewell/domain/time/duration";
 import { connectEndpoint } from "@minutewell/protocol/connection/connectionEndpoints";
-import { deleteAccountEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import { describe, expect, test } from "vitest";
 
 import { setUpConnections } from "./testing/connectionScene";
@@ -112,7 +111,7 @@ test.each(testBackends)(
     expect(await held("taskLink", cleo)).toMatchObject([{ connected: true }]);
     expect(await held("taskLink", ana)).toEqual([]);
 
-    await cleo.api.call(deleteAccountEndpoint, {});
+    await cleo.deleteAccount();
     await backend.runJobs();
     expect(await backend.ports.database.connections.listLiveIds()).toEqual([]);
   },

@@ -1,3 +1,4 @@
+import { otherCodeThan } from "@minutewell/dev/testing/codeIn";
 import {
   keyOf,
   sample,
@@ -17,7 +18,6 @@ import { readStored } from "../sync/testing/expectedSight";
 
 const remove = (by, member) =>
   by.api.call(removeMemberEndpoint, { params: member });
-const deleteAccount = (user) => user.api.call(deleteAccountEndpoint, {});
 
 describe.each(testBackends)("on $name", ({ open }) => {
   let backend;
@@ -36,7 +36,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
 
   test.each([
     ["removal", () => remove(ana, ben)],
-    ["deletion", () => deleteAccount(ben)],
+    ["deletion", () => ben.deleteAccount()],
   ])(
     "%s passes meetings, series and open items to the earliest remaining member",
     async (_, leave) => {
@@ -108,6 +108,19 @@ describe.each(testBackends)("on $name", ({ open }) => {
     ).toBeDefined();
   });
 
+  test("deleting an account takes the code mailed to its own address", async () => {
+    const { challenge, code } = await ben.deletionCode();
+    for (const body of [
+      { challenge, code: otherCodeThan(code) },
+      await cleo.deletionCode(),
+    ]) {
+      await expect(
+        ben.api.call(deleteAccountEndpoint, { body }),
+      ).rejects.toThrow("wrongCode");
+    }
+    expect(await backend.ports.database.users.find(ben.userId)).toBeDefined();
+  });
+
   test("a deleted account takes along what nobody else could see", async () => {
     const secrets = Object.values(sampleOfEverything(ben));
     const { meeting, series, agendaTopic, ...others } = sampleOfEverything(ben);
@@ -123,7 +136,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
       ...Object.values(others),
       handedOut,
     );
-    await deleteAccount(ben);
+    await ben.deleteAccount();
 
     const left = await stored();
     const erased = [...secrets, agendaTopic, ...Object.values(others)];
@@ -140,9 +153,9 @@ describe.each(testBackends)("on $name", ({ open }) => {
     await cleo.write(...Object.values(sampleOfEverything(cleo)));
     await ben.write(...Object.values(sampleOfEverything(ben)));
     backend.clock.advance(15 * DAY);
-    await deleteAccount(ana);
+    await ana.deleteAccount();
     await remove(ben, cleo);
-    await deleteAccount(ben);
+    await ben.deleteAccount();
 
     expect(await stored()).toEqual(new Map());
     expect(

@@ -1,6 +1,7 @@
 import {
   deleteAccountEndpoint,
   removeMemberEndpoint,
+  requestDeletionEndpoint,
 } from "@minutewell/protocol/roster/rosterEndpoints";
 
 import type { Api } from "../../http/api";
@@ -13,7 +14,10 @@ export function addDepartureRoutes(
   api.serve(removeMemberEndpoint, ({ caller, params }) =>
     departures.removeMember(caller, params.userId),
   );
-  api.serve(deleteAccountEndpoint, ({ caller }) =>
-    departures.deleteAccount(caller),
+  api.serve(requestDeletionEndpoint, ({ caller }) =>
+    departures.requestDeletion(caller),
+  );
+  api.serve(deleteAccountEndpoint, ({ caller, body }) =>
+    departures.deleteAccount(caller, body),
   );
 }

@@ -1,9 +1,15 @@
 import { erasePrivateRecords } from "@minutewell/domain/company/erasePrivateRecords";
 import { eraseWholeCompany } from "@minutewell/domain/company/wholeCompany";
+import type { CodeRequired } from "@minutewell/protocol/account/signInEndpoints";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
+import { requireUser } from "../account/requireUser";
+import {
+  type Answer,
+  createChallengeUsecase,
+} from "../challenge/challengeUsecase";
 import { requireAdmin } from "../company/requireAdmin";
 import type { CompanyRecords } from "../record/companyRecords";
 import type { FeedOwner } from "../record/feedRepository";
@@ -15,15 +21,19 @@ import type { Roster } from "./roster";
 export type DepartureUsecase = {
   /** What only they could see is kept, and is theirs again if they are invited back. */
   removeMember(caller: Caller, userId: string): Promise<void>;
+  requestDeletion(caller: Caller): Promise<CodeRequired>;
   /** The last member takes the company along. An admin's role passes on. */
-  deleteAccount(caller: Caller): Promise<void>;
+  deleteAccount(caller: Caller, answer: Answer): Promise<void>;
 };
 
 export function createDepartureUsecase(
-  { database }: BackendPorts,
+  ports: BackendPorts,
   records: CompanyRecords,
   roster: Roster,
 ): DepartureUsecase {
+  const { database } = ports;
+  const challenges = createChallengeUsecase(ports);
+
   async function depart(tx: Repositories, member: FeedOwner): Promise<void> {
     await endMembershipSessions(tx, member.userId);
     await tx.users.delete(member.userId);
@@ -41,8 +51,17 @@ export function createDepartureUsecase(
         await depart(tx, { companyId, userId });
       }),
 
-    deleteAccount: (caller) =>
-      database.transaction(async (tx) => {
+    async requestDeletion(caller) {
+      const { email } = await requireUser(database, caller);
+      return challenges.issue(email, { kind: "deletion" });
+    },
+
+    async deleteAccount(caller, answer) {
+      const { email } = await requireUser(database, caller);
+      const proof = await challenges.redeem(answer, ["deletion"]);
+      if (proof.email !== email) throw new ApiError("wrongCode");
+
+      await database.transaction(async (tx) => {
         const { companyId, userId } = caller;
         const company = await tx.companies.lock(companyId);
         const members = await tx.users.listOfCompany(companyId);
@@ -63,6 +82,7 @@ export function createDepartureUsecase(
           erasePrivateRecords(state, userId, await tx.feed.heldOnlyBy(caller)),
         );
         await depart(tx, caller);
-      }),
+      });
+    },
   };
 }

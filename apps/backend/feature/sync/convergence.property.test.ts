@@ -4,10 +4,7 @@ import { openTestEngine } from "@minutewell/dev/testing/testEngine";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { RuleError } from "@minutewell/domain/ruleError";
 import { HOUR, SECOND } from "@minutewell/domain/time/duration";
-import {
-  deleteAccountEndpoint,
-  removeMemberEndpoint,
-} from "@minutewell/protocol/roster/rosterEndpoints";
+import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 
@@ -81,7 +78,7 @@ async function changeTeam(world, event) {
   }
   await (event === "remove"
     ? ana.api.call(removeMemberEndpoint, { params: cleo })
-    : cleo.api.call(deleteAccountEndpoint, {}));
+    : cleo.deleteAccount());
   const [device] = devices.splice(3, 1);
   await device.close();
 }

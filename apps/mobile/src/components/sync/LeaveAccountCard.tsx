@@ -9,27 +9,32 @@ import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useTheme } from "../../theme/ThemeProvider";
 import { ListCard } from "../common/Card";
 import { ListRow, type ListRowProps } from "../common/ListRow";
+import { DeletionCodeDialog } from "./DeletionCodeDialog";
 import { useLeaveActions } from "./useLeaveActions";
 
 export function LeaveAccountCard(): ReactNode {
   const { t } = useTranslation(["sync", "settings"]);
-  const { signOut, deleteLocalData, deleteAccount } = useLeaveActions();
+  const { signOut, deleteLocalData, deleteAccount, deletion } =
+    useLeaveActions();
   return (
-    <ListCard>
-      <ActionRow icon={LogOut} title={t("signOut.action")} action={signOut} />
-      <ActionRow
-        icon={Trash}
-        tone="red"
-        title={t("settings:data.delete")}
-        action={deleteLocalData}
-      />
-      <ActionRow
-        icon={UserX}
-        tone="red"
-        title={t("deleteAccount.action")}
-        action={deleteAccount}
-      />
-    </ListCard>
+    <>
+      <ListCard>
+        <ActionRow icon={LogOut} title={t("signOut.action")} action={signOut} />
+        <ActionRow
+          icon={Trash}
+          tone="red"
+          title={t("settings:data.delete")}
+          action={deleteLocalData}
+        />
+        <ActionRow
+          icon={UserX}
+          tone="red"
+          title={t("deleteAccount.action")}
+          action={deleteAccount}
+        />
+      </ListCard>
+      {deletion && <DeletionCodeDialog {...deletion} />}
+    </>
   );
 }
 

@@ -1,5 +1,9 @@
 import { SECOND } from "@minutewell/domain/time/duration";
-import { deleteAccountEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import {
+  deleteAccountEndpoint,
+  requestDeletionEndpoint,
+} from "@minutewell/protocol/roster/rosterEndpoints";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRequiredContext } from "../../hooks/useRequiredContext";
@@ -16,10 +20,17 @@ import { OutboxContext } from "../delivery/OutboxProvider";
 
 const LONGEST_WAIT = 8 * SECOND;
 
+/** A deletion of the account that waits for the mailed code. */
+export type PendingDeletion = {
+  confirm(code: string): Promise<void>;
+  sendCode(): Promise<void>;
+  cancel(): void;
+};
+
 type LeaveActions = Record<
   "signOut" | "deleteLocalData" | "deleteAccount",
   () => Promise<void>
->;
+> & { deletion: PendingDeletion | null };
 
 /** The ways out of an account. Each says what is lost before anything is. */
 export function useLeaveActions(): LeaveActions {
@@ -30,6 +41,7 @@ export function useLeaveActions(): LeaveActions {
   const confirm = useConfirm();
   const showFailure = useShowFailure();
   const outbox = useRequiredContext(OutboxContext);
+  const [challenge, setChallenge] = useState("");
 
   const countQueued = (): number =>
     countUnsent(workspace) + Object.keys(outbox.waiting.getState()).length;
@@ -68,7 +80,21 @@ export function useLeaveActions(): LeaveActions {
     });
   }
 
+  const deletion: PendingDeletion = {
+    async confirm(code) {
+      await sendQueued();
+      await api.call(deleteAccountEndpoint, { body: { challenge, code } });
+      await session.deleteLocalData();
+      showNotice(t("deleteAccount.done"));
+    },
+    async sendCode() {
+      setChallenge((await api.call(requestDeletionEndpoint, {})).challenge);
+    },
+    cancel: () => setChallenge(""),
+  };
+
   return {
+    deletion: challenge ? deletion : null,
     async signOut() {
       if (await confirmSignOut()) await session.signOut().catch(showFailure);
     },
@@ -91,18 +117,10 @@ export function useLeaveActions(): LeaveActions {
       const confirmed = await confirm({
         title: t("deleteAccount.title"),
         body: t("deleteAccount.body"),
-        confirmLabel: t("deleteAccount.confirm"),
+        confirmLabel: t("deleteAccount.sendCode"),
         destructive: true,
       });
-      if (!confirmed) return;
-      try {
-        await sendQueued();
-        await api.call(deleteAccountEndpoint, {});
-        await session.deleteLocalData();
-        showNotice(t("deleteAccount.done"));
-      } catch (error) {
-        showFailure(error);
-      }
+      if (confirmed) await deletion.sendCode().catch(showFailure);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CodeField } from "../account/CodeField";
 import { PasswordField } from "../account/PasswordField";
 import { Button } from "../common/Button";
 import { FieldError } from "../common/FieldError";
@@ -75,15 +76,9 @@ function CodeFields({ flow: { step, form, submit } }: Props): ReactNode {
   const { t } = useTranslation(["welcome", "account"]);
   return (
     <>
-      <FormField
+      <CodeField
         control={form.control}
         name="code"
-        label={t("code.label")}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        selectTextOnFocus
-        inputClassName="font-semibold tracking-[4px]"
         onSubmit={step === "code" ? submit : () => form.setFocus("password")}
       />
       {step === "newPassword" && (
