@@ -48,32 +48,47 @@ async function openSession() {
 
 const ALL = { above: "", below: "\u007f" };
 
-test("signing out leaves no token, key, record or draft", async () => {
-  const { backend, ana, ports, session, current, sync, plan } =
-    await openSession();
-  await session.signIn(ana);
-  await sync();
-  await plan();
-  const { storeName, keyValues, replica } = current();
-  await keyValues.setItem("draft", "Vendor wants 12");
-  await session.signOut();
+test.each(["signOut", "deleteLocalData"])(
+  "%s leaves no token, key, record, queue, draft or reminder, and the server as it was",
+  async (action) => {
+    const { backend, ana, ports, session, current, sync, plan, meetings } =
+      await openSession();
+    await session.signIn(ana);
+    await sync();
+    await plan();
+    await sync();
+    ports.network.intercept(async (request, send) =>
+      request.url.includes("/sync") ? Response.error() : send(),
+    );
+    await plan();
+    const { notifier } = ports;
+    await notifier.show({ key: "today" });
+    await notifier.scheduler.schedule({ key: "tomorrow" }, Infinity);
+    const { storeName, keyValues, replica } = current();
+    await keyValues.setItem("draft", "Vendor wants 12");
+    await session[action]();
 
-  expect(current()).toBeNull();
-  await expect(planMeeting(replica)).rejects.toThrow("closed");
-  expect(await ports.credentials.read()).toBeNull();
-  expect(await ports.keyValues.getAllKeys()).toEqual([]);
-  expect(await (await ports.recordStores.open(storeName)).scan(ALL)).toEqual(
-    [],
-  );
-  await expect
-    .poll(() =>
-      backend
-        .client(ana.token)
-        .call(pullEndpoint, { query: {} })
-        .catch(({ code }) => code),
-    )
-    .toBe("signedOut");
-});
+    expect(current()).toBeNull();
+    expect([...notifier.shown, ...notifier.scheduled]).toEqual([]);
+    expect(await meetings(backend.records.reader(ana.company.id))).toHaveLength(
+      1,
+    );
+    await expect(planMeeting(replica)).rejects.toThrow("closed");
+    expect(await ports.credentials.read()).toBeNull();
+    expect(await ports.keyValues.getAllKeys()).toEqual([]);
+    expect(await (await ports.recordStores.open(storeName)).scan(ALL)).toEqual(
+      [],
+    );
+    await expect
+      .poll(() =>
+        backend
+          .client(ana.token)
+          .call(pullEndpoint, { query: {} })
+          .catch(({ code }) => code),
+      )
+      .toBe("signedOut");
+  },
+);
 
 test("local meetings that are kept separate are there again after signing out", async () => {
   const { ana, dialogs, session, current, sync, plan, meetings } =
