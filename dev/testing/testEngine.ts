@@ -12,8 +12,6 @@ import { createTestNetwork } from "./testNetwork";
 /** A test backend, or just the address of a running one. */
 type Server = { connection: { serverUrl: string }; fetch?: typeof fetch };
 
-export const UNREADABLE = "This note can't be decrypted.";
-
 /** A device's in-memory ports, with a network that reaches this server. */
 export function createSyncPorts(server: Server) {
   return {
@@ -48,7 +46,6 @@ export async function openTestEngine<Ports extends SyncPorts = TestSyncPorts>(
     storeName: "local",
     personId,
     account: { ...credentials, serverUrl: server.connection.serverUrl },
-    unreadableText: UNREADABLE,
   });
   return {
     ...engine,

@@ -1,7 +1,9 @@
 import type { Update } from "../change/change";
 import { mergeFields } from "../change/mergeFields";
 import type { FieldsOf } from "../record/entityRegistry";
+import { RuleError } from "../ruleError";
 import type { NoteBlock, NoteVersion } from "./noteBlockSchema";
+import { UNREADABLE_BODY } from "./unreadableBody";
 
 type NoteUpdate = Update<Partial<FieldsOf<"noteBlock">>>;
 
@@ -27,6 +29,9 @@ export function mergeNote(note: NoteBlock, update: NoteUpdate): NoteBlock {
     editorId: update.personId,
   };
   const crossed = update.from !== note.revision;
+  // Others may be able to read the text that this would replace.
+  if (!crossed && note.body === UNREADABLE_BODY)
+    throw new RuleError("notAllowed");
   if (crossed && !beats(update, note)) {
     return { ...merged, replaced: withText([...replaced, incoming]) };
   }

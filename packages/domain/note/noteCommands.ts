@@ -3,6 +3,7 @@ import type { Editor } from "../change/editor";
 import { RuleError } from "../ruleError";
 import { cleanText } from "../text/cleanText";
 import type { NoteBlock, NoteVersion } from "./noteBlockSchema";
+import { UNREADABLE_BODY } from "./unreadableBody";
 
 type NoteText = Pick<NoteBlock, "kind" | "body">;
 
@@ -52,7 +53,9 @@ export async function editNote(
 /** The writes that remove a note as the user saw it, losing versions included. */
 export function removalOf(seen: NoteBlock): Write[] {
   return [
-    ...seen.replaced.map((version) => dismissalOf(seen.id, version)),
+    ...seen.replaced
+      .filter(({ body }) => body !== UNREADABLE_BODY)
+      .map((version) => dismissalOf(seen.id, version)),
     writeText(seen, { kind: seen.kind, body: "" }),
   ];
 }

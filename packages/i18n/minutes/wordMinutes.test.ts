@@ -9,6 +9,7 @@ import {
   removeNote,
   setNoteParked,
 } from "@minutewell/domain/note/noteCommands";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import { readInvitees } from "@minutewell/domain/people/invitees";
 import { openTestSeries } from "@minutewell/domain/series/testing/testSeries";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
@@ -165,4 +166,21 @@ test("a series' minutes list the logged KPIs, and items that were carried in or 
     "Replies | 0% | Red",
   ]);
   expect((await outline(series, second)).at(-1)).toMatch(/carried in$/);
+});
+
+test("a note that failed to decrypt is marked as left out", async () => {
+  const { id, act, reader } = await startTestMeeting();
+  await act(addNote, {
+    meetingId: id,
+    topicId: null,
+    kind: "decision",
+    body: "Hire",
+  });
+  const list = async (index, query) =>
+    (await reader.list(index, query)).map((record) =>
+      record.body ? { ...record, body: UNREADABLE_BODY } : record,
+    );
+  expect(await outline({ reader: { ...reader, list } }, id)).toContain(
+    "[Left out: a note that could not be decrypted]",
+  );
 });

@@ -4,6 +4,7 @@ import type {
   MinutesTopic,
 } from "@minutewell/domain/minutes/readMinutes";
 import type { AuthoredNote } from "@minutewell/domain/note/readNotes";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type { TFunction } from "i18next";
 
 import { joinFacts } from "../document/wordedDocument";
@@ -39,7 +40,7 @@ export function wordMinutes(minutes: Minutes, wording: Wording): WordedMinutes {
 
   function decisionLine(note: AuthoredNote): MinutesLine {
     const context = topics.find(({ id }) => id === note.topicId)?.title;
-    return { ...noteLine(note), detail: context, context };
+    return { ...noteLine(note, wording), detail: context, context };
   }
 
   return {
@@ -54,14 +55,14 @@ export function wordMinutes(minutes: Minutes, wording: Wording): WordedMinutes {
       ...discussed.map((topic) => topicSection(topic, wording)),
       ...section(
         "notes",
-        minutes.otherNotes.map(noteLine),
+        minutes.otherNotes.map((note) => noteLine(note, wording)),
         t(discussed.length > 0 ? "otherNotes" : "sections.notes"),
       ),
       ...section("parking", [
         ...topics.flatMap(({ id, title, parked }) =>
           parked ? { key: id, text: title } : [],
         ),
-        ...minutes.parkedNotes.map(noteLine),
+        ...minutes.parkedNotes.map((note) => noteLine(note, wording)),
       ]),
       ...section(
         "attachments",
@@ -82,8 +83,9 @@ export function wordPeriod(
   return joinFacts(fullDate(from), `${time(from)} – ${time(to)}`);
 }
 
-function noteLine(note: AuthoredNote): MinutesLine {
-  return { key: note.id, text: note.body, note };
+function noteLine(note: AuthoredNote, { t }: Wording): MinutesLine {
+  const text = note.body === UNREADABLE_BODY ? t("unreadableNote") : note.body;
+  return { key: note.id, text, note };
 }
 
 function lengthOf(
@@ -121,7 +123,7 @@ function topicSection(topic: MinutesTopic, wording: Wording): MinutesSection {
     detail: topic.reached
       ? joinFacts(topic.parked && t("parked"), lengthOf(topic, wording))
       : t("notReached"),
-    lines: topic.notes.map(noteLine),
+    lines: topic.notes.map((note) => noteLine(note, wording)),
   };
 }
 

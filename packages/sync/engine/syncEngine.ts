@@ -43,8 +43,6 @@ type SyncOptions = {
   storeName: string;
   personId: string;
   account: Credentials & { serverUrl: string };
-  /** Stands in for the text of a note that fails to decrypt. */
-  unreadableText: string;
 };
 
 /** An account's replica, and what keeps it in step with the server. */
@@ -68,7 +66,7 @@ export type SyncEngine = {
 
 export async function openSyncEngine(
   ports: SyncPorts,
-  { storeName, personId, account, unreadableText }: SyncOptions,
+  { storeName, personId, account }: SyncOptions,
 ): Promise<SyncEngine> {
   const { cipher, foreground, ids, keyValues, network } = ports;
   const companyId = account.company.id;
@@ -77,7 +75,6 @@ export async function openSyncEngine(
     {
       companyId,
       keyVersion: account.companyKey.version,
-      unreadableText,
     },
   );
   const store = await openSharedStore(ports, storeName);

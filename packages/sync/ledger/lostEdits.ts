@@ -1,4 +1,5 @@
 import type { Write } from "@minutewell/domain/change/change";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import {
   type AnyRecord,
@@ -36,6 +37,7 @@ export function findLostEdit(
   const { merge } = definitionOf(entity);
   const timeOf = (field: string): number => ours.editTimes[field] ?? 0;
   const lost = sendableFields(entity, "update").filter((field) => {
+    if (ours[field] === UNREADABLE_BODY) return false;
     if (isEqual(ours[field], theirs[field])) return false;
     const rule = merge?.[field];
     return rule

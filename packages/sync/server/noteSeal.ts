@@ -1,4 +1,5 @@
 import type { Write } from "@minutewell/domain/change/change";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type {
   AnyFields,
   AnyRecord,
@@ -21,9 +22,9 @@ export type NoteSeal = {
 
 export function createNoteSeal(
   cipher: KeyedCipher,
-  options: { companyId: string; keyVersion: number; unreadableText: string },
+  options: { companyId: string; keyVersion: number },
 ): NoteSeal {
-  const { companyId, keyVersion, unreadableText } = options;
+  const { companyId, keyVersion } = options;
   const header = formatSealedNote({ keyVersion, base64: "" });
   // The last push's notes come back twice: in its reply, and on the stream.
   const lastSent = new Map<string, { text: string; sealed: string }>();
@@ -40,12 +41,12 @@ export function createNoteSeal(
     if (sealed === "") return "";
     const sent = lastSent.get(noteId);
     if (sent?.sealed === sealed) return sent.text;
-    if (!sealed.startsWith(header)) return unreadableText;
+    if (!sealed.startsWith(header)) return UNREADABLE_BODY;
     try {
       const base64 = sealed.slice(header.length);
       return await cipher.open(base64, sealContext(companyId, noteId));
     } catch {
-      return unreadableText;
+      return UNREADABLE_BODY;
     }
   }
 

@@ -1,3 +1,4 @@
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import { readOwnPersonIds } from "@minutewell/domain/people/identity";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { createRecordReader } from "@minutewell/domain/record/recordReader";
@@ -23,6 +24,7 @@ export function isSelf(record: AnyRecord, ownIds: OwnIds): boolean {
 
 /** Whether the server lacks it, and it is this user's to send: nobody writes in another's name. */
 export function isOwnMissingWork(record: AnyRecord, ownIds: OwnIds): boolean {
+  if (record.body === UNREADABLE_BODY) return false;
   const isForeign = ["authorId", "creatorId"].some(
     (field) => field in record && !ownIds.has(record[field]),
   );

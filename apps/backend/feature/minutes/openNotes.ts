@@ -1,11 +1,9 @@
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
-import { createI18n } from "@minutewell/i18n/i18n";
 
 import type { Vault } from "../../port/vault";
 import type { Company } from "../company/companyRepository";
 import { createNoteCipher } from "../company/noteCipher";
-
-const UNREADABLE = createI18n().getFixedT(null, "sync")("unreadable");
 
 /** A reader that lists notes as plain text. Nothing read through it may be stored or logged. */
 export function openNotes(
@@ -21,7 +19,7 @@ export function openNotes(
         "body" in record
           ? {
               ...record,
-              body: open(record.id, String(record.body)) ?? UNREADABLE,
+              body: open(record.id, String(record.body)) ?? UNREADABLE_BODY,
             }
           : record,
       ),

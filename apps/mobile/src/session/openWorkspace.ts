@@ -50,7 +50,6 @@ export async function openWorkspace(
     const sync = await openSyncEngine(ports, {
       ...account,
       account: signIn,
-      unreadableText: dialogs.unreadableText,
     });
     const api = createApiClient({ ...signIn, transport: network.transport });
     const companyId = signIn.company.id;

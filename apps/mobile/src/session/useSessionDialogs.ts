@@ -10,7 +10,6 @@ import { countUnsent, type Workspace } from "./WorkspaceContext";
 /** What the session has to say to the user, or ask them. */
 export type SessionDialogs = RecorderVoice & {
   localName: string;
-  unreadableText: string;
   confirmUpload(signIn: SavedSignIn): Promise<boolean>;
   /** Asks only if the account that is being replaced has unsent changes. */
   confirmSwitch(replaced: Workspace): Promise<boolean>;
@@ -23,7 +22,6 @@ export function useSessionDialogs(): SessionDialogs {
   const showFailure = useShowFailure();
   return {
     localName: t("welcome:defaultName"),
-    unreadableText: t("unreadable"),
     confirmUpload: ({ company }) =>
       confirm({
         title: t("upload.title"),

@@ -20,7 +20,6 @@ export async function expectHolding(
   const notes = createNoteSeal(await ports.cipher.withKey(companyKey.base64), {
     companyId: company.id,
     keyVersion: companyKey.version,
-    unreadableText: "",
   });
   async function open(note: AnyRecord) {
     const noteBlock = [JSON.parse(toWireJson("noteBlock", note))];

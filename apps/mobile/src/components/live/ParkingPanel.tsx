@@ -1,6 +1,7 @@
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
 import { setNoteParked } from "@minutewell/domain/note/noteCommands";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import { bringTopicBack } from "@minutewell/domain/timer/parkTopic";
 import CircleParking from "lucide-react-native/icons/circle-parking";
 import StickyNote from "lucide-react-native/icons/sticky-note";
@@ -48,20 +49,22 @@ export function ParkingPanel({ meeting }: PanelProps): ReactNode {
 }
 
 function ParkedRow({ parked }: { parked: AgendaTopic | NoteBlock }): ReactNode {
-  const { t } = useTranslation("live");
+  const { t } = useTranslation(["live", "sync"]);
   const run = useCommand();
   const isTopic = "title" in parked;
+  const text = isTopic ? parked.title : parked.body;
+  const title = text === UNREADABLE_BODY ? t("sync:unreadable") : text;
   return (
     <ListRow
       icon={isTopic ? CircleParking : StickyNote}
-      title={isTopic ? parked.title : parked.body}
+      title={title}
       trailing={
         <Button
           variant="link"
           className="max-w-[40%]"
           label={t("parking.bringBack")}
           aria-label={t("parking.bringBackNamed", {
-            title: isTopic ? parked.title : excerptOf(parked),
+            title: isTopic ? title : excerptOf({ body: title }),
           })}
           onPress={() =>
             run((editor) =>

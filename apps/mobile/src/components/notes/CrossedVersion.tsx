@@ -7,6 +7,7 @@ import {
   editNote,
   restoreVersion,
 } from "@minutewell/domain/note/noteCommands";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -20,7 +21,7 @@ type Props = { note: NoteBlock; version: NoteVersion };
 
 /** The text that lost when two people edited a note at once. */
 export function CrossedVersion({ note, version }: Props): ReactNode {
-  const { t } = useTranslation(["live", "sync"]);
+  const { t } = useTranslation("live");
   const { personId } = useWorkspace();
   const run = useCommand();
   const isOwn = version.editorId === personId;
@@ -32,6 +33,8 @@ export function CrossedVersion({ note, version }: Props): ReactNode {
     });
   }
 
+  // Those who can read it decide what becomes of it.
+  if (version.body === UNREADABLE_BODY) return null;
   return (
     <View className="mx-3.5 mb-3 gap-1 rounded-[12px] bg-sunken px-3 pt-2.5">
       <Text role={isOwn ? "alert" : undefined} variant="caption" tone="muted">
@@ -39,13 +42,11 @@ export function CrossedVersion({ note, version }: Props): ReactNode {
       </Text>
       <Text selectable>{version.body}</Text>
       <View className="flex-row flex-wrap gap-x-5">
-        {version.body !== t("sync:unreadable") && (
-          <Button
-            variant="link"
-            label={t("notes.crossed.restore")}
-            onPress={restore}
-          />
-        )}
+        <Button
+          variant="link"
+          label={t("notes.crossed.restore")}
+          onPress={restore}
+        />
         <Button
           variant="link"
           label={t("notes.crossed.dismiss")}

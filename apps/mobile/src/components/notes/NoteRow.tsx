@@ -1,4 +1,5 @@
 import type { AuthoredNote } from "@minutewell/domain/note/readNotes";
+import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Gavel from "lucide-react-native/icons/gavel";
 import Lock from "lucide-react-native/icons/lock";
@@ -34,10 +35,14 @@ export const NoteRow = memo(({ note, caption, unbadged }: Props): ReactNode => {
     .filter(Boolean)
     .join(" · ");
 
-  // Any edit would put this sentence in place of the text that others can read.
-  if (note.body === t("sync:unreadable")) {
+  if (note.body === UNREADABLE_BODY) {
     return (
-      <ListRow icon={Lock} tone="muted" title={note.body} caption={byline} />
+      <ListRow
+        icon={Lock}
+        tone="muted"
+        title={t("sync:unreadable")}
+        caption={byline}
+      />
     );
   }
   return (
