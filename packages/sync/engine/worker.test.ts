@@ -1,3 +1,4 @@
+import { createTestNetwork } from "@minutewell/dev/testing/testNetwork";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 
 import { createApiClient } from "../api/apiClient";
@@ -56,15 +57,12 @@ test.each([
   ["the server", '{"code":"rateLimited","retryAfterSeconds":90}', {}],
   ["a proxy", "Busy", { "Retry-After": "90" }],
 ])("the wait is as long as %s asks", async (_, data, headers) => {
-  const adapter = vi.fn(async (config) => ({
-    status: 429,
-    data,
-    headers,
-    config,
-  }));
+  const server = vi.fn(
+    async () => new Response(data, { status: 429, headers }),
+  );
   const api = createApiClient({
     serverUrl: "http://localhost",
-    transport: { adapter },
+    transport: createTestNetwork(server).transport,
   });
   const worker = createWorker(
     () => api.send({ url: "/sync" }),
@@ -72,8 +70,8 @@ test.each([
   );
   worker.wake();
   await vi.advanceTimersByTimeAsync(90_000);
-  expect(adapter).toHaveBeenCalledTimes(1);
+  expect(server).toHaveBeenCalledTimes(1);
   await vi.advanceTimersByTimeAsync(1_000);
-  expect(adapter).toHaveBeenCalledTimes(2);
+  expect(server).toHaveBeenCalledTimes(2);
   worker.stop();
 });
