@@ -79,6 +79,7 @@ export async function handOver(
       ...invitee,
       removed: true,
       appliesFrom: now,
+      editTimes: { ...invitee.editTimes, removed: now, appliesFrom: now },
     });
   }
   for (const participant of await naming("participant", "personId")) {

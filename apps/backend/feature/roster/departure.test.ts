@@ -76,12 +76,20 @@ describe.each(testBackends)("on $name", ({ open }) => {
     },
   );
 
-  test("an occurrence generated before the creator left goes to their heir", async () => {
+  test("an occurrence generated before the creator left goes to their heir, and does not expect them", async () => {
     const series = sample.series(ben);
-    await ben.write(series, sample.invitee(series, cleo));
+    await ben.write(
+      series,
+      sample.invitee(series, ben),
+      sample.invitee(series, cleo),
+    );
     const next = sample.meeting(ben, { seriesId: series.id });
     await remove(ana, ben);
-    await cleo.write(next);
+    const leaver = sample.participant(next, ben);
+    await cleo.write(next, leaver);
+    expect(await cleo.get("participant", leaver.id)).toMatchObject({
+      removed: true,
+    });
     expect(await cleo.get("meeting", next.id)).toMatchObject({
       creatorId: cleo.personId,
     });
