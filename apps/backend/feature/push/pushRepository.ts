@@ -49,7 +49,11 @@ export function createPushRepository(db: Queries): PushRepository {
         .from(sessions)
         .innerJoin(pushDevices, eq(pushDevices.sessionId, sessions.id))
         .where(
-          and(inArray(sessions.userId, userIds), gt(sessions.expiresAt, now)),
+          and(
+            // As one parameter: Drizzle takes longer to bind a thousand than the query takes.
+            sql`${sessions.userId} = any(${sql.param(userIds)}::uuid[])`,
+            gt(sessions.expiresAt, now),
+          ),
         ),
     async hold(messages) {
       const rows = await db.execute<{ user_id: string }>(sql`

@@ -34,9 +34,11 @@ export function handleDigestMails(
   return [
     handleJob(queueDigestMailsJob, ({ date, userIds }) =>
       database.transaction(async ({ jobs }) => {
-        for (const userId of userIds) {
-          await jobs.enqueue(digestMailJob, { date, userId });
-        }
+        await Promise.all(
+          userIds.map((userId) =>
+            jobs.enqueue(digestMailJob, { date, userId }),
+          ),
+        );
       }),
     ),
 

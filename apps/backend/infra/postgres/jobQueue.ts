@@ -1,20 +1,26 @@
-import type { Queries } from "@minutewell/drizzle/connection";
-import { sql } from "drizzle-orm";
+import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
 
 import type { JobQueue } from "../../port/jobs";
 
-export function createJobQueue(db: Queries): JobQueue {
+export function createJobQueue(run: RunStatement): JobQueue {
   return {
     async enqueue(type, payload, { runAt, key, queue } = {}) {
-      await db.execute(sql`select graphile_worker.add_job(
-        ${type.name},
-        payload := ${JSON.stringify(payload)}::json,
-        queue_name := ${queue ?? null},
-        run_at := to_timestamp(${runAt ?? null}::float8 / 1000),
-        max_attempts := ${type.maxAttempts ?? null},
-        priority := ${type.isBulk ? 1 : 0},
-        job_key := ${key ?? null}
-      )`);
+      await run(
+        `select from graphile_worker.add_job(
+          $1, payload := $2::text::json, queue_name := $3,
+          run_at := to_timestamp($4::float8 / 1000),
+          max_attempts := $5, priority := $6, job_key := $7
+        )`,
+        [
+          type.name,
+          JSON.stringify(payload),
+          queue ?? null,
+          runAt ?? null,
+          type.maxAttempts ?? null,
+          type.isBulk ? 1 : 0,
+          key ?? null,
+        ],
+      );
     },
   };
 }

@@ -30,7 +30,7 @@ function createRepositories(db: Queries): Repositories {
     connections: createConnectionRepository(db),
     feed: createFeedRepository(run),
     invitations: createInvitationRepository(db),
-    jobs: createJobQueue(db),
+    jobs: createJobQueue(run),
     providerSignIns: createProviderSignInRepository(db),
     push: createPushRepository(db),
     rateLimits: createRateLimitRepository(db),
