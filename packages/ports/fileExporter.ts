@@ -1,3 +1,8 @@
+/** Writes a file that may be larger than memory. */
+type WriteInParts = (
+  append: (bytes: Uint8Array<ArrayBuffer>) => void,
+) => Promise<void>;
+
 export type ExportedFile = {
   /** From `fileNameFor`. */
   name: string;
@@ -5,7 +10,7 @@ export type ExportedFile = {
   | {
       mimeType: string;
       /** Text is written as UTF-8. */
-      content: string | Uint8Array<ArrayBuffer>;
+      content: string | Uint8Array<ArrayBuffer> | WriteInParts;
     }
   | {
       /** Becomes a PDF, set by the system with its own fonts. */

@@ -20,6 +20,12 @@ export type Pickers = {
     uri: string,
     options: JpegOptions,
   ): Promise<Pick<PickedFile, "sizeBytes" | "uri">>;
+  /** Part of a picked file, which may be larger than memory. */
+  readPart(
+    uri: string,
+    start: number,
+    length: number,
+  ): Promise<Uint8Array<ArrayBuffer>>;
   /** Frees a temporary file, unless it was kept. */
   discard(uri: string): void;
 };

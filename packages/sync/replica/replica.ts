@@ -1,4 +1,6 @@
 import type { Command } from "@minutewell/domain/change/editor";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import {
   createRecordReader,
   type RecordReader,
@@ -12,6 +14,7 @@ import {
   type SharedStore,
   type StoreListener,
 } from "./sharedStore";
+import { walkEntity } from "./storeSource";
 import { noteSubjects } from "./subjects";
 
 /** One profile's records on this device. Screens read and edit nothing else. */
@@ -27,6 +30,11 @@ export type Replica = {
    */
   mirror<Result>(command: Command<Result>): Promise<Result>;
   search: SearchIndex;
+  /** Visits every record of these entities, a slice at a time, while edits wait. */
+  walk(
+    entities: readonly EntityName[],
+    visit: (entity: EntityName, records: AnyRecord[]) => Promise<void>,
+  ): Promise<void>;
   subscribe(listener: StoreListener): () => void;
   close(): Promise<void>;
 };
@@ -42,6 +50,12 @@ export function createReplica(
     edit: (command) => perform(planEdit, command),
     mirror: (command) => perform(planMirror, command),
     search: createSearchIndex(store),
+    walk: (entities, visit) =>
+      store.exclusive(async () => {
+        for (const entity of entities) {
+          await walkEntity(store.rows, entity, (slice) => visit(entity, slice));
+        }
+      }),
     subscribe: store.subscribe,
     close: store.close,
   };

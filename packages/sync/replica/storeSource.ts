@@ -50,7 +50,7 @@ export function readDeviceOnly(
 
 /** Visits every record of an entity, a slice at a time. */
 export async function walkEntity<E extends EntityName>(
-  store: RecordStore,
+  store: Pick<RecordStore, "scan">,
   entity: E,
   visit: (records: RecordOf<E>[]) => Promise<void>,
 ): Promise<void> {

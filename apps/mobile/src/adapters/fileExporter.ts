@@ -34,7 +34,11 @@ export function createFileExporter(): FileExporter {
       file.create();
       const { mimeType, content } =
         "html" in exported ? await printPdf(exported.html) : exported;
-      file.write(content);
+      if (typeof content === "function") {
+        await content((bytes) => file.write(bytes, { append: true }));
+      } else {
+        file.write(content);
+      }
       await shareAsync(file.uri, { mimeType, dialogTitle: exported.name });
     },
   };

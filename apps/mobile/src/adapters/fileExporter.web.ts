@@ -28,8 +28,14 @@ export function createFileExporter(): FileExporter {
     async offer(file) {
       if ("html" in file) return print(file.name, file.html);
       const { name, mimeType, content } = file;
+      const parts: BlobPart[] = [];
+      if (typeof content === "function") {
+        await content((bytes) => parts.push(new Blob([bytes])));
+      } else {
+        parts.push(content);
+      }
       const link = document.createElement("a");
-      link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+      link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
       link.download = name;
       link.click();
       // Safari reads the address only once the user has allowed the download.

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { createContext, type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
+import { RestoreProgress } from "../components/backup/RestoreProgress";
 import { Loaded } from "../components/common/Loaded";
 import { usePorts } from "../contexts/PortsContext";
 import { useRequiredContext } from "../hooks/useRequiredContext";
@@ -32,9 +33,8 @@ export function SessionProvider({
   const ports = usePorts();
   const queryClient = useQueryClient();
   const dialogs = useSessionDialogs();
-  const [{ workspace: current, launch, close, ...actions }] = useState(() =>
-    createSessionController(ports, queryClient, dialogs),
-  );
+  const [{ workspace: current, percentRestored, launch, close, ...actions }] =
+    useState(() => createSessionController(ports, queryClient, dialogs));
   const launched = useQuery({
     queryKey: ["launch"],
     queryFn: () => launch().then(() => true),
@@ -63,7 +63,9 @@ export function SessionProvider({
   return (
     <Loaded query={launched}>
       {() =>
-        open !== undefined && (
+        open === undefined ? (
+          <RestoreProgress percentDone={percentRestored} />
+        ) : (
           <SessionContext value={session}>
             <WorkspaceContext value={session.workspace}>
               {children}

@@ -1,5 +1,7 @@
 import type { SavedSignIn } from "@minutewell/ports/credentialStore";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
+import type { Backup } from "@minutewell/sync/backup/openBackup";
+import { restoreBackup } from "@minutewell/sync/backup/restoreBackup";
 import type { QueryClient } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -16,6 +18,8 @@ export type SessionActions = {
   startWithoutAccount(): Promise<void>;
   /** `created`: the account is new, so a local user's records go into it unasked. */
   signIn(signIn: SavedSignIn, options?: { created?: boolean }): Promise<void>;
+  /** Adds a backup to the local user's records, and opens those. */
+  restore(backup: Backup): Promise<void>;
   signOut(): Promise<void>;
   /** Signs out too. Nothing on the server is deleted. */
   deleteLocalData(): Promise<void>;
@@ -24,6 +28,8 @@ export type SessionActions = {
 type SessionController = SessionActions & {
   /** Null on Welcome, and undefined between two workspaces. */
   workspace: StoreApi<Workspace | null | undefined>;
+  /** Null unless a backup is being restored. */
+  percentRestored: StoreApi<number | null>;
   launch(): Promise<void>;
   close(): Promise<void>;
 };
@@ -36,6 +42,7 @@ export function createSessionController(
 ): SessionController {
   const { credentials, ids, keyValues, tabs } = ports;
   const current = createStore<Workspace | null | undefined>(() => undefined);
+  const percentRestored = createStore<number | null>(() => null);
 
   async function close(): Promise<void> {
     const workspace = current.getState();
@@ -119,8 +126,29 @@ export function createSessionController(
     });
   };
 
+  function openLocal(backup?: Backup): Promise<void> {
+    return rearrange(async (profiles) => {
+      const local =
+        profiles.local ?? (await createLocalProfile(ports, dialogs.localName));
+      const planned = { ...profiles, local: { ...local, inUse: true } };
+      if (backup) {
+        // First, so that a restore which is cut short leaves no store without an owner.
+        await writeProfiles(keyValues, planned);
+        await restoreBackup(ports, local, backup, (share) =>
+          percentRestored.setState(Math.floor(share * 100)),
+        );
+      }
+      return planned;
+    });
+  }
+
   return {
     workspace: current,
+    percentRestored,
+    restore(backup) {
+      percentRestored.setState(0);
+      return openLocal(backup).finally(() => percentRestored.setState(null));
+    },
     launch: () =>
       tabs.exclusive(NAME, async () => {
         const profiles = await readProfiles(keyValues);
@@ -132,12 +160,6 @@ export function createSessionController(
     signIn,
     signOut: () => leave("signOut"),
     deleteLocalData: () => leave("delete"),
-    startWithoutAccount: () =>
-      rearrange(async (profiles) => {
-        const local =
-          profiles.local ??
-          (await createLocalProfile(ports, dialogs.localName));
-        return { ...profiles, local: { ...local, inUse: true } };
-      }),
+    startWithoutAccount: () => openLocal(),
   };
 }

@@ -1,6 +1,6 @@
 import type { PickedFile, Pickers } from "@minutewell/ports/pickers";
 import { getDocumentAsync } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
@@ -59,6 +59,17 @@ export function createPickers(): Pickers {
       });
       for (const held of [fitted, upright, context]) held.release();
       return { uri, sizeBytes: new File(uri).size };
+    },
+    async readPart(uri, start, length) {
+      // Reading is synchronous, so the screen gets its turn first.
+      await new Promise((resolve) => setTimeout(resolve));
+      const handle = new File(uri).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
     },
     discard(uri) {
       const file = new File(uri);

@@ -51,6 +51,12 @@ export function createPickers(): Pickers {
       const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality });
       return { uri: URL.createObjectURL(jpeg), sizeBytes: jpeg.size };
     },
+    async readPart(uri, start, length) {
+      const headers = { Range: `bytes=${start}-${start + length - 1}` };
+      return new Uint8Array(
+        await (await fetch(uri, { headers })).arrayBuffer(),
+      );
+    },
     discard: (uri) => URL.revokeObjectURL(uri),
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { AccountSection } from "../account/AccountSection";
+import { BackupSection } from "../backup/BackupSection";
 import { CalendarsSection } from "../calendars/CalendarsSection";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
@@ -29,6 +30,7 @@ export function SettingsPage(): ReactNode {
       <RemindersSection />
       {account && <ConnectionsSection />}
       <ThemeSection />
+      <BackupSection />
       <DataSection />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { usePorts } from "../../contexts/PortsContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useSession } from "../../session/SessionProvider";
+import { RestoreLink } from "../backup/RestoreLink";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -110,6 +111,7 @@ function WayOut(): ReactNode {
       <Text variant="caption" tone="muted" className="text-center">
         {t("withoutAccountHint")}
       </Text>
+      <RestoreLink />
     </>
   );
 }

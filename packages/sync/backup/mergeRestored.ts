@@ -1,0 +1,55 @@
+import { mergeFields } from "@minutewell/domain/change/mergeFields";
+import { mergeNote } from "@minutewell/domain/note/mergeNote";
+import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+import {
+  type AnyRecord,
+  definitionOf,
+} from "@minutewell/domain/record/entityRegistry";
+
+/** As between two devices: where both changed a note, the losing text is kept with it. */
+function mergeText(here: NoteBlock, saved: NoteBlock): NoteBlock {
+  const { body, kind } = saved;
+  const isKnown = [here, ...here.replaced].some(
+    (text) => text.body === body && text.kind === kind,
+  );
+  const editedAt = saved.editTimes.body ?? 0;
+  if (isKnown || saved.removed || (editedAt === 0 && !here.removed))
+    return here;
+  return mergeNote(here, {
+    fields: { body, kind },
+    from: null,
+    changeId: saved.revision ?? saved.id,
+    editedAt,
+    personId: saved.editorId ?? saved.authorId,
+  });
+}
+
+/** A record that both the device and the backup have. The later edit of each field wins. */
+export function mergeRestored(
+  entity: EntityName,
+  here: AnyRecord,
+  saved: AnyRecord,
+): AnyRecord {
+  const { merge = {}, fields } = definitionOf(entity);
+  let merged = here;
+  for (const field of Object.keys(fields.shape)) {
+    const editedAt = saved.editTimes[field] ?? 0;
+    const isLater = editedAt > (here.editTimes[field] ?? 0);
+    if (field === "body" || field === "deleted") continue;
+    if (isLater || (field in merge && saved[field] !== here[field])) {
+      merged = mergeFields(entity, merged, { [field]: saved[field] }, editedAt);
+    }
+  }
+  if (entity === "noteBlock") {
+    return mergeText(merged as NoteBlock, saved as NoteBlock);
+  }
+  if (entity === "meeting" && merged.status !== here.status) {
+    const { timer, timerRevision } = saved;
+    merged = { ...merged, timer, timerRevision };
+  }
+  // Deletions are undone and never repeated. A date that left its series stays out.
+  const isUnheldDate = saved.slot && saved.status === "scheduled";
+  const returns = here.deleted && !saved.deleted && !isUnheldDate;
+  return returns ? { ...merged, deleted: false } : merged;
+}
