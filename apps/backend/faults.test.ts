@@ -1,3 +1,7 @@
+import { randomBytes } from "node:crypto";
+import { readdir } from "node:fs/promises";
+
+import { sample } from "@minutewell/dev/testing/sampleWrites";
 import { update } from "@minutewell/domain/change/change";
 import { participantId } from "@minutewell/domain/people/participantSchema";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
@@ -94,6 +98,40 @@ test("a server killed during a push loses nothing and doubles nothing", async ()
   const expectArrival = await duringPush(() => server.end("SIGKILL"));
   await server.start();
   await expectArrival();
+});
+
+test("a server killed during an upload serves no part of it, and takes it again", async () => {
+  const { ana, logins, mediaFolder, meetingId, server } = await openScene();
+  const bytes = randomBytes(1_000_000);
+  const file = sample.attachment({ id: meetingId }, ana, {
+    sizeBytes: bytes.length,
+  });
+  await ana.edit((editor) => editor.change([file]));
+  await ana.whenSent();
+  const call = ({ token }, path, body) =>
+    server.fetch(`${server.connection.serverUrl}/attachments${path}`, {
+      headers: { Authorization: `Bearer ${token}` },
+      ...(body && { method: "POST", body, duplex: "half" }),
+    });
+  const upload = (body) => call(logins[0], `?id=${file.id}`, body);
+  const download = () => call(logins[1], `/${file.id}`);
+
+  const half = new ReadableStream({
+    start: (stream) => stream.enqueue(bytes.subarray(0, bytes.length / 2)),
+  });
+  const cut = upload(half).catch(() => "cut");
+  await eventually(async () =>
+    expect(await readdir(`${mediaFolder}/attachments`)).toHaveLength(1),
+  );
+  await server.end("SIGKILL");
+  expect(await cut).toBe("cut");
+
+  await server.start();
+  expect((await download()).status).toBe(404);
+  const stored = await (await upload(bytes)).json();
+  expect(await (await upload(bytes)).json()).toEqual(stored);
+  const arrived = await (await download()).arrayBuffer();
+  expect(bytes.equals(new Uint8Array(arrived))).toBe(true);
 });
 
 test("a mailing that a killed server began is finished, with the same Message-IDs", async () => {
