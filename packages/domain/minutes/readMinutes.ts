@@ -97,7 +97,7 @@ export async function readMinutes(
   };
 }
 
-function recipientsOf(invitees: Invitee[]): Minutes["recipients"] {
+export function recipientsOf(invitees: Invitee[]): Minutes["recipients"] {
   const byAddress = new Map<string, string>();
   for (const { participant, person } of invitees) {
     if (participant.attended && person.email)

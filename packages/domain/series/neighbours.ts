@@ -46,16 +46,16 @@ export async function readPreviousEnded(
   );
 }
 
-/** The occurrence that is still to come after this one. */
+/** When the series next meets, seen from this occurrence: itself if it is still to come. */
 export async function readNextMeeting(
   reader: RecordReader,
-  { seriesId, startAt }: Meeting,
+  { seriesId, startAt, status }: Meeting,
   now: number,
 ): Promise<Meeting | null> {
   if (!seriesId) return null;
   const [next] = await reader.list("unendedMeetingsOfSeries", {
     key: seriesId,
-    from: Math.max(startAt, now) + 1,
+    from: Math.max(status === "scheduled" ? startAt : startAt + 1, now + 1),
     limit: 1,
   });
   return next ?? null;

@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { PanelName } from "../components/live/panel";
 
 export type TabRoutes = {
-  Meetings: undefined;
+  Meetings: { period?: "past" } | undefined;
   Items: Partial<ItemFilter> | undefined;
   Kpis: undefined;
   Settings: undefined;

@@ -6,6 +6,7 @@ import {
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import { readCarriedItems } from "@minutewell/domain/carryOver/readCarriedItems";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { isUndelivered } from "@minutewell/domain/minutes/undelivered";
 import { readInvitees } from "@minutewell/domain/people/invitees";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
@@ -19,7 +20,12 @@ export type MeetingDetail = {
   seriesView: SeriesView | null;
 };
 
-export type MeetingSummary = { topics: number; carried: number; plan: Plan };
+export type MeetingSummary = {
+  topics: number;
+  carried: number;
+  plan: Plan;
+  undelivered: boolean;
+};
 
 export async function readMeetingPeople(
   reader: RecordReader,
@@ -63,5 +69,6 @@ export async function readMeetingSummary(
     topics: topics.filter(({ parked }) => !parked).length,
     carried: carried.length,
     plan: planOf(meeting, topics),
+    undelivered: await isUndelivered(reader, meeting, now),
   };
 }

@@ -4,11 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useGoBack } from "../../navigation/useGoBack";
+import { usePageTitle } from "../../navigation/usePageTitle";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 type Props = {
-  title?: string /** Buttons at the far end. */;
+  title?: string;
+  /** Buttons at the far end. */
   children?: ReactNode;
 };
 
@@ -25,9 +27,14 @@ export function TitleHeader({ title, children }: Props): ReactNode {
 }
 
 /** The bar of a screen that was opened from another. */
-export function BackHeader({ title, children }: Props): ReactNode {
+export function BackHeader({
+  title,
+  pageTitle = title,
+  children,
+}: Props & { pageTitle?: string }): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  usePageTitle(pageTitle);
   return (
     <View className="-mx-2.5 flex-row items-center gap-1 py-2">
       <IconButton icon={ChevronLeft} label={t("back")} onPress={goBack} />

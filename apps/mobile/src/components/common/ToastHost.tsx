@@ -1,8 +1,9 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import { create } from "zustand";
 
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
 import { Text } from "./Text";
@@ -10,8 +11,20 @@ import { Touchable } from "./Touchable";
 import type { ToastAction } from "./toast";
 import { useAnnouncement } from "./useAnnouncement";
 
-// Clears the tab bar together with a screen's buttons, or the composer.
+// Clears the tab bar together with a screen's buttons.
 const ABOVE_CONTROLS = 140;
+const GAP = 24;
+
+const useClearance = create<number>(() => 0);
+
+/** Keeps toasts above a part of this height at the foot of the screen. */
+export function useToastClearance(height: number): void {
+  useEffect(() => {
+    if (height === 0) return;
+    useClearance.setState(height);
+    return () => useClearance.setState(0);
+  }, [height]);
+}
 
 type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 
@@ -19,10 +32,13 @@ function ToastCard({
   type,
   text1,
   isVisible,
+  position,
   props,
   hide,
 }: ToastParams): ReactNode {
   useAnnouncement(isVisible ? text1 : undefined);
+  const clearance = useClearance() - useSafeAreaInsets().bottom;
+  const lift = Math.max(0, clearance + GAP - ABOVE_CONTROLS);
   if (!isVisible) return null;
   const { action } = props;
   return (
@@ -32,6 +48,8 @@ function ToastCard({
         "w-[92%] max-w-[440px] flex-row items-center rounded-[14px]",
         type === "error" ? "bg-red" : "bg-ink",
       )}
+      // An offset is fixed once a toast shows, but a composer may grow under it.
+      style={{ marginBottom: position === "bottom" ? lift : 0 }}
     >
       <Text tone="background" numberOfLines={4} className="flex-1 px-4 py-3">
         {text1}

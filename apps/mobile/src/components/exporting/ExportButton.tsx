@@ -12,6 +12,7 @@ import Copy from "lucide-react-native/icons/copy";
 import FileCode from "lucide-react-native/icons/file-code";
 import FileText from "lucide-react-native/icons/file-text";
 import Share from "lucide-react-native/icons/share";
+import UserPen from "lucide-react-native/icons/user-pen";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -20,6 +21,7 @@ import { useExportFile } from "../../hooks/useExportFile";
 import { IconButton } from "../common/IconButton";
 import { Menu } from "../common/Menu";
 import { showError, showNotice } from "../common/toast";
+import { OwnNameDialog, useOwnName } from "../settings/OwnName";
 
 type Props = {
   label: string;
@@ -32,6 +34,7 @@ type Props = {
 export function ExportButton({ label, at, read }: Props): ReactNode {
   const { t } = useTranslation();
   const [document, setDocument] = useState<WordedDocument | null>(null);
+  const [naming, setNaming] = useState(false);
   return (
     <>
       <IconButton
@@ -46,9 +49,11 @@ export function ExportButton({ label, at, read }: Props): ReactNode {
           label={label}
           at={at}
           document={document}
+          onAddName={() => setNaming(true)}
           onClose={() => setDocument(null)}
         />
       )}
+      {naming && <OwnNameDialog onClose={() => setNaming(false)} />}
     </>
   );
 }
@@ -57,12 +62,15 @@ function ExportMenu({
   label,
   at,
   document,
+  onAddName,
   onClose,
 }: Omit<Props, "read"> & {
   document: WordedDocument;
+  onAddName(): void;
   onClose(): void;
 }): ReactNode {
-  const { t } = useTranslation("exporting");
+  const { t } = useTranslation(["exporting", "settings"]);
+  const { name, unnamed } = useOwnName();
   const { timeZone } = useFormats();
   const exportFile = useExportFile();
   const title = `${dateAt(at, timeZone)} ${document.label} - ${document.title}`;
@@ -96,6 +104,11 @@ function ExportMenu({
         { label: t("pdf"), icon: FileText, onPress: savePdf },
         { label: t("markdown"), icon: FileCode, onPress: saveMarkdown },
         { label: t("copy"), icon: Copy, onPress: copy },
+        unnamed && {
+          label: t("settings:profile.replace", { name }),
+          icon: UserPen,
+          onPress: onAddName,
+        },
       ]}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useIsWide } from "../../hooks/useIsWide";
 import { FieldError } from "../common/FieldError";
 import { Text } from "../common/Text";
 
@@ -17,6 +18,7 @@ export function ChipRow({
   wraps,
   children,
 }: ChipRowProps & { label: string; children: ReactNode }): ReactNode {
+  const wide = useIsWide();
   return (
     <View role="radiogroup" aria-label={label}>
       {wraps ? (
@@ -31,14 +33,21 @@ export function ChipRow({
           <Text aria-hidden variant="caption" tone="muted" className="min-w-10">
             {label}
           </Text>
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="always"
-            showsHorizontalScrollIndicator={false}
-            contentContainerClassName="gap-1.5"
-          >
-            {children}
-          </ScrollView>
+          {wide ? (
+            // A mouse cannot scroll sideways.
+            <View className="flex-1 flex-row flex-wrap gap-x-1.5">
+              {children}
+            </View>
+          ) : (
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="always"
+              showsHorizontalScrollIndicator={false}
+              contentContainerClassName="gap-1.5"
+            >
+              {children}
+            </ScrollView>
+          )}
         </View>
       )}
       <FieldError error={error} />

@@ -27,7 +27,7 @@ type Props = {
   item: ActionItem;
   /** Follows the owner's name. */
   caption?: string;
-  /** Outside its meeting, the row leads there, and a long press edits it. */
+  /** Outside its meeting, the row leads there, and a pencil edits it. */
   onOpen?(): void;
 };
 
@@ -75,7 +75,6 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
           aria-label={onOpen ? undefined : t("row.edit", { title })}
           className="min-h-11 shrink grow basis-28 justify-center py-2.5"
           onPress={onOpen ?? edit}
-          onLongPress={edit}
         >
           <Text
             tone={done ? "muted" : "ink"}
@@ -101,12 +100,13 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
           />
         </View>
       </View>
-      {onOpen && wide && (
+      {onOpen && (
         <IconButton
+          small
           icon={Pencil}
           tone="muted"
           label={t("row.edit", { title })}
-          className="-mr-2 ml-1"
+          className="-mr-3"
           onPress={edit}
         />
       )}

@@ -21,7 +21,8 @@ export const LinkedItemRow = memo(function LinkedItemRow({
   return (
     <ItemRow
       item={item}
-      caption={count > 0 ? `${meeting.title} · ${carried}` : meeting.title}
+      // Every open item of a series is carried once, as soon as its meeting ends.
+      caption={count > 1 ? `${meeting.title} · ${carried}` : meeting.title}
       onOpen={() =>
         navigation.navigate(meetingScreens[meeting.status], {
           meetingId: meeting.id,

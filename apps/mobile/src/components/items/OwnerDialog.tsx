@@ -15,6 +15,7 @@ import { Dialog } from "../common/Dialog";
 import { ListRow } from "../common/ListRow";
 import { Loaded } from "../common/Loaded";
 import { TextField } from "../common/TextField";
+import { useHiddenGuests } from "../people/useHiddenGuests";
 import { PersonChoices } from "./PersonChoices";
 
 type Props = {
@@ -41,7 +42,13 @@ export function OwnerDialog({
     readPossibleOwners(reader, meetingId, personId),
   );
 
+  const hidden = useHiddenGuests();
+  const matches = matchPeople(owners.data ?? [], text).filter(
+    (person) => !hidden.has(person),
+  );
+
   function pick(person: Person): void {
+    hidden.restore([person]);
     onClose();
     onPick(person);
   }
@@ -70,18 +77,14 @@ export function OwnerDialog({
           setError(undefined);
         }}
         onSubmit={() => {
-          const [match] = matchPeople(owners.data ?? [], text);
+          const [match] = matches;
           if (text.trim()) return match ? pick(match) : addTyped();
         }}
       />
       <View className="-mx-3.5">
         <Loaded query={owners}>
-          {(people) => (
-            <PersonChoices
-              people={matchPeople(people, text)}
-              current={current}
-              onPick={pick}
-            />
+          {() => (
+            <PersonChoices people={matches} current={current} onPick={pick} />
           )}
         </Loaded>
         {text.trim() !== "" && (

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { Icon } from "../common/Icon";
 import { TextField } from "../common/TextField";
+import { useHiddenGuests } from "../people/useHiddenGuests";
 import { useKnownPeople } from "../people/useKnownPeople";
 import { ChoiceRow, PersonChoices } from "./PersonChoices";
 import { useIsMe } from "./useIsMe";
@@ -22,11 +23,13 @@ export function PersonFilter({ filter, counts, refine }: ItemsView): ReactNode {
   const [text, setText] = useState("");
   const isMe = useIsMe();
   const known = useKnownPeople();
+  const hidden = useHiddenGuests();
 
   const countOf = (person: Person): number =>
     counts[filter.side]?.byPerson[identityOf(person)] ?? 0;
   const others = known
     .filter(({ id }) => !isMe(id))
+    .filter((person) => !hidden.has(person) || countOf(person) > 0)
     .sort((a, b) => countOf(b) - countOf(a));
 
   return (

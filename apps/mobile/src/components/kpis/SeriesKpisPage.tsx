@@ -35,7 +35,7 @@ export function SeriesKpisPage({
         <Screen
           fullWidth
           header={
-            <BackHeader>
+            <BackHeader pageTitle={series.title}>
               {active.length + archived.length > 0 && (
                 <IconButton
                   icon={Download}

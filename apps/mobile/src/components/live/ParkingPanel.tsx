@@ -11,13 +11,13 @@ import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
 import { useRecords } from "../../hooks/useRecords";
 import { readParked } from "../../repositories/liveRepository";
-import { Button } from "../common/Button";
 import { ListCard } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
 import { excerptOf } from "../notes/excerptOf";
 import { FoundMark } from "../search/FoundMark";
+import { BringBackButton } from "./BringBackButton";
 import { PanelHint } from "./PanelHint";
 import type { PanelProps } from "./panel";
 
@@ -49,23 +49,18 @@ export function ParkingPanel({ meeting }: PanelProps): ReactNode {
 }
 
 function ParkedRow({ parked }: { parked: AgendaTopic | NoteBlock }): ReactNode {
-  const { t } = useTranslation(["live", "sync"]);
+  const { t } = useTranslation("sync");
   const run = useCommand();
   const isTopic = "title" in parked;
   const text = isTopic ? parked.title : parked.body;
-  const title = text === UNREADABLE_BODY ? t("sync:unreadable") : text;
+  const title = text === UNREADABLE_BODY ? t("unreadable") : text;
   return (
     <ListRow
       icon={isTopic ? CircleParking : StickyNote}
       title={title}
       trailing={
-        <Button
-          variant="link"
-          className="max-w-[40%]"
-          label={t("parking.bringBack")}
-          aria-label={t("parking.bringBackNamed", {
-            title: isTopic ? title : excerptOf({ body: title }),
-          })}
+        <BringBackButton
+          title={isTopic ? title : excerptOf({ body: title })}
           onPress={() =>
             run((editor) =>
               isTopic

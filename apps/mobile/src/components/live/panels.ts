@@ -12,7 +12,6 @@ import type { Panel } from "./panel";
 /** What a live meeting shows beside its notes, in this order. */
 export const panels: Panel[] = [
   { name: "agenda", Content: AgendaPanel, column: "left" },
-  kpiPanel,
   {
     name: "items",
     Content: ItemsPanel,
@@ -34,6 +33,7 @@ export const panels: Panel[] = [
       return `${present.length}/${invitees.length}`;
     },
   },
+  kpiPanel,
   {
     name: "parking",
     Content: ParkingPanel,

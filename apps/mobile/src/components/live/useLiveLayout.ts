@@ -16,6 +16,16 @@ const THREE_COLUMNS = 1024;
 const ROOMY = 560;
 const ROOMY_WITH_CHIPS = 740;
 
+// In a column the items come last: the notes show them too, and their list keeps growing.
+const STACK_ORDER: PanelName[] = [
+  "agenda",
+  "kpis",
+  "people",
+  "parking",
+  "files",
+  "items",
+];
+
 type LiveLayout = {
   wide: boolean;
   compactTimer: boolean;
@@ -42,9 +52,9 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
   const [open, setOpen] = useState(params.panel ?? "notes");
 
   const shown = panels.filter(({ appliesTo }) => appliesTo?.(meeting) ?? true);
-  // In a column the items come last: the notes show them too, and their list keeps growing.
+
   const stacked = [...shown].sort(
-    (a, b) => Number(a.name === "items") - Number(b.name === "items"),
+    (a, b) => STACK_ORDER.indexOf(a.name) - STACK_ORDER.indexOf(b.name),
   );
   const left =
     width < THREE_COLUMNS

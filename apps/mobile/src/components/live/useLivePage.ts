@@ -6,6 +6,7 @@ import { useEffect, useState } from "react";
 import { usePorts } from "../../contexts/PortsContext";
 import { useRecords } from "../../hooks/useRecords";
 import type { PageProps } from "../../navigation/routes";
+import { usePageTitle } from "../../navigation/usePageTitle";
 import { readMeetingPosition } from "../../repositories/liveRepository";
 import { useLastOpened } from "../timer/useFollowedMeeting";
 
@@ -34,7 +35,7 @@ export function useLivePage({ route, navigation }: PageProps<"Live">): {
     });
   }, [navigation, meetingId, status, stays]);
 
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  usePageTitle(title);
 
   useEffect(() => {
     if (!focused || status !== "live") return;

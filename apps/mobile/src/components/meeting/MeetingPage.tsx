@@ -64,7 +64,7 @@ function Detail({
         isHome ? (
           <View className="-mx-2.5 flex-row justify-end py-2">{menu}</View>
         ) : (
-          <BackHeader>{menu}</BackHeader>
+          <BackHeader pageTitle={title}>{menu}</BackHeader>
         )
       }
       footer={<MainAction meeting={meeting} />}

@@ -13,6 +13,7 @@ import { readSeriesView } from "../../repositories/seriesRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { useConfirm } from "../common/ConfirmProvider";
 import { showNotice } from "../common/toast";
+import { blankDraft, useDraft } from "../composer/useDraft";
 import { useAskScope } from "../series/useAskScope";
 
 const WHAT_GOES = ["topics", "notes", "files", "values"] as const;
@@ -29,6 +30,7 @@ export function useDeleteMeeting({
   const askScope = useAskScope();
   const confirm = useConfirm();
   const run = useCommand();
+  const draft = useDraft(id);
 
   function describe(contents: MeetingContents): string {
     const lost = WHAT_GOES.filter((kind) => contents[kind] > 0).map(
@@ -68,6 +70,7 @@ export function useDeleteMeeting({
         : await confirm({ ...question, confirmLabel: t("delete.action") });
     const remove = scope === "following" ? deleteFollowing : deleteMeeting;
     if (scope && (await run((editor) => remove(editor, id)))) {
+      draft.setState(blankDraft);
       navigation.navigate("Tabs", undefined, { pop: true });
       showNotice(t("delete.done"));
     }

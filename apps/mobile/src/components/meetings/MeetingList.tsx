@@ -10,6 +10,7 @@ import { CalendarBanner } from "../calendars/CalendarBanner";
 import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
+import { UndeliveredBanner } from "../delivery/UndeliveredBanner";
 import { type ListEntry, listEntries } from "./listEntries";
 import { MeetingRow } from "./MeetingRow";
 import { NextMeetingCard } from "./NextMeetingCard";
@@ -61,7 +62,12 @@ export function MeetingList({ period }: { period: Period }): ReactNode {
               </View>
             )}
             ListHeaderComponent={
-              period === "upcoming" ? <CalendarBanner offers /> : null
+              period === "upcoming" ? (
+                <>
+                  <UndeliveredBanner />
+                  <CalendarBanner offers />
+                </>
+              ) : null
             }
             onEndReached={loadMore}
             onEndReachedThreshold={1}

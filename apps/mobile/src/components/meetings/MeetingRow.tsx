@@ -55,6 +55,11 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
             ? t("meetings:row.hadNoAgenda")
             : agenda}
         </Text>
+        {summary?.undelivered && (
+          <Text variant="caption" tone="red">
+            {t("meetings:row.undelivered")}
+          </Text>
+        )}
       </View>
       <MeetingStatus meeting={meeting} period={period} summary={summary} />
     </Touchable>

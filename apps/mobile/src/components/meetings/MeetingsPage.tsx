@@ -9,8 +9,10 @@ import { Text } from "../common/Text";
 import { MeetingScreen } from "../meeting/MeetingPage";
 import { MeetingsPane } from "./MeetingsPane";
 import { useMeetingList } from "./useMeetingList";
+import { type MeetingsPageProps, usePeriodInUrl } from "./usePeriod";
 
-export function MeetingsPage(): ReactNode {
+export function MeetingsPage(props: MeetingsPageProps): ReactNode {
+  usePeriodInUrl(props);
   return useIsWide() ? <NextMeeting /> : <MeetingsPane />;
 }
 

@@ -7,6 +7,7 @@ import { CalendarBanner } from "../calendars/CalendarBanner";
 import { CalendarPrompt } from "../calendars/CalendarPrompt";
 import { Loaded } from "../common/Loaded";
 import { ScrollArea } from "../common/ScrollArea";
+import { UndeliveredBanner } from "../delivery/UndeliveredBanner";
 import { NoRecords } from "../sync/NoRecords";
 import { useMeetingList } from "./useMeetingList";
 import type { Period } from "./usePeriod";
@@ -21,6 +22,7 @@ export function NoMeetings({ period }: { period: Period }): ReactNode {
         const state = isNewUser ? "first" : period;
         return (
           <ScrollArea contentContainerClassName="grow">
+            {period === "upcoming" && <UndeliveredBanner />}
             {period === "upcoming" && <CalendarBanner />}
             <NoRecords
               icon={period === "past" ? FileText : CalendarPlus}

@@ -1,18 +1,30 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useEffect, useLayoutEffect } from "react";
 import { create } from "zustand";
 
-import { useWorkspace } from "../../session/WorkspaceContext";
+import type { TabRoutes } from "../../navigation/routes";
 
 export const periods = ["upcoming", "past"] as const;
 
 export type Period = (typeof periods)[number];
 
-// Outside the list, which is built anew when a tablet turns or a screen fills the window.
-const usePeriods = create<Record<string, Period>>(() => ({}));
+export type MeetingsPageProps = BottomTabScreenProps<TabRoutes, "Meetings">;
+
+// In a wide window the list stands outside the tab, so the tab's route cannot hold this alone.
+const useChosen = create<Period>(() => "upcoming");
 
 export function usePeriod(): [Period, (period: Period) => void] {
-  const { personId } = useWorkspace();
-  return [
-    usePeriods((chosen) => chosen[personId] ?? "upcoming"),
-    (period) => usePeriods.setState({ [personId]: period }),
-  ];
+  return [useChosen(), useChosen.setState];
+}
+
+export function usePeriodInUrl({ route, navigation }: MeetingsPageProps): void {
+  const inUrl = route.params?.period === "past" ? "past" : "upcoming";
+  useLayoutEffect(() => useChosen.setState(inUrl), [inUrl]);
+  useEffect(
+    () =>
+      useChosen.subscribe((period) =>
+        navigation.replaceParams(period === "past" ? { period } : {}),
+      ),
+    [navigation],
+  );
 }

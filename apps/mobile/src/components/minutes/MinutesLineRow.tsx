@@ -1,3 +1,4 @@
+import { bringTopicBack, parkTopic } from "@minutewell/domain/timer/parkTopic";
 import type {
   MinutesLine,
   MinutesSection,
@@ -7,11 +8,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useCommand } from "../../hooks/useCommand";
 import { Badge } from "../common/Badge";
 import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
 import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
+import { BringBackButton } from "../live/BringBackButton";
 import { NoteRow } from "../notes/NoteRow";
 
 type Props = {
@@ -32,6 +35,7 @@ export function MinutesLineRow({
       <NoteRow note={note} caption={context} unbadged={kind === "decisions"} />
     );
   if (item) return <ItemRow item={item} caption={context} />;
+  if (kind === "parking") return <ParkedTopicRow id={line.key} title={text} />;
   if (status) {
     return (
       <View className="min-h-[52px] flex-row flex-wrap content-center items-center gap-x-3 px-3.5 py-2.5">
@@ -58,6 +62,31 @@ export function MinutesLineRow({
           />
         )
       }
+    />
+  );
+}
+
+function ParkedTopicRow({
+  id,
+  title,
+}: {
+  id: string;
+  title: string;
+}): ReactNode {
+  const { t } = useTranslation("live");
+  const run = useCommand();
+
+  function bringBack(): Promise<unknown> {
+    return run((editor) => bringTopicBack(editor, id), {
+      message: t("parking.broughtBack"),
+      undo: () => (editor) => parkTopic(editor, id),
+    });
+  }
+
+  return (
+    <ListRow
+      title={title}
+      trailing={<BringBackButton title={title} onPress={bringBack} />}
     />
   );
 }

@@ -22,6 +22,7 @@ import { PeoplePanel } from "../live/PeoplePanel";
 import { FoundMark } from "../search/FoundMark";
 import { scrollToFound, useFoundId } from "../search/found";
 import { NeighbourLinks } from "../series/NeighbourLinks";
+import { UnnamedBanner } from "../settings/OwnName";
 import { MinutesLineRow, TopicHeading } from "./MinutesLineRow";
 import { type MinutesRow, minutesRows } from "./minutesRows";
 import { useWordedMinutes } from "./useMinutes";
@@ -88,7 +89,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
             </Text>
             <Badge {...outcome} className="mt-1.5 self-start" />
             <NeighbourLinks meetingId={minutes.meeting.id} />
-            {account && <DeliveryCard minutes={minutes} />}
+            {account ? <DeliveryCard minutes={minutes} /> : <UnnamedBanner />}
           </View>
         }
       />

@@ -29,7 +29,7 @@ export function MinutesPage(props: PageProps<"Minutes">): ReactNode {
       key={meeting.id}
       scrolls={false}
       header={
-        <BackHeader title={t("title")}>
+        <BackHeader title={t("title")} pageTitle={meeting.title}>
           <IconButton
             icon={composing ? X : Plus}
             label={t(composing ? "closeComposer" : "add")}

@@ -17,7 +17,7 @@ export function useMinutesPage({ route, navigation }: PageProps<"Minutes">): {
 } {
   const { meetingId } = route.params;
   const query = useMinutes(meetingId);
-  const { status, title } = query.data?.meeting ?? {};
+  const status = query.data?.meeting.status;
   const hasDraft = useStore(useDraft(meetingId), ({ text }) => text !== "");
   const [composer, setComposer] = useState<"draft" | "asked" | "closed">();
   if (hasDraft && !composer) setComposer("draft");
@@ -27,8 +27,6 @@ export function useMinutesPage({ route, navigation }: PageProps<"Minutes">): {
     if (!status || status === "ended") return;
     navigation.replace(status === "live" ? "Live" : "Meeting", { meetingId });
   }, [navigation, meetingId, status]);
-
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return {
     query,

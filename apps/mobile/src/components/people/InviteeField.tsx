@@ -1,5 +1,7 @@
 import type { PersonChoice } from "@minutewell/domain/people/personCommands";
+import { clsx } from "clsx";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInputKeyPressEvent, View } from "react-native";
@@ -7,10 +9,12 @@ import { type TextInputKeyPressEvent, View } from "react-native";
 import { Badge } from "../common/Badge";
 import { ListCard } from "../common/Card";
 import { Icon } from "../common/Icon";
+import { IconButton } from "../common/IconButton";
 import { KeepInView } from "../common/KeepInView";
 import { ListRow } from "../common/ListRow";
 import { TextField } from "../common/TextField";
 import { nameOf, PersonRow } from "./PersonRow";
+import { useHiddenGuests } from "./useHiddenGuests";
 import type { InviteeEntry } from "./useInviteeEntry";
 
 const ARROW_STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
@@ -21,6 +25,7 @@ type Props = { entry: InviteeEntry; label?: string; autoFocus?: boolean };
 export function InviteeField({ entry, label, autoFocus }: Props): ReactNode {
   const { t } = useTranslation("people");
   const { suggestions, typed } = entry;
+  const hidden = useHiddenGuests();
   const [arrowedId, setArrowedId] = useState<string>();
   const only: PersonChoice | undefined =
     typed.length === 1 ? typed[0] : undefined;
@@ -62,12 +67,28 @@ export function InviteeField({ entry, label, autoFocus }: Props): ReactNode {
       {(suggestions.length > 0 || offersTyped) && (
         <ListCard role="group" aria-label={t("field.suggestions")}>
           {suggestions.map((person) => (
-            <View key={person.id} className={tint(person === marked)}>
-              <PersonRow
-                person={person}
-                trailing={person.userId ? <Badge label={t("member")} /> : null}
-                onPress={() => entry.pick(person)}
-              />
+            <View
+              key={person.id}
+              className={clsx("flex-row items-center", tint(person === marked))}
+            >
+              <View className="flex-1">
+                <PersonRow
+                  person={person}
+                  trailing={
+                    person.userId ? <Badge label={t("member")} /> : null
+                  }
+                  onPress={() => entry.pick(person)}
+                />
+              </View>
+              {!person.userId && !hidden.has(person) && (
+                <IconButton
+                  small
+                  icon={X}
+                  tone="muted"
+                  label={t("field.hide", { name: person.name })}
+                  onPress={() => hidden.hide(person)}
+                />
+              )}
             </View>
           ))}
           {offersTyped && (

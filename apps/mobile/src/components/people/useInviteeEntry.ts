@@ -7,6 +7,7 @@ import { type RefObject, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import { useHiddenGuests } from "./useHiddenGuests";
 import { useKnownPeople } from "./useKnownPeople";
 
 const MOST_SUGGESTIONS = 4;
@@ -31,6 +32,7 @@ export function useInviteeEntry(
 ): InviteeEntry {
   const { t } = useTranslation("people");
   const known = useKnownPeople();
+  const hidden = useHiddenGuests();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
@@ -43,8 +45,8 @@ export function useInviteeEntry(
   ): Promise<boolean> {
     setText(rest);
     const added = choices.length === 0 || (await onAdd(choices));
-    if (!added)
-      setText((since) => (since === rest ? from : `${from}\n${since}`));
+    if (added) hidden.restore(choices);
+    else setText((since) => (since === rest ? from : `${from}\n${since}`));
     return added;
   }
 
@@ -66,14 +68,17 @@ export function useInviteeEntry(
     return added && !unread;
   }
 
+  const typed: PersonChoice[] =
+    text === "" ? [] : recognise(parseAddressList(text).entries, known);
   const suggestions = text.trim() === "" ? [] : matchPeople(known, text);
   return {
     inputRef,
     text,
     error,
-    typed: text === "" ? [] : recognise(parseAddressList(text).entries, known),
+    typed,
     suggestions: suggestions
       .filter(({ id }) => !invitedIds.includes(id))
+      .filter((person) => !hidden.has(person) || typed.includes(person))
       .slice(0, MOST_SUGGESTIONS),
     change(next) {
       const isPastedList =

@@ -63,7 +63,7 @@ function KpiDetail({ kpi, series, editable }: KpiInSeries): ReactNode {
     <Screen
       scrolls={false}
       header={
-        <BackHeader>
+        <BackHeader pageTitle={kpi.name}>
           {mayEdit && (
             <IconButton
               icon={Pencil}
