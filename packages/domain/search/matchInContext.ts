@@ -6,7 +6,7 @@ export type TextPart = { text: string; matches: boolean };
 // A character with its marks, so that no cut falls inside a letter or an emoji.
 const LETTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\uff9e\uff9f]|[\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
-const LENGTH = 160;
+const LENGTH = 120;
 const LEAD = 40;
 const LONGEST_WORD = 20;
 

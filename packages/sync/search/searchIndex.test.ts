@@ -6,6 +6,7 @@ import { participantId } from "@minutewell/domain/people/participantSchema";
 import { prefixRange } from "@minutewell/domain/record/indexKeys";
 import { termsOf } from "@minutewell/domain/search/searchQuery";
 import { DAY } from "@minutewell/domain/time/duration";
+import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { openReplica } from "../replica/replica";
@@ -77,6 +78,20 @@ it("pages from the newest meeting, and reads no record for an absent word", asyn
   const subjects = new Set();
   await device.search.find({ terms: ["night"] }, 2, subjects);
   expect(subjects.size).toBe(1);
+});
+
+it("finds a note by any part of it, in any script", async () => {
+  const { device, meeting } = await openMeeting();
+  const anyText = fc.string({ unit: "grapheme", minLength: 1 });
+  await fc.assert(
+    fc.asyncProperty(anyText, async (part) => {
+      const note = sample.note(meeting, device, { body: `<(${part})>` });
+      await store(device, note);
+      const { body } = await device.reader.require("noteBlock", note.id);
+      expect(await find(device, part)).toContain(body);
+    }),
+    { numRuns: 50 },
+  );
 });
 
 it("wipes replaced and removed text in the write that removes it", async () => {

@@ -12,10 +12,13 @@ import { noteSubjects } from "../replica/subjects";
 import {
   BLANK_ENTRIES,
   ENTRY_PREFIX,
-  entryMatches,
-  entryRow,
+  entryRows,
   type SearchEntry,
+  type SearchTexts,
+  textsKey,
+  textsMatch,
 } from "./searchRows";
+import { mayHold } from "./signature";
 
 // Few enough that an edit never waits long for the store.
 const FILLED_AT_ONCE = 10;
@@ -41,6 +44,7 @@ export function createSearchIndex(store: SharedStore): SearchIndex {
   /** Newest first. Nothing is read or held until the first search. */
   let entries: SearchEntry[] | undefined;
   let changedKeys: Set<string> | undefined;
+  const textsOf = new WeakMap<SearchEntry, SearchTexts | undefined>();
 
   store.subscribe((subjects) => {
     if (!changedKeys) return;
@@ -62,8 +66,10 @@ export function createSearchIndex(store: SharedStore): SearchIndex {
       );
       const empty = meetings.filter(({ passages }) => passages.length === 0);
       await store.commit({
-        puts: meetings.filter((each) => !empty.includes(each)).map(entryRow),
-        deletes: empty.map(({ meetingId }) => ENTRY_PREFIX + meetingId),
+        puts: meetings
+          .filter((each) => !empty.includes(each))
+          .flatMap(entryRows),
+        deletes: empty.flatMap(entryRows).map(({ key }) => key),
       });
       return blank.length === FILLED_AT_ONCE;
     });
@@ -92,16 +98,38 @@ export function createSearchIndex(store: SharedStore): SearchIndex {
     return loading;
   }
 
+  async function findIds(
+    query: SearchQuery,
+    wanted: number,
+  ): Promise<string[]> {
+    const mayMatch = mayHold(query.terms);
+    const left = (await prepare()).filter(({ signature }) =>
+      mayMatch(signature),
+    );
+    const ids: string[] = [];
+    for (let size = wanted; left.length > 0 && ids.length < wanted; size *= 2) {
+      const batch = left.splice(0, size);
+      const unread = batch.filter((entry) => !textsOf.has(entry));
+      const read = await store.rows.get(
+        unread.map(({ meetingId }) => textsKey(meetingId)),
+      );
+      for (const [place, entry] of unread.entries()) {
+        textsOf.set(entry, read[place] as SearchTexts | undefined);
+      }
+      for (const entry of batch) {
+        if (textsMatch(textsOf.get(entry) ?? [], query))
+          ids.push(entry.meetingId);
+      }
+    }
+    return ids;
+  }
+
   return {
     fillSome,
     prepare,
     async find(query, limit, subjects = new Set()) {
       subjects.add(BLANK_ENTRIES);
-      const ids: string[] = [];
-      for (const entry of await prepare()) {
-        if (entryMatches(entry, query)) ids.push(entry.meetingId);
-        if (ids.length > limit) break;
-      }
+      const ids = await findIds(query, limit + 1);
       const tracked = createRecordReader(noteSubjects(store.source, subjects));
       return {
         meetings: await readResults(tracked, ids.slice(0, limit), query),

@@ -12,17 +12,32 @@ import {
 } from "@minutewell/domain/search/searchQuery";
 import type { StoreRow } from "@minutewell/ports/recordStore";
 
+import { signatureOf } from "./signature";
+
 export const ENTRY_PREFIX = "search/";
 /** The index group of the blank entries, and so the subject of every edit that search must see. */
 export const BLANK_ENTRIES = "search blank ";
 
-/** All that a meeting can be found by. It is blank from an edit until it is filled again. */
-export type SearchEntry = {
-  meetingId: string;
-  at: number;
-  /** A line for each passage. */
-  texts: [PassageKind, string][];
-};
+/** What a search checks of every meeting. It is blank from an edit until it is filled again. */
+export type SearchEntry = { meetingId: string; at: number; signature: string };
+
+/** A meeting's passages, a line each. Only read where the signature may match. */
+export type SearchTexts = [PassageKind, string][];
+
+export function textsKey(meetingId: string): string {
+  return `searchTexts/${meetingId}`;
+}
+
+function rowsOf(
+  entry: SearchEntry,
+  texts: SearchTexts,
+  indexKeys: string[] = [],
+): StoreRow[] {
+  return [
+    { key: ENTRY_PREFIX + entry.meetingId, value: entry, indexKeys },
+    { key: textsKey(entry.meetingId), value: texts, indexKeys: [] },
+  ];
+}
 
 /** Stored along with the edits, these wipe the old text and leave the work for later. */
 export function blankEntryRows(edits: readonly RecordEdit[]): StoreRow[] {
@@ -34,28 +49,32 @@ export function blankEntryRows(edits: readonly RecordEdit[]): StoreRow[] {
     if (before) meetingIds.add(before.meetingId);
     if (after) meetingIds.add(after.meetingId);
   }
-  return [...meetingIds].map((meetingId) => ({
-    key: ENTRY_PREFIX + meetingId,
-    value: { meetingId, at: 0, texts: [] } satisfies SearchEntry,
-    indexKeys: [BLANK_ENTRIES + meetingId],
-  }));
+  return [...meetingIds].flatMap((meetingId) =>
+    rowsOf(
+      { meetingId, at: 0, signature: "" },
+      [],
+      [BLANK_ENTRIES + meetingId],
+    ),
+  );
 }
 
-export function entryRow({ meetingId, passages }: MeetingPassages): StoreRow {
-  const value: SearchEntry = {
-    meetingId,
-    at: passages[0]?.at ?? 0,
-    texts: [...groupBy(passages, ({ kind }) => kind)].map(([kind, ofKind]) => [
+export function entryRows({
+  meetingId,
+  passages,
+}: MeetingPassages): StoreRow[] {
+  const texts: SearchTexts = [...groupBy(passages, ({ kind }) => kind)].map(
+    ([kind, ofKind]) => [
       kind,
       ofKind.map(({ text }) => searchable(text)).join("\n"),
-    ]),
-  };
-  return { key: ENTRY_PREFIX + meetingId, value, indexKeys: [] };
+    ],
+  );
+  const signature = signatureOf(texts.map(([, text]) => text));
+  return rowsOf({ meetingId, at: passages[0]?.at ?? 0, signature }, texts);
 }
 
-export function entryMatches(entry: SearchEntry, query: SearchQuery): boolean {
+export function textsMatch(texts: SearchTexts, query: SearchQuery): boolean {
   const { terms } = query;
-  return entry.texts.some(
+  return texts.some(
     ([kind, text]) =>
       (!query.kind || kind === query.kind) &&
       holdsTerms(text, terms) &&
