@@ -79,11 +79,8 @@ async function holdWeeklyForAYear(local) {
     await local.edit((editor) => startMeeting(editor, meeting.id));
     for (let line = 0; line < 20; line++)
       await write(local, `Week ${week}, line ${line}`);
-    const seen = {
-      id: await write(local, "Typo"),
-      revision: null,
-      kind: "note",
-    };
+    const typoId = await write(local, "Typo");
+    const seen = await local.reader.require("noteBlock", typoId);
     await local.edit((editor) =>
       week % 2
         ? removeNote(editor, seen)
