@@ -12,6 +12,8 @@ import { superviseJobs } from "./infra/postgres/superviseJobs";
 import type { BackendPorts } from "./port/backendPorts";
 
 const SHUTDOWN_GRACE = 8 * SECOND;
+// Meetings begin on the hour, and past Node's 511 waiting connections some are reset.
+const BACKLOG = 4_096;
 
 export type RunningBackend = Backend & {
   /** Lets requests and jobs under way finish, then closes everything. */
@@ -47,7 +49,7 @@ export async function startBackend(
   server.requestTimeout = HOUR;
   server.on("request", getRequestListener(backend.app.fetch));
   if (!server.listening) {
-    await once(server.listen(config.PORT, config.HOST), "listening");
+    await once(server.listen(config.PORT, config.HOST, BACKLOG), "listening");
   }
   logger.info({ address: server.address() }, "listening");
 
