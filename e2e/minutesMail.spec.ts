@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { checkScreen } from "./support/checkScreen";
-import { button, checkbox, heading, text } from "./support/controls";
+import { button, checkbox, heading, tab, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import {
   addActionItem,
@@ -70,6 +70,12 @@ test("acceptance 8: End & send reaches both attendees, and a resend only those i
   await button(bens, /^1 person does not have the minutes/).click();
   await expect(text(bens, "Sent")).toHaveCount(2);
   await checkScreen(bens, "delivery");
+
+  await button(page, "Back").click();
+  await tab(page, "Past").click();
+  await expect(text(page, "Minutes not delivered")).toBeVisible();
+  await tab(page, "Upcoming").click();
+  await button(page, "Review").click();
 
   inbox.refusals.clear();
   await button(bens, "Resend minutes").click();

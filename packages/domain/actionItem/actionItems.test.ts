@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { create } from "../change/change";
 import { createMeeting } from "../meeting/meetingCommands";
 import { addNote } from "../note/noteCommands";
+import { invitePeople } from "../people/invitees";
 import { dueGroupOf } from "./dueGroup";
 import {
   addItem,
@@ -125,6 +126,19 @@ test("an item is owed to its creator and to the organiser, but never to its owne
   expect(await titles(cleo, { side: "iOwe", otherId: ana.personId })).toEqual([
     "Quote",
   ]);
+});
+
+test("what an organiser takes on in a one-to-one is owed to the other person", async () => {
+  const { ana, ben, cleo, meetingId, give, titles } = await openMeeting();
+  const invite = ({ personId: id }) =>
+    ana.edit((editor) => invitePeople(editor, meetingId, [{ id }]));
+  const owedToBen = () => titles(ana, { side: "iOwe", otherId: ben.personId });
+  await give(ana, ana, "Raise");
+
+  await invite(ben);
+  expect(await owedToBen()).toEqual(["Raise"]);
+  await invite(cleo);
+  expect(await owedToBen()).toEqual([]);
 });
 
 test("the person filter takes guests with one address for one person", async () => {

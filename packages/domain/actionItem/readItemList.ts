@@ -1,4 +1,5 @@
 import { readOwnPersonIds } from "../people/identity";
+import { readPair } from "../people/oneToOne";
 import type { RecordReader } from "../record/recordReader";
 import type { ActionItem } from "./actionItemSchema";
 
@@ -39,7 +40,9 @@ export async function readItemList(
     let size = Math.min(limit, LARGEST_PAGE);
     do {
       const page = await reader.list(index, { ...query, after, limit: size });
-      found.push(...(owedTo ? await keepOwedTo(reader, page, owedTo) : page));
+      found.push(
+        ...(owedTo ? await keepOwedTo(reader, page, owedTo, side) : page),
+      );
       after = page[size - 1];
       size = Math.min(2 * size, LARGEST_PAGE);
     } while (after && found.length < limit);
@@ -51,7 +54,7 @@ export async function readItemList(
 }
 
 /** An item is owed to its creator and to the organiser of the meeting it began in, unless they own it. */
-export async function readCreditors(
+async function readCreditors(
   reader: RecordReader,
   items: readonly ActionItem[],
 ): Promise<(item: ActionItem) => string[]> {
@@ -65,13 +68,38 @@ export async function readCreditors(
   ];
 }
 
+/** Whom its owner owes an item: its creditors, and the other side of the one-to-one that it began in. */
+export async function readPromisees(
+  reader: RecordReader,
+  items: readonly ActionItem[],
+): Promise<(item: ActionItem) => string[]> {
+  const creditorsOf = await readCreditors(reader, items);
+  const originIds = new Set(
+    items.map(({ originMeetingId }) => originMeetingId),
+  );
+  const pairs = new Map(
+    await Promise.all(
+      [...originIds].map(
+        async (id) =>
+          [id, await readPair(reader, "participantsOfMeeting", id)] as const,
+      ),
+    ),
+  );
+  return (item) => [
+    ...creditorsOf(item),
+    ...(pairs.get(item.originMeetingId) ?? []),
+  ];
+}
+
 async function keepOwedTo(
   reader: RecordReader,
   items: ActionItem[],
   personIds: string[],
+  side: ItemSide,
 ): Promise<ActionItem[]> {
   const ofOthers = items.filter(({ ownerId }) => !personIds.includes(ownerId));
-  const creditorsOf = await readCreditors(reader, ofOthers);
+  const read = side === "iOwe" ? readPromisees : readCreditors;
+  const creditorsOf = await read(reader, ofOthers);
   return ofOthers.filter((item) =>
     creditorsOf(item).some((id) => personIds.includes(id)),
   );

@@ -2,8 +2,8 @@ import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema"
 import {
   type ItemFilter,
   type ItemSide,
-  readCreditors,
   readItemList,
+  readPromisees,
 } from "@minutewell/domain/actionItem/readItemList";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { identityOf } from "@minutewell/domain/people/identity";
@@ -48,28 +48,33 @@ export async function readItemMeetings(
   );
 }
 
-/** `byPerson` is keyed by the identity of the other party, and empty where counting stopped. */
-export type OpenCounts = { total: number; byPerson: Record<string, number> };
-
-export async function readOpenCounts(
+export function readCountedItems(
   reader: RecordReader,
   personId: string,
   side: ItemSide,
-): Promise<OpenCounts> {
-  const filter = { side, status: "open" } as const;
-  const items = await readItemList(reader, personId, filter, COUNT_LIMIT);
-  const counts: OpenCounts = { total: items.length, byPerson: {} };
+): Promise<ActionItem[]> {
+  return readItemList(reader, personId, { side, status: "open" }, COUNT_LIMIT);
+}
+
+/** Keyed by the identity of the other party, and empty where counting stopped. */
+export async function countOpenByPerson(
+  reader: RecordReader,
+  personId: string,
+  side: ItemSide,
+): Promise<Record<string, number>> {
+  const items = await readCountedItems(reader, personId, side);
+  const counts: Record<string, number> = {};
   if (items.length === COUNT_LIMIT) return counts;
 
   const othersOf =
     side === "iOwe"
-      ? await readCreditors(reader, items)
+      ? await readPromisees(reader, items)
       : ({ ownerId }: ActionItem) => [ownerId];
   const people = await reader.getMany("person", items.flatMap(othersOf));
   for (const item of items) {
     const others = othersOf(item).flatMap((id) => people.get(id) ?? []);
     for (const identity of new Set(others.map(identityOf))) {
-      counts.byPerson[identity] = (counts.byPerson[identity] ?? 0) + 1;
+      counts[identity] = (counts[identity] ?? 0) + 1;
     }
   }
   return counts;

@@ -22,7 +22,7 @@ export function ItemFilters(view: ItemsView): ReactNode {
   const wide = useIsWide();
 
   const sides = itemSides.map((value) => {
-    const total = counts[value]?.total;
+    const total = counts[value];
     const name = t(`side.${value}`);
     return { value, label: total ? `${name} · ${formatCount(total)}` : name };
   });

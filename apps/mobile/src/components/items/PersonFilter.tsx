@@ -6,6 +6,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useRecords } from "../../hooks/useRecords";
+import { countOpenByPerson } from "../../repositories/itemRepository";
+import { useWorkspace } from "../../session/WorkspaceContext";
 import { Icon } from "../common/Icon";
 import { TextField } from "../common/TextField";
 import { useHiddenGuests } from "../people/useHiddenGuests";
@@ -18,15 +21,23 @@ import { usePerson } from "./usePerson";
 const FEW_PEOPLE = 8;
 
 /** Those with the most open items come first. */
-export function PersonFilter({ filter, counts, refine }: ItemsView): ReactNode {
+export function PersonFilter({ filter, refine }: ItemsView): ReactNode {
   const { t } = useTranslation("items");
   const [text, setText] = useState("");
   const isMe = useIsMe();
+  const current = usePerson(filter.otherId ?? null);
   const known = useKnownPeople();
   const hidden = useHiddenGuests();
 
-  const countOf = (person: Person): number =>
-    counts[filter.side]?.byPerson[identityOf(person)] ?? 0;
+  const { personId } = useWorkspace();
+  const { data: counts } = useRecords(
+    ["openByPerson", filter.side],
+    (reader) => countOpenByPerson(reader, personId, filter.side),
+    { keepPrevious: true },
+  );
+  if (!counts) return null;
+
+  const countOf = (person: Person): number => counts[identityOf(person)] ?? 0;
   const others = known
     .filter(({ id }) => !isMe(id))
     .filter((person) => !hidden.has(person) || countOf(person) > 0)
@@ -61,7 +72,7 @@ export function PersonFilter({ filter, counts, refine }: ItemsView): ReactNode {
         />
         <PersonChoices
           people={matchPeople(others, text)}
-          current={usePerson(filter.otherId ?? null)}
+          current={current}
           describe={(person) =>
             countOf(person) > 0
               ? t("people.open", { count: countOf(person) })

@@ -10,10 +10,7 @@ import { useFormats } from "../../contexts/FormatsContext";
 import { useExportFile } from "../../hooks/useExportFile";
 import { useRecords } from "../../hooks/useRecords";
 import type { TabRoutes } from "../../navigation/routes";
-import {
-  type OpenCounts,
-  readOpenCounts,
-} from "../../repositories/itemRepository";
+import { readCountedItems } from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { writeItemsCsv } from "./itemsCsv";
 
@@ -21,15 +18,16 @@ export type ItemsPageProps = BottomTabScreenProps<TabRoutes, "Items">;
 
 export type ItemsView = {
   filter: ItemFilter;
-  counts: Record<ItemSide, OpenCounts | undefined>;
+  counts: Record<ItemSide, number | undefined>;
   refine(change: Partial<ItemFilter>): void;
   exportCsv(): Promise<void>;
 };
 
-function useOpenCounts(side: ItemSide): OpenCounts | undefined {
+function useOpenCount(side: ItemSide): number | undefined {
   const { personId } = useWorkspace();
-  return useRecords(["openCounts", side], (reader) =>
-    readOpenCounts(reader, personId, side),
+  return useRecords(
+    ["openCount", side],
+    async (reader) => (await readCountedItems(reader, personId, side)).length,
   ).data;
 }
 
@@ -50,8 +48,8 @@ export function useItemsPage({ route, navigation }: ItemsPageProps): ItemsView {
   return {
     filter,
     counts: {
-      iOwe: useOpenCounts("iOwe"),
-      owedToMe: useOpenCounts("owedToMe"),
+      iOwe: useOpenCount("iOwe"),
+      owedToMe: useOpenCount("owedToMe"),
     },
     refine(change) {
       const given = Object.entries({ ...filter, ...change }).filter(

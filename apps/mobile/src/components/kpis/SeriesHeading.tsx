@@ -7,12 +7,14 @@ import { View } from "react-native";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { useWithWhom } from "../people/useWithWhom";
 import { AddKpiButton } from "./AddKpiButton";
 
 /** A series' title, which opens its page, beside "+ KPI". */
 export function SeriesHeading({ series }: { series: Series }): ReactNode {
   const navigation = useNavigation();
   const seriesId = series.id;
+  const withWhom = useWithWhom("inviteesOfSeries", series);
   return (
     <View className="flex-row items-center gap-4">
       <Touchable
@@ -21,6 +23,9 @@ export function SeriesHeading({ series }: { series: Series }): ReactNode {
       >
         <Text variant="strong" className="shrink">
           {series.title}
+          {withWhom && (
+            <Text variant="caption" tone="muted">{` · ${withWhom}`}</Text>
+          )}
         </Text>
         <Icon icon={ChevronRight} tone="muted" size={16} />
       </Touchable>

@@ -10,6 +10,7 @@ import { useOpenDetail } from "../../navigation/ListPaneContext";
 import { meetingScreens } from "../../navigation/meetingScreens";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
+import { useWithWhom } from "../people/useWithWhom";
 import { MeetingStatus } from "./MeetingStatus";
 import { useMeetingSummary } from "./useMeetingSummary";
 import type { Period } from "./usePeriod";
@@ -21,6 +22,12 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
   const { time, twelveHours } = useFormats();
   const { summary, agenda } = useMeetingSummary(meeting);
   const open = useOpenDetail();
+  const facts = [
+    useWithWhom("participantsOfMeeting", meeting),
+    period === "past" && summary?.topics === 0 && !meeting.deviceOnly
+      ? t("meetings:row.hadNoAgenda")
+      : agenda,
+  ];
 
   return (
     <Touchable
@@ -51,9 +58,7 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
           {meeting.title}
         </Text>
         <Text variant="caption" tone="muted">
-          {period === "past" && summary?.topics === 0 && !meeting.deviceOnly
-            ? t("meetings:row.hadNoAgenda")
-            : agenda}
+          {facts.filter(Boolean).join(" · ")}
         </Text>
         {summary?.undelivered && (
           <Text variant="caption" tone="red">

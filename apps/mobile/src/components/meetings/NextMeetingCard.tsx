@@ -22,6 +22,7 @@ import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { useStartMeeting } from "../live/useStartMeeting";
+import { useWithWhom } from "../people/useWithWhom";
 import { useMeetingSummary } from "./useMeetingSummary";
 
 type Props = { meeting: Meeting; isOpen: boolean };
@@ -39,6 +40,7 @@ export function NextMeetingCard({ meeting, isOpen }: Props): ReactNode {
   const readOnly = useReadOnly();
   const open = useOpenDetail();
   const facts = [
+    useWithWhom("participantsOfMeeting", meeting),
     agenda,
     summary?.plan.over && t("row.over", { count: summary.plan.over }),
     summary?.carried && t("next.carried", { count: summary.carried }),
