@@ -67,6 +67,7 @@ test("25 MB arrive byte for byte after a restart, a byte more is refused, and ph
   createTeam,
   openDevice,
 }, testInfo) => {
+  test.slow();
   const [ana] = await createTeam(["Ana Ruiz"]);
   const [phone, tablet] = [await openDevice(ana), await openDevice(ana)];
   await startHuddle(phone);

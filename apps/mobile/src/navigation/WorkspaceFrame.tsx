@@ -2,6 +2,7 @@ import { type Route, useNavigation } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
+import { AttachmentViewer } from "../components/attachments/AttachmentViewer";
 import { RecordingBar } from "../components/attachments/RecordingBar";
 import { PhotoRecovery } from "../components/attachments/useAttach";
 import { CalendarKeeper } from "../components/calendars/CalendarKeeper";
@@ -67,7 +68,9 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
             </ListPaneContext>
           </View>
         )}
-        <View className="flex-1">{children}</View>
+        <View className="flex-1">
+          <AttachmentViewer>{children}</AttachmentViewer>
+        </View>
       </View>
     </View>
   );

@@ -19,15 +19,16 @@ import { useConfirm } from "../common/ConfirmProvider";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { MenuButton } from "../common/Menu";
+import { useShowAttachment } from "./AttachmentViewer";
 import { useAttachmentUri } from "./useAttachmentUri";
 import { useCaption } from "./useCaption";
 import { useShareItem } from "./useShareItem";
 
 const icons = { photo: ImageIcon, file: FileText, audio: Mic };
 
-type Props = { attachment: Attachment; onOpen(): void };
+type Props = { attachment: Attachment };
 
-export function AttachmentRow({ attachment, onOpen }: Props): ReactNode {
+export function AttachmentRow({ attachment }: Props): ReactNode {
   const { t } = useTranslation(["attachments", "common"]);
   const { account, files } = useWorkspace();
   const confirm = useConfirm();
@@ -38,8 +39,9 @@ export function AttachmentRow({ attachment, onOpen }: Props): ReactNode {
   const caption = useCaption(attachment, uri === undefined ? uri : !!uri);
   const progress = useStore(files.progress, (all) => all[id]);
   const share = useShareItem(attachment);
+  const show = useShowAttachment();
   const available = Boolean(uri || remoteKey);
-  const open = kind === "file" ? share.onPress : onOpen;
+  const open = kind === "file" ? share.onPress : () => show(attachment);
 
   async function askToDelete(): Promise<void> {
     const confirmed = await confirm({
@@ -69,7 +71,7 @@ export function AttachmentRow({ attachment, onOpen }: Props): ReactNode {
 
   return (
     <View className="flex-row items-center">
-      <View className="-mr-3.5 flex-1">
+      <View className="-mr-2 flex-1">
         <ListRow
           title={fileName}
           caption={caption}

@@ -1,7 +1,6 @@
 import { readAttachments } from "@minutewell/domain/attachment/attachmentCommands";
-import type { Attachment } from "@minutewell/domain/attachment/attachmentSchema";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
@@ -12,8 +11,6 @@ import { PanelHint } from "../live/PanelHint";
 import type { Panel } from "../live/panel";
 import { AttachButton } from "./AttachButton";
 import { AttachmentRow } from "./AttachmentRow";
-import { PhotoViewer } from "./PhotoViewer";
-import { PlayerDialog } from "./PlayerDialog";
 
 export const filesPanel: Panel = {
   name: "files",
@@ -38,44 +35,14 @@ export function FilesSection({ meeting }: { meeting: Meeting }): ReactNode {
           attachments.length === 0 ? (
             <PanelHint text={t("empty")} />
           ) : (
-            <AttachmentList attachments={attachments} />
+            <ListCard>
+              {attachments.map((each) => (
+                <AttachmentRow key={each.id} attachment={each} />
+              ))}
+            </ListCard>
           )
         }
       </Loaded>
     </Section>
-  );
-}
-
-function AttachmentList({
-  attachments,
-}: {
-  attachments: Attachment[];
-}): ReactNode {
-  const [openId, setOpenId] = useState<string>();
-  const open = attachments.find(({ id }) => id === openId);
-  const close = (): void => setOpenId(undefined);
-  return (
-    <>
-      <ListCard>
-        {attachments.map((attachment) => (
-          <AttachmentRow
-            key={attachment.id}
-            attachment={attachment}
-            onOpen={() => setOpenId(attachment.id)}
-          />
-        ))}
-      </ListCard>
-      {open?.kind === "photo" && (
-        <PhotoViewer
-          photo={open}
-          photos={attachments.filter(({ kind }) => kind === "photo")}
-          onShow={setOpenId}
-          onClose={close}
-        />
-      )}
-      {open?.kind === "audio" && (
-        <PlayerDialog recording={open} onClose={close} />
-      )}
-    </>
   );
 }

@@ -1,9 +1,9 @@
 import { SECOND } from "@minutewell/domain/time/duration";
 import { formatSeconds } from "@minutewell/domain/timer/countdown";
 import type { RunningRecording } from "@minutewell/sync/files/meetingRecorder";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Mic from "lucide-react-native/icons/mic";
 import MicOff from "lucide-react-native/icons/mic-off";
-import Square from "lucide-react-native/icons/square";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -48,7 +48,7 @@ function Bar({
         className="min-h-11 flex-row items-center gap-1.5 px-4"
         onPress={onStop}
       >
-        <Icon icon={Square} tone="red" size={15} />
+        <Icon icon={CircleStop} tone="red" size={17} />
         <Text variant="strong" tone="red">
           {t("recording.stopShort")}
         </Text>

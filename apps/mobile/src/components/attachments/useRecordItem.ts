@@ -1,7 +1,7 @@
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { useQuery } from "@tanstack/react-query";
+import CircleStop from "lucide-react-native/icons/circle-stop";
 import Mic from "lucide-react-native/icons/mic";
-import Square from "lucide-react-native/icons/square";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
@@ -36,7 +36,11 @@ export function useRecordItem(meeting: Meeting): MenuItem | null {
   }
 
   if (running) {
-    return { label: t("recording.stop"), icon: Square, onPress: recorder.stop };
+    return {
+      label: t("recording.stop"),
+      icon: CircleStop,
+      onPress: recorder.stop,
+    };
   }
   if (meeting.status === "ended") return null;
   return {
