@@ -128,51 +128,53 @@ const step = fc.record({
   choice: fc.nat(9_999),
 });
 
-test("devices end with exactly what their users may see, and nothing acknowledged is lost", () =>
-  fc.assert(
-    fc.asyncProperty(
-      fc.noBias(fc.array(step, { minLength: 140, maxLength: 140 })),
-      fc.constantFrom(null, "remove", "delete"),
-      async (steps, leaving) => {
-        const [ana, ben, cleo] = await createSyncTeam(backend, [
-          "Ana",
-          "Ben",
-          "Cleo",
-        ]);
-        const [gia] = await createSyncTeam(backend, ["Gia"]);
-        const users = { ana, ben, cleo, gia };
-        const world = {
-          ...users,
-          devices: [],
-          echoes: [],
-          failures: [],
-          acknowledged: new Map(),
-        };
-        try {
-          await play(world, steps, leaving);
-          const stored = await readStored(
-            backend.ports.database,
-            ana.companyId,
-          );
-          for (const device of world.devices) {
-            const user = Object.values(users).find(
-              ({ personId }) => personId === device.personId,
-            );
-            await expectHolding(
-              device,
-              ana.credentials,
-              expectedSight(stored, user),
-            );
-          }
-          // A deleted account takes its private records along.
-          if (leaving !== "delete")
-            expectNothingLost([...world.acknowledged.values()], stored);
-          expect(world.failures).toEqual([]);
-        } finally {
-          for (const device of world.devices) await device.close();
-        }
-      },
-    ),
-    // Requests race, so a shrunk run would not repeat the failure.
-    { numRuns: Number(process.env.RUNS ?? 6), endOnFailure: true },
-  ));
+// Sampled, with a test for each: requests race, so a shrunk run would not repeat a failure.
+const runs = fc
+  .sample(
+    fc.noBias(fc.array(step, { minLength: 140, maxLength: 140 })),
+    Number(process.env.RUNS ?? 6),
+  )
+  .map((steps, run) => ({
+    steps,
+    leaving: [null, "remove", "delete"][run % 3],
+  }));
+
+test.each(runs)(
+  "run %$: devices end with exactly what their users may see, and nothing acknowledged is lost",
+  async ({ steps, leaving }) => {
+    const [ana, ben, cleo] = await createSyncTeam(backend, [
+      "Ana",
+      "Ben",
+      "Cleo",
+    ]);
+    const [gia] = await createSyncTeam(backend, ["Gia"]);
+    const users = { ana, ben, cleo, gia };
+    const world = {
+      ...users,
+      devices: [],
+      echoes: [],
+      failures: [],
+      acknowledged: new Map(),
+    };
+    try {
+      await play(world, steps, leaving);
+      const stored = await readStored(backend.ports.database, ana.companyId);
+      for (const device of world.devices) {
+        const user = Object.values(users).find(
+          ({ personId }) => personId === device.personId,
+        );
+        await expectHolding(
+          device,
+          ana.credentials,
+          expectedSight(stored, user),
+        );
+      }
+      // A deleted account takes its private records along.
+      if (leaving !== "delete")
+        expectNothingLost([...world.acknowledged.values()], stored);
+      expect(world.failures).toEqual([]);
+    } finally {
+      for (const device of world.devices) await device.close();
+    }
+  },
+);
