@@ -1,5 +1,6 @@
 import type { WorkingSet } from "../change/workingSet";
 import type { Member } from "./actor";
+import { findItemHeir } from "./heirs";
 
 /** Corrects what an honest device could not know, where refusing would lose its work. */
 export async function amend(draft: WorkingSet, author: Member): Promise<void> {
@@ -18,6 +19,16 @@ export async function amend(draft: WorkingSet, author: Member): Promise<void> {
     if ((await draft.require("person", after.creatorId)).userId) continue;
     const { creatorId } = await draft.require("series", after.seriesId);
     await draft.put("meeting", { ...after, creatorId });
+  }
+
+  // The item was given to a member who has left, or reopened for one.
+  for (const { before, after } of draft.editsOf("actionItem")) {
+    if (after?.status !== "open") continue;
+    if (before?.status === "open" && before.ownerId === after.ownerId) continue;
+    const owner = await draft.require("person", after.ownerId);
+    const hasLeft = !owner.userId && !owner.creatorId;
+    const ownerId = hasLeft && (await findItemHeir(draft, after));
+    if (ownerId) await draft.put("actionItem", { ...after, ownerId });
   }
 
   // A local user's self takes the account's name and verified address.

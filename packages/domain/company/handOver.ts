@@ -1,33 +1,7 @@
-import { peopleOfRoom, type Room } from "../access/audience";
 import type { CompanyState } from "../access/companyState";
+import { findItemHeir, findRoomHeir } from "../access/heirs";
 import type { EntityName } from "../record/entityDefinition";
 import type { FieldsOf, RecordOf } from "../record/entityRegistry";
-import type { RecordReader } from "../record/recordReader";
-
-/** The person under whom a member signs, if this person is a member's. */
-async function findSigner(
-  reader: RecordReader,
-  personIds: string[],
-): Promise<string | undefined> {
-  const people = await reader.getMany("person", personIds);
-  const key = personIds.map((id) => people.get(id)?.userId).find(Boolean);
-  if (!key) return;
-  const own = await reader.list("peopleOfUser", { key });
-  return own.find(({ creatorId }) => !creatorId)?.id;
-}
-
-async function findHeir(
-  reader: RecordReader,
-  { entity, id }: Room,
-): Promise<string | undefined> {
-  const invited = await reader.list(peopleOfRoom[entity], { key: id });
-  return findSigner(
-    reader,
-    invited
-      .sort((a, b) => a.order - b.order)
-      .flatMap(({ personId, removed }) => (removed ? [] : personId)),
-  );
-}
 
 /**
  * Someone has left: their meetings and series pass to the earliest remaining
@@ -59,17 +33,13 @@ export async function handOver(
   }
   for (const entity of ["series", "meeting"] as const) {
     for (const room of await naming(entity, "creatorId")) {
-      const creatorId = await findHeir(records, { entity, id: room.id });
+      const creatorId = await findRoomHeir(records, { entity, id: room.id });
       if (creatorId) await records.putAny(entity, { ...room, creatorId });
     }
   }
   for (const item of await naming("actionItem", "ownerId")) {
     if (item.status !== "open") continue;
-    const meeting = await records.require("meeting", item.meetingId);
-    const ownerId = await findSigner(records, [
-      meeting.creatorId,
-      item.creatorId,
-    ]);
+    const ownerId = await findItemHeir(records, item);
     if (ownerId) await records.put("actionItem", { ...item, ownerId });
   }
 

@@ -95,6 +95,32 @@ describe.each(testBackends)("on $name", ({ open }) => {
     });
   });
 
+  test("an item given to a leaver by a device that had not heard passes to the meeting's creator", async () => {
+    const meeting = sample.meeting(ana);
+    const reassigned = sample.item(meeting, cleo);
+    const toBen = (fields) =>
+      sample.item(meeting, cleo, { ownerId: ben.personId, ...fields });
+    const [added, done, reopened] = ["open", "done", "done"].map((status) =>
+      toBen({ status }),
+    );
+    await ana.write(meeting, sample.participant(meeting, cleo));
+    await cleo.write(reassigned, reopened);
+    await remove(ana, ben);
+    await cleo.write(
+      added,
+      done,
+      update("actionItem", reassigned.id, { ownerId: ben.personId }),
+      update("actionItem", reopened.id, { status: "open" }),
+    );
+
+    const held = await cleo.pull();
+    expect(
+      [added, reassigned, reopened, done].map(
+        (item) => held.get(keyOf(item)).ownerId,
+      ),
+    ).toEqual([ana, ana, ana, ben].map(({ personId }) => personId));
+  });
+
   test("only the admin removes, and only others of the same company", async () => {
     const [eve] = await createSyncTeam(backend, ["Eve"]);
     await expect(remove(ben, cleo)).rejects.toThrow("adminOnly");
