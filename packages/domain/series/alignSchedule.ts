@@ -3,13 +3,14 @@ import { holdsWork } from "../meeting/holdsWork";
 import type { Meeting } from "../meeting/meetingSchema";
 import { addDays } from "../time/calendarDate";
 import { inherit } from "./inherit";
-import { hasRule, isWaiting, timesOn } from "./occurrence";
+import { hasRule, isWaiting, placeOf, readPlaced, timesOn } from "./occurrence";
 import { datesOf } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
 /**
  * After a change of schedule, each of the rule's days keeps one occurrence, at
- * the new time. Any other goes, unless someone has prepared something for it.
+ * the new time. Any other goes, unless someone has prepared something for it;
+ * then it takes its day back under a later rule that has that day.
  */
 export async function alignSchedule(
   records: WorkingSet,
@@ -18,19 +19,18 @@ export async function alignSchedule(
 ): Promise<void> {
   if (!hasRule(series) || !series.scheduleFrom) return;
   const from = fromSlot > series.scheduleFrom ? fromSlot : series.scheduleFrom;
-  const meetings = await records.list("slotsOfSeries", {
-    key: series.id,
-    from,
-  });
+  const meetings = await readPlaced(records, series, from);
   const claimed = new Set<string>();
 
   for (const meeting of meetings.sort((a, b) => claimOf(b) - claimOf(a))) {
-    const { id, slot } = meeting;
-    if (!slot || meeting.deleted) continue;
+    if (meeting.deleted) continue;
+    const { id } = meeting;
+    const slot = placeOf(meeting, series);
     const isFree = !claimed.has(slot);
     claimed.add(slot);
     if (!isWaiting(meeting)) continue;
     if (isFree && datesOf(series, { from: slot, through: slot }).length > 0) {
+      if (!meeting.slot) await records.put("meeting", { ...meeting, slot });
       await inherit(
         records,
         "meeting",
@@ -38,7 +38,7 @@ export async function alignSchedule(
         timesOn(series, slot),
         series.editTimes.firstStart,
       );
-    } else {
+    } else if (meeting.slot) {
       const deleted = !(await holdsWork(records, id));
       await records.put("meeting", { ...meeting, slot: null, deleted });
     }
@@ -46,10 +46,9 @@ export async function alignSchedule(
 }
 
 // A day goes to the meeting held on it, or else to the one last put there.
-function claimOf({ status, editTimes }: Meeting): number {
-  return status === "scheduled"
-    ? (editTimes.slot ?? 0)
-    : Number.MAX_SAFE_INTEGER;
+function claimOf({ slot, status, editTimes }: Meeting): number {
+  if (status !== "scheduled") return Number.MAX_SAFE_INTEGER;
+  return slot ? (editTimes.slot ?? 0) : -1;
 }
 
 /**

@@ -55,6 +55,33 @@ test("a rule can be changed and changed back", async () => {
   }
 });
 
+test.each([
+  ["is added again", [], [1, 2]],
+  ["is moved to", [at("2027-02-02T10:00")], [2]],
+])(
+  "a prepared meeting that left the rule stays the only one when its day %s",
+  async (_, moves, weekdays) => {
+    const on = (days) => ({ ...repeatEvery("weekly"), weekdays: days });
+    const series = await openTestSeries(on([1, 2]));
+    const [first, prepared] = [
+      await series.on("02-01"),
+      await series.on("02-09"),
+    ];
+    await series.addTopic(prepared, "Budget");
+    await series.changeFollowing(first, [], on([1]));
+    await series.changeFollowing(
+      first,
+      moves.map((times) => update("meeting", first, times)),
+      on(weekdays),
+    );
+
+    const starts = await series.starts();
+    expect(starts.filter((start) => start.startsWith("02-09"))).toHaveLength(1);
+    expect(starts).toContain("02-16T10:00");
+    expect(await series.on("02-09")).toBe(prepared);
+  },
+);
+
 test("postponing by a week leaves one meeting on that day, and a cancelled week cancelled", async () => {
   const series = await openTestSeries();
   const first = await series.on("02-01");

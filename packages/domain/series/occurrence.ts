@@ -2,7 +2,7 @@ import type { Meeting } from "../meeting/meetingSchema";
 import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { MINUTE } from "../time/duration";
-import { dateAt, instantAt, isTimeZone } from "../time/wallClock";
+import { dateAt, instantAt, isTimeZone, startOfDate } from "../time/wallClock";
 import type { Recurrence } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
@@ -49,4 +49,17 @@ export async function readWaiting(
   return (await reader.list("unendedMeetingsOfSeries", query)).filter(
     isWaiting,
   );
+}
+
+/** The occurrences from a date on, beginning with any that lost their slot and stayed for their work. */
+export async function readPlaced(
+  reader: RecordReader,
+  { id, timeZone }: Series,
+  from: string,
+): Promise<Meeting[]> {
+  const waiting = await readWaiting(reader, id, startOfDate(from, timeZone));
+  return [
+    ...waiting.filter(({ slot }) => !slot),
+    ...(await reader.list("slotsOfSeries", { key: id, from })),
+  ];
 }

@@ -2,7 +2,13 @@ import { update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import type { Meeting } from "../meeting/meetingSchema";
 import { addDays, daysBetween } from "../time/calendarDate";
-import { isWaiting, placeOf, type Schedule, timesOn } from "./occurrence";
+import {
+  isWaiting,
+  placeOf,
+  readPlaced,
+  type Schedule,
+  timesOn,
+} from "./occurrence";
 import { datesOf, firstDateOf } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
@@ -20,17 +26,15 @@ export async function reschedule(
   const slot = firstDateOf(schedule);
   const days = daysBetween(oldSlot, slot);
   const scheduleFrom = days < 0 ? slot : oldSlot;
-  const following = await editor.list("slotsOfSeries", {
-    key: series.id,
-    from: scheduleFrom,
-  });
+  const rescheduled = { ...series, ...schedule };
+  const following = await readPlaced(editor, rescheduled, scheduleFrom);
 
   await editor.change([
     update("series", series.id, { ...schedule, scheduleFrom }),
     update("meeting", meeting.id, { slot, ...timesOn(schedule, slot) }),
     ...shiftSlots(
       following.filter(({ id }) => id !== meeting.id),
-      schedule,
+      rescheduled,
       days,
     ),
   ]);
@@ -39,7 +43,7 @@ export async function reschedule(
 // Mondays that become Tuesdays move along, and keep what was prepared for them.
 function shiftSlots(
   meetings: Meeting[],
-  schedule: Schedule,
+  schedule: Series & Schedule,
   days: number,
 ): Write[] {
   const last = meetings.at(-1)?.slot;
@@ -47,7 +51,7 @@ function shiftSlots(
   const from = addDays(firstDateOf(schedule), 1);
   const through = addDays(last, Math.max(days, 0));
   const dates = new Set(datesOf(schedule, { from, through }));
-  const taken = new Set(meetings.map(({ slot }) => slot));
+  const taken = new Set(meetings.map((one) => placeOf(one, schedule)));
 
   return meetings.filter(isWaiting).flatMap(({ id, slot }) => {
     if (!slot || dates.has(slot)) return [];

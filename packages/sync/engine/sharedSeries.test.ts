@@ -139,3 +139,33 @@ test.each(["first", "last"])(
     expect([await days(ana), await days(ben)]).toEqual([expected, expected]);
   },
 );
+
+test("a prepared meeting that one change of rule drops and a crossing one keeps stays its day's only meeting", async () => {
+  const { ana, ben, first, key, syncAll, coming } = await openTeam();
+  const [, prepared] = await coming(ana);
+  await ana.edit((editor) => editor.change([sample.topic(prepared)]));
+  await syncAll();
+
+  for (const [device, repeat] of [
+    [ana, repeatEvery("fortnightly")],
+    [ben, { ...repeatEvery("weekly"), weekdays: [1, 2] }],
+  ]) {
+    device.ports.network.setOnline(false);
+    for (const { clock } of [backend, ana.ports, ben.ports])
+      clock.advance(1_000);
+    await device.edit((editor) =>
+      editFollowing(editor, first.id, async () => {}, repeat),
+    );
+  }
+  for (const device of [ana, ben]) {
+    device.ports.network.setOnline(true);
+    await device.syncNow();
+  }
+  await syncAll();
+  await ben.edit((editor) => generateOccurrences(editor, key));
+  await syncAll();
+
+  expect(
+    (await coming(ana)).filter(({ startAt }) => startAt === prepared.startAt),
+  ).toMatchObject([{ id: prepared.id, slot: prepared.slot }]);
+});
