@@ -15,6 +15,7 @@ import { ListCard } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
 import { SwitchRow } from "../common/SwitchRow";
+import { OwnNameRow } from "../settings/OwnName";
 import { ChangePasswordDialog } from "./ChangePasswordDialog";
 import { TwoFactorOffDialog } from "./TwoFactorOffDialog";
 
@@ -25,6 +26,7 @@ export function AccountSection(): ReactNode {
   return (
     <Section title={t("heading")}>
       <ListCard>
+        <OwnNameRow />
         <ListRow icon={Mail} title={email} caption={t("email")} />
         <TwoFactorRow />
         {hasPassword && (

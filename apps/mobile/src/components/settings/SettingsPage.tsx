@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { AccountSection } from "../account/AccountSection";
+import { NoAccountSection } from "../account/NoAccountSection";
 import { BackupSection } from "../backup/BackupSection";
 import { CalendarsSection } from "../calendars/CalendarsSection";
 import { Screen } from "../common/Screen";
@@ -13,23 +14,22 @@ import { SyncSection } from "../sync/SyncSection";
 import { ReceivedInvitations } from "../team/ReceivedInvitations";
 import { TeamSection } from "../team/TeamSection";
 import { DataSection } from "./DataSection";
-import { ProfileSection } from "./ProfileSection";
 import { ThemeSection } from "./ThemeSection";
 
+/** Who you are, what is connected, how the app behaves, then your data, with what deletes it last. */
 export function SettingsPage(): ReactNode {
   const { t } = useTranslation();
   const { account } = useWorkspace();
   return (
     <Screen header={<TitleHeader title={t("tabs.settings")} />}>
       {account && <ReceivedInvitations />}
-      <ProfileSection />
-      {account && <AccountSection />}
+      {account ? <AccountSection /> : <NoAccountSection />}
       {account && <TeamSection />}
-      <SyncSection />
       <CalendarsSection />
-      <RemindersSection />
       {account && <ConnectionsSection />}
+      <RemindersSection />
       <ThemeSection />
+      {account && <SyncSection />}
       <BackupSection />
       <DataSection />
     </Screen>

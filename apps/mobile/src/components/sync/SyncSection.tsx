@@ -1,31 +1,25 @@
-import { TRIAL_DAYS } from "@minutewell/domain/company/trial";
 import { dateAt } from "@minutewell/domain/time/wallClock";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import LogIn from "lucide-react-native/icons/log-in";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { useFormats } from "../../contexts/FormatsContext";
-import { useSession } from "../../session/SessionProvider";
-import { useAccount, useWorkspace } from "../../session/WorkspaceContext";
+import { useAccount } from "../../session/WorkspaceContext";
 import { Button } from "../common/Button";
-import { Card, ListCard } from "../common/Card";
-import { useConfirm } from "../common/ConfirmProvider";
+import { Card } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
-import { Text } from "../common/Text";
 import { useTransferLabel } from "./useTransferLabel";
 
 export function SyncSection(): ReactNode {
   const { t } = useTranslation("sync");
-  const { account } = useWorkspace();
+
   return (
     <Section title={t("heading")}>
-      {account ? <StatusCard /> : <LocalCard />}
+      <StatusCard />
     </Section>
   );
 }
@@ -68,41 +62,5 @@ function StatusCard(): ReactNode {
         }
       />
     </Card>
-  );
-}
-
-function LocalCard(): ReactNode {
-  const { t } = useTranslation("sync");
-  const { promptSignIn } = useSession();
-  const confirm = useConfirm();
-
-  async function explainTrial(): Promise<void> {
-    const agreed = await confirm({
-      title: t("local.createAccount"),
-      body: t("local.trial", { days: TRIAL_DAYS }),
-      confirmLabel: t("local.continue"),
-    });
-    if (agreed) promptSignIn("createAccount");
-  }
-
-  return (
-    <>
-      <ListCard>
-        <ListRow
-          icon={CloudUpload}
-          tone="accent"
-          title={t("local.createAccount")}
-          onPress={explainTrial}
-        />
-        <ListRow
-          icon={LogIn}
-          title={t("local.signIn")}
-          onPress={() => promptSignIn("signIn")}
-        />
-      </ListCard>
-      <Text variant="caption" tone="muted" className="px-1 pt-2">
-        {t("local.hint")}
-      </Text>
-    </>
   );
 }
