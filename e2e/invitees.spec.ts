@@ -85,7 +85,7 @@ test("a member is completed by name, sees the meeting, and loses it when removed
   await ana.keyboard.press("ArrowDown");
   await ana.keyboard.press("Enter");
   await button(ana, "Save").click();
-  await expect(button(ana, "Visible to 2 invitees")).toBeVisible();
+  await expect(button(ana, "Visible to 2 of 3 invitees")).toBeVisible();
 
   await meetingRows(ben, "Pricing").click();
   await button(ben, "Options for Pricing").click();

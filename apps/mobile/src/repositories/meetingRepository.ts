@@ -67,7 +67,7 @@ export async function readMeetingSummary(
       : await readCarriedItems(reader, meeting, now);
   return {
     topics: topics.filter(({ parked }) => !parked).length,
-    carried: carried.length,
+    carried: carried.filter(({ item }) => item.status === "open").length,
     plan: planOf(meeting, topics),
     undelivered: await isUndelivered(reader, meeting, now),
   };

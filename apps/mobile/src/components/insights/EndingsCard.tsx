@@ -40,7 +40,7 @@ export function EndingsCard({ endings }: { endings: Ending[] }): ReactNode {
       figure={t("endings.figure", { onTime, total: endings.length })}
       legend={[
         { label: t("endings.onTime"), count: onTime, tone: "green" },
-        { label: t("endings.over"), count: over, tone: "red" },
+        { label: t("endings.over"), count: over, tone: "amber" },
       ]}
     >
       <View
@@ -65,7 +65,7 @@ export function EndingsCard({ endings }: { endings: Ending[] }): ReactNode {
                 width={`${width}%`}
                 height={height}
                 rx={2}
-                fill={minutesOver > 0 ? colors.red : colors.green}
+                fill={minutesOver > 0 ? colors.amber : colors.green}
               />
             );
           })}

@@ -6,6 +6,7 @@ import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 
 export const fills = {
+  amber: "bg-amber",
   green: "bg-green",
   muted: "bg-muted",
   red: "bg-red",

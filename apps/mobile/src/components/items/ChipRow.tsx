@@ -30,7 +30,12 @@ export function ChipRow({
         </>
       ) : (
         <View className="flex-row items-center gap-2">
-          <Text aria-hidden variant="caption" tone="muted" className="min-w-10">
+          <Text
+            aria-hidden
+            variant="caption"
+            tone="muted"
+            className="min-w-11 shrink-0"
+          >
             {label}
           </Text>
           {wide ? (

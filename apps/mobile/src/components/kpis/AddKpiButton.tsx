@@ -6,17 +6,15 @@ import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
 import { useSeriesKpis } from "./useKpis";
 
-type Props = { seriesId: string; variant?: "primary" | "link" };
-
 /** Shown only to those who may edit the series. */
-export function AddKpiButton({ seriesId, variant = "link" }: Props): ReactNode {
+export function AddKpiButton({ seriesId }: { seriesId: string }): ReactNode {
   const { t } = useTranslation("kpis");
   const navigation = useNavigation();
   const readOnly = useReadOnly();
   if (!useSeriesKpis(seriesId).data?.editable) return null;
   return (
     <Button
-      variant={variant}
+      variant="link"
       label={t("add")}
       disabled={readOnly}
       onPress={() => navigation.navigate("NewKpi", { seriesId })}

@@ -25,6 +25,8 @@ export function Scorecard({ trends, occasions }: Scores): ReactNode {
   const [edited, setEdited] = useState<ValueSlot | null>(null);
   // Each column is as wide as its longest value, so rows line up by height alone.
   const row = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
+  // A young series leaves room for the weeks to come, rather than stretch its values.
+  const few = occasions.length < 6;
 
   return (
     <Card className="flex-row">
@@ -48,7 +50,7 @@ export function Scorecard({ trends, occasions }: Scores): ReactNode {
       </View>
       <ScrollView horizontal contentContainerClassName="grow">
         {occasions.map((occasion) => (
-          <View key={occasion.meetingId} className="grow">
+          <View key={occasion.meetingId} className={few ? "min-w-32" : "grow"}>
             <Text
               variant="label"
               tone="muted"
@@ -71,6 +73,13 @@ export function Scorecard({ trends, occasions }: Scores): ReactNode {
             ))}
           </View>
         ))}
+        {few && (
+          <View className="grow justify-end">
+            {trends.map(({ kpi }) => (
+              <View key={kpi.id} className={ROW} style={row} />
+            ))}
+          </View>
+        )}
       </ScrollView>
       {edited && <ValueDialog {...edited} onClose={() => setEdited(null)} />}
     </Card>

@@ -1,4 +1,3 @@
-import ChartLine from "lucide-react-native/icons/chart-line";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
@@ -14,7 +13,7 @@ import { BackHeader } from "../common/ScreenHeader";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { SeriesInsightsSection } from "../insights/SeriesInsightsSection";
-import { NoRecords } from "../sync/NoRecords";
+import { PanelHint } from "../live/PanelHint";
 import { AddKpiButton } from "./AddKpiButton";
 import { LoadedPage } from "./LoadedPage";
 import { SeriesScores } from "./SeriesScores";
@@ -55,22 +54,16 @@ export function SeriesKpisPage({
           <Text variant="title" level={1}>
             {series.title}
           </Text>
-          {active.length > 0 ? (
-            <Section
-              title={t("panel.title")}
-              trailing={<AddKpiButton seriesId={seriesId} />}
-            >
+          <Section
+            title={t("panel.title")}
+            trailing={<AddKpiButton seriesId={seriesId} />}
+          >
+            {active.length > 0 ? (
               <SeriesScores seriesId={seriesId} />
-            </Section>
-          ) : (
-            <NoRecords
-              icon={ChartLine}
-              title={t("noKpis.title")}
-              body={t(editable ? "noKpis.body" : "noKpis.guest")}
-            >
-              <AddKpiButton seriesId={seriesId} variant="primary" />
-            </NoRecords>
-          )}
+            ) : (
+              <PanelHint text={t(editable ? "noKpis.body" : "noKpis.guest")} />
+            )}
+          </Section>
           {archived.length > 0 && (
             <Section title={t("archivedHeading")}>
               <ListCard>

@@ -21,7 +21,11 @@ export function SeriesScores({ seriesId }: { seriesId: string }): ReactNode {
         ) : (
           <ListCard>
             {scores.trends.map((trend) => (
-              <TrendRow key={trend.kpi.id} {...trend} />
+              <TrendRow
+                key={trend.kpi.id}
+                {...trend}
+                lastMeetingId={scores.occasions[0]?.meetingId}
+              />
             ))}
           </ListCard>
         )

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useFormats } from "../../contexts/FormatsContext";
 import type { Trend } from "../../repositories/kpiRepository";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -11,11 +12,15 @@ import { BandBadge } from "./BandBadge";
 import { Sparkline } from "./chart/Sparkline";
 import { useKpiWords } from "./useKpiWords";
 
-export function TrendRow({ kpi, values }: Trend): ReactNode {
+type Props = Trend & { lastMeetingId: string | undefined };
+
+export function TrendRow({ kpi, values, lastMeetingId }: Props): ReactNode {
   const { t } = useTranslation("kpis");
   const navigation = useNavigation();
   const words = useKpiWords();
-  const latest = values.at(-1)?.value;
+  const { shortDate } = useFormats();
+  const last = values.at(-1);
+  const latest = last?.value;
 
   return (
     <Touchable
@@ -27,6 +32,11 @@ export function TrendRow({ kpi, values }: Trend): ReactNode {
         <Text variant="caption" tone="muted">
           {words.goal(kpi)}
         </Text>
+        {last && last.meetingId !== lastMeetingId && (
+          <Text variant="caption" tone="muted">
+            {t("lastLogged", { date: shortDate(last.meetingStartAt) })}
+          </Text>
+        )}
       </View>
       {latest === undefined ? (
         <Text variant="caption" tone="muted">

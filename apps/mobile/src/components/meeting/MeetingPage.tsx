@@ -15,8 +15,8 @@ import { ExportAgendaButton } from "../exporting/ExportAgendaButton";
 import { AudienceRow } from "../people/AudienceRow";
 import { CarriedItemsSection } from "../series/CarriedItemsSection";
 import { OfferedTopicsSection } from "../series/OfferedTopicsSection";
-import { PreviousMinutesLink } from "../series/PreviousMinutesLink";
 import { SeriesLink } from "../series/SeriesLink";
+import { SeriesShortcuts } from "../series/SeriesShortcuts";
 import { MainAction } from "./MainAction";
 import { MeetingMenu } from "./MeetingMenu";
 import { WithMeeting } from "./WithMeeting";
@@ -77,12 +77,17 @@ function Detail({
       </Text>
       {seriesView && <SeriesLink meeting={meeting} view={seriesView} />}
       <AudienceRow meeting={meeting} people={people} />
+      {seriesView && (
+        <SeriesShortcuts
+          meetingId={meeting.id}
+          seriesId={seriesView.series.id}
+        />
+      )}
       <CalendarNotice meeting={meeting} />
       <AgendaSection meeting={meeting} topics={topics} scrollRef={scrollRef} />
       <OfferedTopicsSection meetingId={meeting.id} />
       <CarriedItemsSection meetingId={meeting.id} />
       <FilesSection meeting={meeting} />
-      <PreviousMinutesLink meetingId={meeting.id} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import type {
   MinutesLine,
   MinutesSection,
 } from "@minutewell/i18n/minutes/wordedMinutes";
+import { clsx } from "clsx";
 import UserPen from "lucide-react-native/icons/user-pen";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -96,9 +97,19 @@ export function TopicHeading({
 }: {
   section: MinutesSection;
 }): ReactNode {
+  const hasNotes = section.lines.length > 0;
   return (
-    <View className="flex-row flex-wrap items-baseline gap-x-3 bg-sunken px-3.5 py-2.5">
-      <Text variant="strong" level={3} className="shrink grow basis-32">
+    <View
+      className={clsx(
+        "flex-row flex-wrap items-baseline gap-x-3 px-3.5 py-2.5",
+        hasNotes ? "bg-sunken" : "bg-card",
+      )}
+    >
+      <Text
+        variant={hasNotes ? "strong" : "body"}
+        level={3}
+        className="shrink grow basis-32"
+      >
         {section.heading}
       </Text>
       <Text variant="caption" tone="muted" tabular>

@@ -28,6 +28,13 @@ export function AudienceRow({ meeting, people }: Props): ReactNode {
   const isShared = account !== null && !meeting.deviceOnly;
   const members = people.filter(({ userId }) => userId).length;
 
+  function describe(): string {
+    if (!isShared) return t("audience.onDevice");
+    return members > 1 && members < people.length
+      ? t("audience.visibleToSome", { members, total: people.length })
+      : t("audience.visibleTo", { count: Math.max(1, members) });
+  }
+
   function editInvitees(): void {
     setOpen(false);
     navigation.navigate("MeetingForm", {
@@ -46,9 +53,7 @@ export function AudienceRow({ meeting, people }: Props): ReactNode {
         <View className="shrink flex-row items-center gap-1">
           <Icon icon={Lock} tone="muted" size={13} />
           <Text variant="caption" tone="muted" className="shrink">
-            {isShared
-              ? t("audience.visibleTo", { count: Math.max(1, members) })
-              : t("audience.onDevice")}
+            {describe()}
           </Text>
         </View>
       </Touchable>

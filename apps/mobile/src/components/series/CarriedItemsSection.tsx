@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { Badge } from "../common/Badge";
 import { ListCard } from "../common/Card";
 import { Section } from "../common/Section";
 import { ItemRow } from "../items/ItemRow";
@@ -21,9 +22,15 @@ export function CarriedItemsSection({
     readCarriedItems,
   );
   if (!carried?.length) return null;
+  const done = carried.filter(({ item }) => item.status === "done").length;
 
   return (
-    <Section title={t("carried.title", { count: carried.length })}>
+    <Section
+      title={t("carried.title", { count: carried.length })}
+      trailing={
+        done > 0 && <Badge label={t("carried.done", { count: done })} />
+      }
+    >
       <ListCard role="group" aria-label={t("carried.label")}>
         {carried.map(({ item, origin }) => (
           <ItemRow
