@@ -11,6 +11,7 @@ import {
 } from "@minutewell/protocol/attachment/attachmentEndpoints";
 import type { StoreApi } from "zustand/vanilla";
 
+import { startWatchdog } from "../server/watchdog";
 import { attachmentPath } from "./filePaths";
 
 const LONGEST_STALL = MINUTE;
@@ -36,19 +37,14 @@ export function createTransfers(
     signal: AbortSignal,
   ): Promise<void> {
     const { id, sizeBytes } = attachment;
-    const attempt = new AbortController();
-    const abort = (): void => attempt.abort();
-    let stall: ReturnType<typeof setTimeout> | undefined;
+    const watchdog = startWatchdog(signal, LONGEST_STALL);
 
     function onProgress(bytes: number): void {
-      if (attempt.signal.aborted) return;
-      clearTimeout(stall);
-      stall = setTimeout(abort, LONGEST_STALL);
+      if (watchdog.signal.aborted) return;
+      watchdog.feed();
       progress.setState({ [id]: Math.floor((100 * bytes) / (sizeBytes || 1)) });
     }
 
-    if (signal.aborted) abort();
-    signal.addEventListener("abort", abort);
     onProgress(0);
     try {
       await files[direction](attachmentPath(storeName, attachment), {
@@ -57,7 +53,7 @@ export function createTransfers(
           Authorization: `Bearer ${token}`,
           "Content-Type": ANY_BYTES,
         },
-        signal: attempt.signal,
+        signal: watchdog.signal,
         onProgress,
       });
       progress.setState({ [id]: undefined });
@@ -66,9 +62,7 @@ export function createTransfers(
       // The request's own error would carry the token into logs.
       throw new ApiError("unreachable");
     } finally {
-      abort();
-      clearTimeout(stall);
-      signal.removeEventListener("abort", abort);
+      watchdog.stop();
     }
   }
 

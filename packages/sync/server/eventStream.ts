@@ -2,6 +2,8 @@ import { MINUTE } from "@minutewell/domain/time/duration";
 import type { Network } from "@minutewell/ports/network";
 import { createParser, type EventSourceMessage } from "eventsource-parser";
 
+import { startWatchdog } from "./watchdog";
+
 // The server sends heartbeats, so a longer silence is a dead connection.
 const LONGEST_SILENCE = MINUTE;
 
@@ -18,14 +20,11 @@ export async function readEventStream(
   network: Network,
   { url, token, signal, onOpen, onMessage }: EventStreamRequest,
 ): Promise<void> {
-  const request = new AbortController();
-  const abort = (): void => request.abort();
-  signal.addEventListener("abort", abort);
-  let watchdog = setTimeout(abort, LONGEST_SILENCE);
+  const watchdog = startWatchdog(signal, LONGEST_SILENCE);
   try {
     const { ok, body } = await network.stream(url, {
       headers: { Authorization: `Bearer ${token}` },
-      signal: request.signal,
+      signal: watchdog.signal,
     });
     if (!ok || !body) return;
 
@@ -38,14 +37,12 @@ export async function readEventStream(
     let chunk = await reader.read();
     if (!chunk.done) onOpen();
     while (!chunk.done) {
-      clearTimeout(watchdog);
-      watchdog = setTimeout(abort, LONGEST_SILENCE);
+      watchdog.feed();
       parser.feed(decoder.decode(chunk.value, { stream: true }));
       for (const message of arrived.splice(0)) await onMessage(message);
       chunk = await reader.read();
     }
   } finally {
-    clearTimeout(watchdog);
-    abort();
+    watchdog.stop();
   }
 }
