@@ -12,7 +12,10 @@ import {
   deleteMediaOfDeleted,
   handleMediaRemoval,
 } from "./feature/attachment/removeMedia";
+import { createRoster, type Roster } from "./feature/company/roster";
 import { addConnectionFeatures } from "./feature/connectionFeatures";
+import { addDepartureRoutes } from "./feature/departure/departureRoute";
+import { createDepartureUsecase } from "./feature/departure/departureUsecase";
 import { addHealthRoute } from "./feature/health/healthRoute";
 import { handleDeliverMinutes } from "./feature/minutes/deliverMinutes";
 import { addMinutesRoute } from "./feature/minutes/minutesRoute";
@@ -22,9 +25,6 @@ import {
   createCompanyRecords,
 } from "./feature/record/companyRecords";
 import { addReminderFeatures } from "./feature/reminderFeatures";
-import { addDepartureRoutes } from "./feature/roster/departureRoute";
-import { createDepartureUsecase } from "./feature/roster/departureUsecase";
-import { createRoster, type Roster } from "./feature/roster/roster";
 import {
   createSessionUsecase,
   type SessionUsecase,
@@ -34,7 +34,7 @@ import { createFeedRelay } from "./feature/sync/feedRelay";
 import { createPullUsecase } from "./feature/sync/pullUsecase";
 import { createPushUsecase } from "./feature/sync/pushUsecase";
 import { addSyncRoutes } from "./feature/sync/syncRoute";
-import { createApi } from "./http/api";
+import { createEmptyApi } from "./http/api";
 import { createHttpApp } from "./http/httpApp";
 import type { BackendPorts } from "./port/backendPorts";
 import type { JobHandler } from "./port/jobs";
@@ -57,7 +57,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
   const streams = createLiveStreams(ports, sessions);
   const relay = createFeedRelay(ports, streams);
 
-  const api = createApi();
+  const api = createEmptyApi();
   addHealthRoute(api, ports.database);
   const accounts = addAccountFeatures(api, ports, config, sessions, roster);
   records.onEdits(adoptNames);

@@ -9,7 +9,7 @@ import type { Credentials } from "@minutewell/protocol/account/credentials";
 import {
   deleteAccountEndpoint,
   requestDeletionEndpoint,
-} from "@minutewell/protocol/roster/rosterEndpoints";
+} from "@minutewell/protocol/account/departureEndpoints";
 import {
   pullEndpoint,
   pushEndpoint,

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { createLogger } from "@minutewell/backend/infra/logger";
+import { createPinoLogger } from "@minutewell/backend/infra/logger";
 import { startDevBackend } from "@minutewell/dev/server/devBackend";
 import { createTestDatabase } from "@minutewell/dev/testing/testDatabase";
 import { createApiClient } from "@minutewell/sync/api/apiClient";
@@ -20,7 +20,7 @@ export async function startServer(environment = {}) {
     },
   };
   const logLines: string[] = [];
-  const logger = createLogger("trace", {
+  const logger = createPinoLogger("trace", {
     write(line) {
       logLines.push(line);
       if (JSON.parse(line).level >= logger.levels.values.warn)

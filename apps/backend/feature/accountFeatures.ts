@@ -13,13 +13,13 @@ import {
   createCompanyUsecase,
 } from "./company/companyUsecase";
 import { createEnrolment, type Enrolment } from "./company/enrolment";
+import type { Roster } from "./company/roster";
 import { handleInvitationMail } from "./invitation/invitationMail";
 import { addInvitationRoutes } from "./invitation/invitationRoute";
 import { createInviteUsecase } from "./invitation/inviteUsecase";
 import { createJoinUsecase } from "./invitation/joinUsecase";
 import { addProviderSignInRoutes } from "./providerSignIn/providerSignInRoute";
 import { createProviderSignInUsecase } from "./providerSignIn/providerSignInUsecase";
-import type { Roster } from "./roster/roster";
 import type { SessionUsecase } from "./session/sessionUsecase";
 import { addSignInRoutes } from "./signIn/signInRoute";
 import { createSignInUsecase } from "./signIn/signInUsecase";

@@ -7,8 +7,11 @@ import type {
 import type { Context } from "hono";
 
 import type { Caller } from "../feature/session/caller";
+import type {
+  PublicContext,
+  SignedInContext,
+} from "../middleware/requestContext";
 import { bearerSecurity, describeEndpoint } from "./describeEndpoint";
-import type { PublicContext, SignedInContext } from "./requestContext";
 
 type Serve<Known> = <Declared extends Endpoint>(
   endpoint: Declared,
@@ -41,7 +44,7 @@ async function respond(
   return endpoint.reply ? c.json(reply) : c.body(null, 204);
 }
 
-export function createApi(): Api {
+export function createEmptyApi(): Api {
   const signedInRoutes = new OpenAPIHono<SignedInContext>();
   const publicRoutes = new OpenAPIHono<PublicContext>();
   return {

@@ -1,11 +1,13 @@
 import { DrizzleQueryError } from "drizzle-orm";
 import { expect, test } from "vitest";
 
-import { createLogger } from "./logger";
+import { createPinoLogger } from "./logger";
 
 test("a failed query is logged without its values", () => {
   const lines = [];
-  const logger = createLogger("error", { write: (line) => lines.push(line) });
+  const logger = createPinoLogger("error", {
+    write: (line) => lines.push(line),
+  });
   const cause = Object.assign(new Error("duplicate key"), {
     code: "23505",
     detail: "hunter2",

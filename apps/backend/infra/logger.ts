@@ -11,7 +11,7 @@ function describeError(error: unknown): object {
   return { type: error.name, code, stack: error.stack, cause };
 }
 
-export function createLogger(
+export function createPinoLogger(
   level: string,
   destination?: DestinationStream,
 ): Logger {

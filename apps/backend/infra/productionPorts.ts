@@ -4,7 +4,7 @@ import type { Config } from "../config";
 import type { BackendPorts } from "../port/backendPorts";
 import { createMasterKeyVault } from "./crypto/masterKeyVault";
 import { randomSecrets } from "./crypto/randomSecrets";
-import { createLogger } from "./logger";
+import { createPinoLogger } from "./logger";
 import { createFolderStore } from "./media/folderStore";
 import { createS3Store } from "./media/s3Store";
 import { createOpenIdProviders } from "./openId/openIdProviders";
@@ -22,7 +22,7 @@ export function createProductionPorts(config: Config): BackendPorts {
     ),
     identityProviders: createOpenIdProviders(config),
     ids: { next: () => v7() },
-    logger: createLogger(config.LOG_LEVEL),
+    logger: createPinoLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     providerApis: createProviderApis(),
     media: config.S3_URL

@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from "hono";
 
-import type { PublicContext } from "../http/requestContext";
+import type { PublicContext } from "./requestContext";
 
 /** Believes only the hops that the operator's own proxies added to X-Forwarded-For. */
 export function identifyClient(

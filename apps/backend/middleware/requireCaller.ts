@@ -2,7 +2,7 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { MiddlewareHandler } from "hono";
 
 import type { SessionUsecase } from "../feature/session/sessionUsecase";
-import type { SignedInContext } from "../http/requestContext";
+import type { SignedInContext } from "./requestContext";
 
 export function requireCaller(
   sessions: SessionUsecase,

@@ -2,7 +2,7 @@ import type { calendar_v3 } from "@googleapis/calendar";
 import type { tasks_v1 } from "@googleapis/tasks";
 import { type Context, Hono } from "hono";
 
-import type { Consents } from "./consents";
+import type { ConsentBook } from "./consentBook";
 import {
   addList,
   addTask,
@@ -78,7 +78,7 @@ function paged(c: Context, kind: string, all: object[]): Response {
 /** The parts of Calendar v3 and Tasks v1 that Minutewell uses. */
 export function createGoogleApi({
   requireScope,
-}: Consents): Hono<MailboxContext> {
+}: ConsentBook): Hono<MailboxContext> {
   const lists = "/tasks/v1/users/@me/lists";
   const tasks = "/tasks/v1/lists/:list/tasks";
   const findTask = (c: Context): MailboxTask =>

@@ -6,7 +6,7 @@ import type {
 } from "@microsoft/microsoft-graph-types";
 import { type Context, Hono } from "hono";
 
-import type { Consents } from "./consents";
+import type { ConsentBook } from "./consentBook";
 import {
   addList,
   addTask,
@@ -76,7 +76,7 @@ function paged(c: Context, all: object[]): Response {
 /** The parts of Microsoft Graph that Minutewell uses. */
 export function createGraphApi({
   requireScope,
-}: Consents): Hono<MailboxContext> {
+}: ConsentBook): Hono<MailboxContext> {
   const lists = "/v1.0/me/todo/lists";
   const tasks = `${lists}/:list/tasks`;
   return new Hono<MailboxContext>()

@@ -17,7 +17,7 @@ import {
 
 import { type Host, listen, loopback } from "../listen";
 import { accountChooser, titles } from "./accountChooser";
-import { type Consents, createConsents } from "./consents";
+import { type ConsentBook, createConsentBook } from "./consentBook";
 import { createGoogleApi } from "./googleApi";
 import { createGraphApi } from "./graphApi";
 import { createMailboxPage } from "./mailboxPage";
@@ -27,7 +27,7 @@ import {
   providerClaims,
 } from "./providerClaims";
 
-export type LocalProvider = Pick<Consents, "mailboxOf" | "revoke"> & {
+export type LocalProvider = Pick<ConsentBook, "mailboxOf" | "revoke"> & {
   url: string;
   urls: ProviderUrls;
   /** Its events let a test alter a token or an answer. */
@@ -50,7 +50,7 @@ async function startLocalProvider(
   await issuer.keys.generate("RS256");
   const service = new OAuth2Service(issuer);
   const accountsByCode = new Map<unknown, ProviderAccount>();
-  const consents = createConsents(provider);
+  const consents = createConsentBook(provider);
   let interceptor: MiddlewareHandler | undefined;
 
   service.on(

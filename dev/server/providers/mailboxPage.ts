@@ -3,7 +3,7 @@ import { Hono } from "hono";
 import { html } from "hono/html";
 
 import { type Html, standInPage } from "../standInPage";
-import type { Consents } from "./consents";
+import type { ConsentBook } from "./consentBook";
 import type { Mailbox, MailboxEvent, MailboxTask } from "./mailbox";
 
 function taskRow({ id, title, due, done }: MailboxTask): Html {
@@ -28,7 +28,7 @@ ${lists.map(({ name, tasks }) => tasks[0] && html`<h3>${name}</h3><ul>${tasks.fi
 }
 
 /** Plays the provider's own apps. */
-export function createMailboxPage(title: string, consents: Consents): Hono {
+export function createMailboxPage(title: string, consents: ConsentBook): Hono {
   return new Hono()
     .get("/", (c) =>
       c.html(

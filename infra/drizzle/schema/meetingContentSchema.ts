@@ -19,7 +19,12 @@ import {
 import { instant } from "./columns";
 import { agendaTopics, meetings } from "./meetingSchema";
 import { people } from "./peopleSchema";
-import { oneLine, recordColumns, recordKey, refersTo } from "./recordColumns";
+import {
+  oneLine,
+  recordColumns,
+  recordPrimaryKey,
+  refersTo,
+} from "./recordColumns";
 import { kpis, series } from "./seriesSchema";
 
 export const noteKind = pgEnum("note_kind", noteKinds);
@@ -42,7 +47,7 @@ export const noteBlocks = pgTable(
     dismissedRevision: uuid(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("note_blocks_meeting", table, table.meetingId, meetings),
     ...refersTo("note_blocks_topic", table, table.topicId, agendaTopics),
     ...refersTo("note_blocks_author", table, table.authorId, people),
@@ -79,7 +84,7 @@ export const actionItems = pgTable(
     removed: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     index().using("gin", table.meetingIds).with({ fastupdate: false }),
     ...refersTo("action_items_meeting", table, table.meetingId, meetings),
     ...refersTo("action_items_origin", table, table.originMeetingId, meetings),
@@ -109,7 +114,7 @@ export const attachments = pgTable(
     deleted: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("attachments_meeting", table, table.meetingId, meetings),
     ...refersTo("attachments_creator", table, table.creatorId, people),
     index("attachments_remote_key_index").on(table.remoteKey),
@@ -135,7 +140,7 @@ export const kpiValues = pgTable(
     removed: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("kpi_values_kpi", table, table.kpiId, kpis),
     ...refersTo("kpi_values_meeting", table, table.meetingId, meetings),
   ],

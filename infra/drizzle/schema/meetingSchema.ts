@@ -20,7 +20,7 @@ import {
   between,
   oneLine,
   recordColumns,
-  recordKey,
+  recordPrimaryKey,
   refersTo,
 } from "./recordColumns";
 import { meetingSource, series, seriesTopics } from "./seriesSchema";
@@ -50,7 +50,7 @@ export const meetings = pgTable(
     deleted: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     index().on(table.status, table.companyId, table.startAt),
     ...refersTo("meetings_series", table, table.seriesId, series),
     ...refersTo("meetings_creator", table, table.creatorId, people),
@@ -70,7 +70,7 @@ export const participants = pgTable(
     removed: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("participants_meeting", table, table.meetingId, meetings),
     ...refersTo("participants_person", table, table.personId, people),
   ],
@@ -90,7 +90,7 @@ export const agendaTopics = pgTable(
     removed: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("agenda_topics_meeting", table, table.meetingId, meetings),
     ...refersTo(
       "agenda_topics_origin",

@@ -10,7 +10,12 @@ import {
 
 import { companies } from "./accountSchema";
 import { instant } from "./columns";
-import { oneLine, recordColumns, recordKey, refersTo } from "./recordColumns";
+import {
+  oneLine,
+  recordColumns,
+  recordPrimaryKey,
+  refersTo,
+} from "./recordColumns";
 
 // All other records belong to their company through the people they name.
 const rootColumns = {
@@ -30,7 +35,7 @@ export const companyRecords = pgTable(
     memberIds: uuid().array().notNull(),
     adminId: uuid().notNull(),
   },
-  (table) => [recordKey(table), index().on(table.companyId)],
+  (table) => [recordPrimaryKey(table), index().on(table.companyId)],
 );
 
 export const people = pgTable(
@@ -43,7 +48,7 @@ export const people = pgTable(
     creatorId: uuid(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     index().on(table.companyId, table.email),
     index().on(table.userId),
     ...refersTo("people_creator", table, table.creatorId, table),
@@ -61,5 +66,8 @@ export const taskLinks = pgTable(
     provider: taskProvider().notNull(),
     connected: boolean().notNull(),
   },
-  (table) => [recordKey(table), index().on(table.companyId, table.userId)],
+  (table) => [
+    recordPrimaryKey(table),
+    index().on(table.companyId, table.userId),
+  ],
 );

@@ -24,7 +24,7 @@ export const recordColumns = {
 };
 
 // Ids lead every index, so that no plan walks a whole company to find one record.
-export function recordKey({ id, companyId }: Keyed): Constraint {
+export function recordPrimaryKey({ id, companyId }: Keyed): Constraint {
   return primaryKey({ columns: [id, companyId] });
 }
 

@@ -19,7 +19,7 @@ import {
   between,
   oneLine,
   recordColumns,
-  recordKey,
+  recordPrimaryKey,
   refersTo,
 } from "./recordColumns";
 
@@ -41,7 +41,7 @@ export const series = pgTable(
     generated: jsonb(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     index().on(table.companyId),
     ...refersTo("series_creator", table, table.creatorId, people),
     oneLine("series_title", table.title),
@@ -59,7 +59,7 @@ export const seriesInvitees = pgTable(
     appliesFrom: instant().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("series_invitees_series", table, table.seriesId, series),
     ...refersTo("series_invitees_person", table, table.personId, people),
   ],
@@ -77,7 +77,7 @@ export const seriesTopics = pgTable(
     appliesFrom: instant().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("series_topics_series", table, table.seriesId, series),
     oneLine("series_topics_title", table.title),
     between(
@@ -106,7 +106,7 @@ export const kpis = pgTable(
     archived: boolean().notNull(),
   },
   (table) => [
-    recordKey(table),
+    recordPrimaryKey(table),
     ...refersTo("kpis_series", table, table.seriesId, series),
     oneLine("kpis_name", table.name),
   ],

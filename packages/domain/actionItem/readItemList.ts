@@ -1,5 +1,5 @@
 import { readOwnPersonIds } from "../people/identity";
-import { readPair } from "../people/oneToOne";
+import { readPair } from "../people/invitedIds";
 import type { RecordReader } from "../record/recordReader";
 import type { ActionItem } from "./actionItemSchema";
 

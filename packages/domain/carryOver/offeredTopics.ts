@@ -1,3 +1,4 @@
+import { readTopics } from "../agenda/agenda";
 import { addTopics } from "../agenda/agendaCommands";
 import type { AgendaTopic } from "../agenda/agendaTopicSchema";
 import type { Editor } from "../change/editor";
@@ -17,16 +18,16 @@ export async function readOfferedTopics(
   const previous = isNext ? await readPreviousEnded(reader, meeting) : null;
   if (!previous) return [];
 
-  const earlier = await reader.list("topicsOfMeeting", { key: previous.id });
-  const agenda = await reader.list("topicsOfMeeting", { key: meeting.id });
+  const earlier = await readTopics(reader, previous.id);
+  const agenda = await readTopics(reader, meeting.id);
   const planned = new Set(
-    agenda.flatMap(({ removed, title, seriesTopicId }) =>
-      removed ? [] : [title, seriesTopicId ?? title],
-    ),
+    agenda.flatMap(({ title, seriesTopicId }) => [
+      title,
+      seriesTopicId ?? title,
+    ]),
   );
   return earlier.filter(
-    ({ id, removed, parked, actualSeconds, title, seriesTopicId }) =>
-      !removed &&
+    ({ id, parked, actualSeconds, title, seriesTopicId }) =>
       (parked || (actualSeconds === 0 && previous.timer?.topicId !== id)) &&
       !planned.has(title) &&
       !planned.has(seriesTopicId ?? title),

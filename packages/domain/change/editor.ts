@@ -23,7 +23,7 @@ export type Editor = RecordReader &
 export type Command<Result = void> = (editor: Editor) => Promise<Result>;
 
 /** Runs a command on the working set and returns the changes that it made. */
-export async function runCommand<Result>(
+export async function performCommand<Result>(
   records: WorkingSet,
   author: Author,
   command: Command<Result>,

@@ -2,6 +2,7 @@ import { readTopics } from "../agenda/agenda";
 import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
 import { requireOwnMeeting } from "../meeting/requireMeeting";
+import { readInvitedIds } from "../people/invitedIds";
 import { derivedIdWithin } from "../record/derivedId";
 import { RuleError } from "../ruleError";
 import { generateOccurrences } from "./generateOccurrences";
@@ -31,11 +32,10 @@ export async function repeatMeeting(
     meeting.status === "scheduled"
       ? { slot, ...times }
       : { slot: times.startAt <= meeting.startAt ? slot : null };
-  const people = await editor.list("participantsOfMeeting", { key: meetingId });
   const topics = await readTopics(editor, meetingId);
   const personIds = new Set([
     creatorId,
-    ...people.flatMap(({ personId, removed }) => (removed ? [] : personId)),
+    ...(await readInvitedIds(editor, "participantsOfMeeting", meetingId)),
   ]);
 
   await editor.change([

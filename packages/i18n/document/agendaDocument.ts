@@ -4,12 +4,9 @@ import { MINUTE } from "@minutewell/domain/time/duration";
 import type { TFunction } from "i18next";
 
 import type { Formats } from "../formats";
+import { joinFacts } from "../joinFacts";
 import { wordPeriod } from "../minutes/wordMinutes";
-import {
-  type DocumentSection,
-  joinFacts,
-  type WordedDocument,
-} from "./wordedDocument";
+import type { DocumentSection, WordedDocument } from "./wordedDocument";
 
 export function agendaDocument(
   { meeting, invitees, topics, openItems }: Agenda,

@@ -1,8 +1,5 @@
-import {
-  type DocumentSection,
-  joinFacts,
-  type WordedDocument,
-} from "./wordedDocument";
+import { joinFacts } from "../joinFacts";
+import type { DocumentSection, WordedDocument } from "./wordedDocument";
 
 type Notation = {
   heading(text: string, level: number): string;

@@ -20,7 +20,3 @@ export type WordedDocument = {
   outcome?: Status;
   sections: DocumentSection[];
 };
-
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(" · ");
-}

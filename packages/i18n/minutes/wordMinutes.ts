@@ -7,8 +7,8 @@ import type { AuthoredNote } from "@minutewell/domain/note/readNotes";
 import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type { TFunction } from "i18next";
 
-import { joinFacts } from "../document/wordedDocument";
 import type { Formats } from "../formats";
+import { joinFacts } from "../joinFacts";
 import type {
   MinutesLine,
   MinutesSection,

@@ -2,7 +2,7 @@ import { openTestEngine } from "@minutewell/dev/testing/testEngine";
 import { createSyncClient } from "@minutewell/dev/testing/testSyncClient";
 import { editNote } from "@minutewell/domain/note/noteCommands";
 import { readNotes } from "@minutewell/domain/note/readNotes";
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { expect, test } from "vitest";
 
 import { closing, openScene } from "../testing/syncScene";

@@ -2,8 +2,8 @@ import { update } from "@minutewell/domain/change/change";
 import { deleteMeeting } from "@minutewell/domain/meeting/meetingCommands";
 import { editNote } from "@minutewell/domain/note/noteCommands";
 import { DAY, MINUTE } from "@minutewell/domain/time/duration";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import { expect, test } from "vitest";
 
 import { closing, openScene } from "../testing/syncScene";

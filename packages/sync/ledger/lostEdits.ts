@@ -8,8 +8,8 @@ import {
 } from "@minutewell/domain/record/entityRegistry";
 import { prefixRange } from "@minutewell/domain/record/indexKeys";
 
+import { sendableFields } from "../replica/sendableFields";
 import type { SharedStore } from "../replica/sharedStore";
-import { sendableFields } from "./sendableFields";
 
 const PREFIX = "lost/";
 

@@ -15,7 +15,7 @@ import {
 import type { RecordSource } from "@minutewell/domain/record/recordReader";
 import { idsIn, referencesFrom } from "@minutewell/domain/record/references";
 
-import { creationOf } from "../ledger/sendableFields";
+import { creationOf } from "./sendableFields";
 
 // All that an untouched event consists of.
 const PARTS: { [Entity in EntityName]?: IndexName[] } = {

@@ -4,7 +4,7 @@ import type { Change } from "@minutewell/domain/change/change";
 import {
   type Author,
   type Command,
-  runCommand,
+  performCommand,
 } from "@minutewell/domain/change/editor";
 import { settle } from "@minutewell/domain/change/settle";
 import {
@@ -63,7 +63,7 @@ async function plan<Result>(
   deviceOnly: EntityName[],
 ): Promise<Plan<Result>> {
   const records = createWorkingSet(source);
-  const { result, changes } = await runCommand(records, author, command);
+  const { result, changes } = await performCommand(records, author, command);
   await markDeviceOnly(records, changes, deviceOnly);
   const sent = await adoptTouched(records, source, changes, author.newId);
   await settle(records);

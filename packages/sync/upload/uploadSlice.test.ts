@@ -21,8 +21,8 @@ import { startMeeting } from "@minutewell/domain/timer/startMeeting";
 import { expect, test } from "vitest";
 
 import { releaseStore } from "../ledger/closedStores";
-import { sendableFields } from "../ledger/sendableFields";
 import { openReplica } from "../replica/replica";
+import { sendableFields } from "../replica/sendableFields";
 import { walkEntity } from "../replica/storeSource";
 import { closing, meetingHelpers, planMeeting } from "../testing/syncScene";
 

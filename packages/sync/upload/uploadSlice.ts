@@ -1,6 +1,6 @@
 import type { Exchange } from "../engine/pushChanges";
 import { finishStep } from "../ledger/finishStep";
-import { creationOf } from "../ledger/sendableFields";
+import { creationOf } from "../replica/sendableFields";
 import { readBaseSlice } from "./baseSlices";
 import {
   isMissing,

@@ -8,8 +8,8 @@ import {
 } from "@minutewell/protocol/account/signInEndpoints";
 import { describe, expect, test } from "vitest";
 
+import { hashSecret } from "../../lib/hashSecret";
 import { MailError } from "../../port/mailer";
-import { hashSecret } from "../session/hashSecret";
 import { outcomeOf, setUpScene } from "../signIn/testing/signInScene";
 
 const times = (count, call) =>

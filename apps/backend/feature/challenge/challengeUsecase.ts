@@ -2,9 +2,9 @@ import { HOUR, MINUTE } from "@minutewell/domain/time/duration";
 import type { CodeRequired } from "@minutewell/protocol/account/signInEndpoints";
 import { ApiError } from "@minutewell/protocol/apiError";
 
+import { hashSecret } from "../../lib/hashSecret";
 import type { BackendPorts } from "../../port/backendPorts";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
-import { hashSecret } from "../session/hashSecret";
 import type { Challenge, Intent, IssuedCode } from "./challengeRepository";
 import { CODE_MINUTES, codeMail, deadEndMail, deadEndOf } from "./codeMail";
 

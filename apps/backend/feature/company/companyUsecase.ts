@@ -5,10 +5,10 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import { summaryOf } from "../account/profile";
-import type { Roster } from "../roster/roster";
 import type { Caller } from "../session/caller";
 import type { Company } from "./companyRepository";
 import { requireAdmin } from "./requireAdmin";
+import type { Roster } from "./roster";
 
 export type CompanyUsecase = {
   readTeam(companyId: string): Promise<Team>;

@@ -6,8 +6,8 @@ import { createI18n } from "@minutewell/i18n/i18n";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import type { User } from "../account/userRepository";
-import type { Roster } from "../roster/roster";
 import { issueCompanyKey } from "./companyKey";
+import type { Roster } from "./roster";
 
 const text = createI18n().getFixedT(null, "account");
 

@@ -5,7 +5,7 @@ import { openMinutesScene } from "@minutewell/dev/testing/minutesScene";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { createLogger } from "../../infra/logger";
+import { createPinoLogger } from "../../infra/logger";
 import { createSmtpMailer } from "../../infra/smtpMailer";
 
 test.each(["down", "hanging"])(
@@ -19,7 +19,7 @@ test.each(["down", "hanging"])(
     const send = vi.fn(createSmtpMailer(url, "minutewell@example.com").send);
     const backend = openMemoryBackend({
       mailer: { send },
-      logger: createLogger("silent"),
+      logger: createPinoLogger("silent"),
     });
     onTestFinished(backend.close);
 

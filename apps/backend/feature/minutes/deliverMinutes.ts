@@ -9,7 +9,7 @@ import { handleJob, type JobHandler } from "../../port/jobs";
 import { type Mail, MailError } from "../../port/mailer";
 import type { CompanyRecords } from "../record/companyRecords";
 import { writeMinutesMail } from "./minutesMail";
-import { openNotes } from "./openNotes";
+import { withPlainNotes } from "./withPlainNotes";
 
 // Mail servers allow a sender few connections, and each stored round goes to every device.
 const CONNECTIONS = 3;
@@ -64,7 +64,7 @@ export function handleDeliverMinutes(
     const company = await database.companies.find(order.companyId);
     const sender = await database.users.find(order.senderId);
     if (!company || !sender) return outcomes;
-    const opened = openNotes(reader(company.id), company, vault);
+    const opened = withPlainNotes(reader(company.id), company, vault);
     const minutes = await readMinutes(opened, order.meetingId, clock.now());
     if (!minutes) return outcomes;
 

@@ -9,7 +9,7 @@ import { editNote } from "@minutewell/domain/note/noteCommands";
 import { DAY, MINUTE } from "@minutewell/domain/time/duration";
 import { afterAll, describe, expect, test } from "vitest";
 
-import { createLogger } from "../../infra/logger";
+import { createPinoLogger } from "../../infra/logger";
 import { MailError } from "../../port/mailer";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
 
@@ -19,7 +19,7 @@ const refusal = (call) => call.catch(({ code }) => code);
 describe.each(testBackends)("on $name", async ({ open }) => {
   const log: string[] = [];
   const backend = await open({
-    logger: createLogger("trace", { write: (line) => log.push(line) }),
+    logger: createPinoLogger("trace", { write: (line) => log.push(line) }),
   });
   afterAll(backend.close);
 

@@ -13,12 +13,12 @@ import type { SignInReply } from "@minutewell/protocol/account/signInEndpoints";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { Config } from "../../config";
+import { hashSecret } from "../../lib/hashSecret";
 import type { Identity } from "../../port/identityProvider";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
-import { hashSecret } from "../session/hashSecret";
 import {
   admit,
-  linkProvider,
+  attachIdentity,
   type SignInDependencies,
 } from "../signIn/admission";
 import { createProviderVisits } from "./providerVisits";
@@ -63,7 +63,7 @@ export function createProviderSignInUsecase(
       return challenges.issue(email, { kind: "link", ...link });
     }
     return admit(dependencies, (tx, register) =>
-      linkProvider(tx, register, email, link),
+      attachIdentity(tx, register, email, link),
     );
   }
 

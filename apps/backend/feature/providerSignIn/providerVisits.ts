@@ -7,13 +7,13 @@ import type {
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { Config } from "../../config";
+import { hashSecret } from "../../lib/hashSecret";
 import type { BackendPorts } from "../../port/backendPorts";
 import type {
   Consent,
   IdentityProvider,
   IdentityProviders,
 } from "../../port/identityProvider";
-import { hashSecret } from "../session/hashSecret";
 
 export const CALLBACK_PATH = "/auth/callback";
 

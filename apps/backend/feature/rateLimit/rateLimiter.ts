@@ -2,8 +2,8 @@ import { DAY, HOUR, MINUTE, SECOND } from "@minutewell/domain/time/duration";
 import type { Clock } from "@minutewell/ports/clock";
 import { ApiError } from "@minutewell/protocol/apiError";
 
+import { hashSecret } from "../../lib/hashSecret";
 import type { Repositories } from "../../port/database";
-import { hashSecret } from "../session/hashSecret";
 
 // The limits per network address are wide, because a whole office may share one.
 const allowances = {

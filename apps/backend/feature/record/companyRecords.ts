@@ -1,7 +1,7 @@
 import type { Member } from "@minutewell/domain/access/actor";
 import type { CompanyState } from "@minutewell/domain/access/companyState";
 import { createGate } from "@minutewell/domain/access/gate";
-import { type Command, runCommand } from "@minutewell/domain/change/editor";
+import { type Command, performCommand } from "@minutewell/domain/change/editor";
 import { createWorkingSet } from "@minutewell/domain/change/workingSet";
 import { groupIds } from "@minutewell/domain/record/groupIds";
 import {
@@ -82,7 +82,7 @@ export function createCompanyRecords({
     edit,
     run: (tx, user, command) =>
       edit(tx, user.companyId, async (state) => {
-        const { result, changes } = await runCommand(
+        const { result, changes } = await performCommand(
           createWorkingSet(visibleSource(tx, user)),
           { personId: user.personId, now: clock.now(), newId: ids.next },
           command,

@@ -2,13 +2,13 @@ import { DAY } from "@minutewell/domain/time/duration";
 import type { Credentials } from "@minutewell/protocol/account/credentials";
 import { ApiError } from "@minutewell/protocol/apiError";
 
+import { hashSecret } from "../../lib/hashSecret";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import { profileOf, summaryOf } from "../account/profile";
 import type { User } from "../account/userRepository";
 import { unwrapCompanyKey } from "../company/companyKey";
 import type { Caller } from "./caller";
-import { hashSecret } from "./hashSecret";
 
 const IDLE_LIFETIME = 90 * DAY;
 

@@ -40,7 +40,7 @@ export function admit(
 }
 
 /** Ties a provider's account to the owner of a verified address, who may be new. */
-export async function linkProvider(
+export async function attachIdentity(
   tx: Repositories,
   register: Register,
   email: string,

@@ -19,7 +19,7 @@ import type { Caller } from "../session/caller";
 import { endSession } from "../session/endSessions";
 import {
   admit,
-  linkProvider,
+  attachIdentity,
   type Register,
   type SignInDependencies,
 } from "./admission";
@@ -50,7 +50,7 @@ export function createSignInUsecase(
     { email, intent }: Challenge,
   ): Promise<User> {
     if (intent.kind === "link")
-      return linkProvider(tx, register, email, intent);
+      return attachIdentity(tx, register, email, intent);
     const user = await tx.users.findByEmail(email);
     if (intent.kind !== "signUp" && user) return user;
     if (intent.kind === "signUp" && !user) {

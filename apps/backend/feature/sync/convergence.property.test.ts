@@ -4,7 +4,7 @@ import { openTestEngine } from "@minutewell/dev/testing/testEngine";
 import { createSyncTeam } from "@minutewell/dev/testing/testSyncClient";
 import { RuleError } from "@minutewell/domain/ruleError";
 import { HOUR, SECOND } from "@minutewell/domain/time/duration";
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 

@@ -6,8 +6,8 @@ import {
   recordsIn,
 } from "@minutewell/dev/testing/testSyncClient";
 import { update } from "@minutewell/domain/change/change";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
 import { createApiClient } from "@minutewell/sync/api/apiClient";
 import {
   beforeAll,

@@ -12,14 +12,14 @@ import {
 import { z } from "zod";
 
 import { handleJob } from "../../port/jobs";
-import { createLogger } from "../logger";
+import { createPinoLogger } from "../logger";
 import { migrateDatabase } from "./migrateDatabase";
 import { createPostgresDatabase } from "./postgresDatabase";
 
 test("processes that start together migrate one after another", async () => {
   const { url, drop } = await createTestDatabase();
   onTestFinished(drop);
-  const logger = createLogger("warn");
+  const logger = createPinoLogger("warn");
   await Promise.all([1, 2, 3].map(() => migrateDatabase(url, logger)));
 
   const database = createPostgresDatabase(url, 2);

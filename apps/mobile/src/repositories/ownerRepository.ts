@@ -1,4 +1,5 @@
 import { identityOf } from "@minutewell/domain/people/identity";
+import { readInvitedIds } from "@minutewell/domain/people/invitedIds";
 import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
@@ -19,13 +20,13 @@ export async function readLikelyOwners(
   meetingId: string,
   personId: string,
 ): Promise<Person[]> {
-  const [participants, items] = await Promise.all([
-    reader.list("participantsOfMeeting", { key: meetingId }),
+  const [invitedIds, items] = await Promise.all([
+    readInvitedIds(reader, "participantsOfMeeting", meetingId),
     reader.list("itemsOfMeeting", { key: meetingId }),
   ]);
   const people = await reader.getMany("person", [
     personId,
-    ...participants.flatMap((each) => (each.removed ? [] : each.personId)),
+    ...invitedIds,
     ...items.flatMap((item) => (item.removed ? [] : item.ownerId)),
   ]);
   return distinctPeople([...people.values()]);

@@ -2,7 +2,7 @@ import { createMemoryCredentials } from "@minutewell/dev/memory/memoryCredential
 import { createMemoryNotifier } from "@minutewell/dev/memory/memoryNotifier";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { createSyncPorts } from "@minutewell/dev/testing/testEngine";
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { pullEndpoint } from "@minutewell/protocol/sync/syncEndpoints";
 import { closing, planMeeting } from "@minutewell/sync/testing/syncScene";
 import { QueryClient } from "@tanstack/react-query";

@@ -1,9 +1,11 @@
 import { v7 } from "uuid";
 
 import { addItem, setItemDone } from "../../actionItem/itemCommands";
+import { readTopics } from "../../agenda/agenda";
 import { addTopics } from "../../agenda/agendaCommands";
 import { readCarriedItems } from "../../carryOver/readCarriedItems";
 import { create, update, type Write } from "../../change/change";
+import { readInvitedIds } from "../../people/invitedIds";
 import { participantId } from "../../people/participantSchema";
 import { MINUTE } from "../../time/duration";
 import { instantAt, wallClockAt } from "../../time/wallClock";
@@ -121,14 +123,9 @@ export function driveSeries(store: TestStore, seriesId: string) {
     complete: (id: string) =>
       edit((editor) => setItemDone(editor, id, editor.now)),
     reopen: (id: string) => edit((editor) => setItemDone(editor, id, null)),
-    agenda: async (key: string) =>
-      (await reader.list("topicsOfMeeting", { key })).flatMap(
-        ({ title, removed }) => (removed ? [] : title),
-      ),
-    people: async (key: string) =>
-      (await reader.list("participantsOfMeeting", { key })).flatMap(
-        ({ personId, removed }) => (removed ? [] : personId),
-      ),
+    agenda: async (id: string) =>
+      (await readTopics(reader, id)).map(({ title }) => title),
+    people: (id: string) => readInvitedIds(reader, "participantsOfMeeting", id),
     async carried(id: string) {
       const meeting = await reader.require("meeting", id);
       const items = await readCarriedItems(reader, meeting, store.now());

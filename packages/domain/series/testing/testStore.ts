@@ -2,7 +2,7 @@ import { v7 } from "uuid";
 
 import { applyChange } from "../../change/applyChange";
 import type { Change, Write } from "../../change/change";
-import { type Command, runCommand } from "../../change/editor";
+import { type Command, performCommand } from "../../change/editor";
 import { settle } from "../../change/settle";
 import { createWorkingSet, type WorkingSet } from "../../change/workingSet";
 import { writableShape } from "../../change/writeSchemas";
@@ -52,7 +52,7 @@ export function createTestStore(
     async edit<Result>(command: Command<Result>) {
       now += 1_000;
       const records = createWorkingSet(source);
-      const made = await runCommand(
+      const made = await performCommand(
         records,
         { personId, now, newId: v7 },
         command,

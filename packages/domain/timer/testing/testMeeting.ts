@@ -1,7 +1,7 @@
 import { openTestDevice } from "@minutewell/dev/testing/testDevice";
 
 import { addTopics } from "../../agenda/agendaCommands";
-import { runCommand } from "../../change/editor";
+import { performCommand } from "../../change/editor";
 import { createWorkingSet } from "../../change/workingSet";
 import { createMeeting } from "../../meeting/meetingCommands";
 import { MINUTE, SECOND } from "../../time/duration";
@@ -61,7 +61,7 @@ export async function startTestMeeting(
         now: clock.now(),
         newId: device.ids.next,
       };
-      const { changes } = await runCommand(copy, author, (editor) =>
+      const { changes } = await performCommand(copy, author, (editor) =>
         command(editor, ...input),
       );
       return () =>

@@ -18,7 +18,7 @@ import {
 import { afterAll, onTestFinished } from "vitest";
 
 import { readConfig } from "../../../config";
-import { createLogger } from "../../../infra/logger";
+import { createPinoLogger } from "../../../infra/logger";
 import { providerOf } from "../services";
 
 const VERIFIER = "v".repeat(43);
@@ -33,7 +33,9 @@ export async function setUpConnections() {
   return async (service, open = openMemoryBackend) => {
     const provider = providers[providerOf[service]];
     const log: string[] = [];
-    const logger = createLogger("warn", { write: (line) => log.push(line) });
+    const logger = createPinoLogger("warn", {
+      write: (line) => log.push(line),
+    });
     const backend = await open({ ...portsWith(), logger });
     onTestFinished(() => {
       provider.intercept();

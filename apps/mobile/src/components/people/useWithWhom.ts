@@ -1,5 +1,8 @@
 import { readOwnPersonIds } from "@minutewell/domain/people/identity";
-import { type PeopleIndex, readPair } from "@minutewell/domain/people/oneToOne";
+import {
+  type PeopleIndex,
+  readPair,
+} from "@minutewell/domain/people/invitedIds";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { deleteAccountEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import { deleteAccountEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";

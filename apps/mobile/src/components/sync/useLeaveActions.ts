@@ -2,7 +2,7 @@ import { SECOND } from "@minutewell/domain/time/duration";
 import {
   deleteAccountEndpoint,
   requestDeletionEndpoint,
-} from "@minutewell/protocol/roster/rosterEndpoints";
+} from "@minutewell/protocol/account/departureEndpoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 

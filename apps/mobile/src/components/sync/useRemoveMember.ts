@@ -1,4 +1,4 @@
-import { removeMemberEndpoint } from "@minutewell/protocol/roster/rosterEndpoints";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { useTranslation } from "react-i18next";
 
 import { useShowFailure } from "../../hooks/useShowFailure";

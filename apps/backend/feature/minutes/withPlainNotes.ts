@@ -6,7 +6,7 @@ import type { Company } from "../company/companyRepository";
 import { createNoteCipher } from "../company/noteCipher";
 
 /** A reader that lists notes as plain text. Nothing read through it may be stored or logged. */
-export function openNotes(
+export function withPlainNotes(
   reader: RecordReader,
   company: Company,
   vault: Vault,

@@ -11,7 +11,7 @@ type Fields = Record<string, string | undefined>;
 type Consent = { email: string; scope: string; isLasting: boolean };
 
 /** Which code or token opens what of whose account. */
-export type Consents = {
+export type ConsentBook = {
   mailboxes: Map<string, Mailbox>;
   mailboxOf(email: string): Mailbox;
   record(code: string, request: Fields): void;
@@ -21,7 +21,7 @@ export type Consents = {
   revoke(email: string): void;
 };
 
-export function createConsents(provider: ProviderName): Consents {
+export function createConsentBook(provider: ProviderName): ConsentBook {
   const isGoogle = provider === "google";
   const mailboxes = new Map<string, Mailbox>();
   const consents = new Map<string | undefined, Consent>();

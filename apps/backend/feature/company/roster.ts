@@ -10,12 +10,12 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import type { User } from "../account/userRepository";
-import type { Company } from "../company/companyRepository";
-import { createNoteCipher, resealNote } from "../company/noteCipher";
 import type { CompanyRecords } from "../record/companyRecords";
 import { createRecordCache } from "../record/recordCache";
 import { openCompanyState } from "../record/recordSources";
+import type { Company } from "./companyRepository";
 import { forgetMember } from "./forgetMember";
+import { createNoteCipher, resealNote } from "./noteCipher";
 
 /** Keeps the synced records in step with who is in which company. */
 export type Roster = {

@@ -10,13 +10,13 @@ import {
   type Answer,
   createChallengeUsecase,
 } from "../challenge/challengeUsecase";
+import { forgetMember } from "../company/forgetMember";
 import { requireAdmin } from "../company/requireAdmin";
+import type { Roster } from "../company/roster";
 import type { CompanyRecords } from "../record/companyRecords";
 import type { FeedOwner } from "../record/feedRepository";
 import type { Caller } from "../session/caller";
 import { endMembershipSessions } from "../session/endSessions";
-import { forgetMember } from "./forgetMember";
-import type { Roster } from "./roster";
 
 export type DepartureUsecase = {
   /** What only they could see is kept, and is theirs again if they are invited back. */

@@ -11,7 +11,7 @@ import { DAY } from "@minutewell/domain/time/duration";
 import {
   deleteAccountEndpoint,
   removeMemberEndpoint,
-} from "@minutewell/protocol/roster/rosterEndpoints";
+} from "@minutewell/protocol/account/departureEndpoints";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
 import { readStored } from "../sync/testing/expectedSight";

@@ -1,11 +1,8 @@
 import { idSchema } from "@minutewell/domain/record/fieldSchemas";
 import { z } from "zod";
 
-import {
-  confirmCodeEndpoint,
-  requestResetEndpoint,
-} from "../account/signInEndpoints";
 import { defineEndpoint } from "../endpoint";
+import { confirmCodeEndpoint, requestResetEndpoint } from "./signInEndpoints";
 
 export const removeMemberEndpoint = defineEndpoint({
   method: "delete",

@@ -2,7 +2,7 @@ import {
   deleteAccountEndpoint,
   removeMemberEndpoint,
   requestDeletionEndpoint,
-} from "@minutewell/protocol/roster/rosterEndpoints";
+} from "@minutewell/protocol/account/departureEndpoints";
 
 import type { Api } from "../../http/api";
 import type { DepartureUsecase } from "./departureUsecase";
