@@ -196,4 +196,14 @@ test("a guest fills in their week, and the organiser sees it and exports the his
   expect(rows.at(-3)).toMatch(
     /^"Leadership","'=Net margin","[\d-]{10}",-1250.5,"EUR","Red",50,80,"Higher is better"$/,
   );
+
+  await button(page, "Reorder KPIs").click();
+  await button(page, "Move =Net margin up").click();
+  await expect(button(page, "Move =Net margin up")).toBeDisabled();
+  await checkScreen(page, "kpi-order");
+  await guest.goBack();
+  await expect(button(guest, /Green from/)).toHaveText([
+    /^=Net margin/,
+    /^Customer/,
+  ]);
 });

@@ -1,6 +1,7 @@
 import { create, update } from "../change/change";
 import { changedFields } from "../change/changedFields";
 import type { Editor } from "../change/editor";
+import { reorder } from "../change/reorder";
 import { limits } from "../limits";
 import { RuleError } from "../ruleError";
 import { editStandingAgenda } from "../series/standingAgenda";
@@ -55,14 +56,8 @@ export async function moveTopic(
   const { meetingId } = await editor.require("agendaTopic", topicId);
   // Removed topics keep their place, for Undo.
   const topics = await editor.list("topicsOfMeeting", { key: meetingId });
-  const from = topics.findIndex(({ id }) => id === topicId);
-  const to = topics.findIndex(({ id }) => id === targetId);
-  if (to < 0) throw new RuleError("recordGone");
-
-  const moved = [...topics];
-  moved.splice(to, 0, ...moved.splice(from, 1));
-  const writes = moved.flatMap((topic, order) =>
-    topic.order === order ? [] : update("agendaTopic", topic.id, { order }),
+  const writes = reorder(topics, topicId, targetId).map(({ id, order }) =>
+    update("agendaTopic", id, { order }),
   );
   await editStandingAgenda(editor, meetingId, () => editor.change(writes));
 }

@@ -1,5 +1,6 @@
 import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
+import { reorder } from "../change/reorder";
 import { limits } from "../limits";
 import { RuleError } from "../ruleError";
 import { bandOf } from "./kpiRules";
@@ -51,6 +52,21 @@ export async function editKpi(
   if (edited.length === 0) return;
   const fields = edited.map((field) => [field, definition[field]]);
   await editor.change([update("kpi", shown.id, Object.fromEntries(fields))]);
+}
+
+/** Moves a KPI to where another one is now. */
+export async function moveKpi(
+  editor: Editor,
+  kpiId: string,
+  targetId: string,
+): Promise<void> {
+  const { seriesId } = await editor.require("kpi", kpiId);
+  const kpis = await editor.list("kpisOfSeries", { key: seriesId });
+  await editor.change(
+    reorder(kpis, kpiId, targetId).map(({ id, order }) =>
+      update("kpi", id, { order }),
+    ),
+  );
 }
 
 export async function setKpiArchived(

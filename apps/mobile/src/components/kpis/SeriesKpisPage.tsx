@@ -16,6 +16,7 @@ import { SeriesInsightsSection } from "../insights/SeriesInsightsSection";
 import { PanelHint } from "../live/PanelHint";
 import { AddKpiButton } from "./AddKpiButton";
 import { LoadedPage } from "./LoadedPage";
+import { ReorderKpis } from "./ReorderKpis";
 import { SeriesScores } from "./SeriesScores";
 import { useExportKpis } from "./useExportKpis";
 import { useSeriesKpis } from "./useKpis";
@@ -35,6 +36,7 @@ export function SeriesKpisPage({
           fullWidth
           header={
             <BackHeader pageTitle={series.title}>
+              {editable && active.length > 1 && <ReorderKpis kpis={active} />}
               {active.length + archived.length > 0 && (
                 <IconButton
                   icon={Download}
