@@ -31,7 +31,7 @@ export function mergeRestored(
   here: AnyRecord,
   saved: AnyRecord,
 ): AnyRecord {
-  const { merge = {}, fields } = definitionOf(entity);
+  const { merge = {}, fields, check } = definitionOf(entity);
   let merged = here;
   for (const field of Object.keys(fields.shape)) {
     const editedAt = saved.editTimes[field] ?? 0;
@@ -41,6 +41,8 @@ export function mergeRestored(
       merged = mergeFields(entity, merged, { [field]: saved[field] }, editedAt);
     }
   }
+  // Such as a start from one side that lies after the end from the other.
+  if (check?.(merged)) merged = here;
   if (entity === "noteBlock") {
     return mergeText(merged as NoteBlock, saved as NoteBlock);
   }
