@@ -29,22 +29,20 @@ export type JobQueue = {
   ): Promise<void>;
 };
 
-type Attempt = { isLast: boolean };
-
 export type JobHandler = {
   name: string;
   cron: string | undefined;
   /** Throwing schedules another attempt. */
-  run(payload: unknown, attempt: Attempt): Promise<void>;
+  run(payload: unknown): Promise<void>;
 };
 
 export function handleJob<Payload>(
   type: JobType<Payload>,
-  run: (payload: Payload, attempt: Attempt) => Promise<void>,
+  run: (payload: Payload) => Promise<void>,
 ): JobHandler {
   return {
     name: type.name,
     cron: type.cron,
-    run: (payload, attempt) => run(type.payload.parse(payload), attempt),
+    run: (payload) => run(type.payload.parse(payload)),
   };
 }

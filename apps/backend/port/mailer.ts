@@ -24,3 +24,7 @@ export class MailError extends Error {
     this.isPermanent = isPermanent;
   }
 }
+
+export function isRefusedForGood(error: unknown): boolean {
+  return error instanceof MailError && error.isPermanent;
+}

@@ -36,7 +36,7 @@ export async function runMemoryJobs(
     if (!handler) throw new Error(`Nothing handles the job ${job.name}`);
     jobs.delete(job.key);
     const attemptsLeft = job.attemptsLeft - 1;
-    await handler.run(job.payload, { isLast: attemptsLeft === 0 }).catch(() => {
+    await handler.run(job.payload).catch(() => {
       if (attemptsLeft > 0) failed.push({ ...job, attemptsLeft });
     });
   }

@@ -1,12 +1,12 @@
 import { Readable } from "node:stream";
 
 import type { Attachment } from "@minutewell/domain/attachment/attachmentSchema";
-import { hasTrialEnded } from "@minutewell/domain/company/trial";
 import { readOwnPersonIds } from "@minutewell/domain/people/identity";
 import { RuleError } from "@minutewell/domain/ruleError";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
+import { requireWritable } from "../company/requireWritable";
 import type { CompanyRecords } from "../record/companyRecords";
 import type { Caller } from "../session/caller";
 import { type Chunks, exactly } from "./exactly";
@@ -42,9 +42,7 @@ export function createAttachmentUsecase(
       throw new RuleError("notAllowed");
     }
     const company = await database.companies.find(companyId);
-    if (!company || hasTrialEnded(company, clock.now())) {
-      throw new ApiError("trialExpired");
-    }
+    requireWritable(company, clock.now());
   }
 
   function claim(companyId: string, id: string, key: string): Promise<string> {

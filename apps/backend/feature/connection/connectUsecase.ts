@@ -1,4 +1,3 @@
-import { hasTrialEnded } from "@minutewell/domain/company/trial";
 import type { ServiceName } from "@minutewell/domain/connection/serviceNames";
 import { emailSchema } from "@minutewell/domain/record/fieldSchemas";
 import { isTaskProvider } from "@minutewell/domain/taskList/taskLinkSchema";
@@ -12,6 +11,7 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { Config } from "../../config";
 import type { BackendPorts } from "../../port/backendPorts";
 import { requireUser } from "../account/requireUser";
+import { requireWritable } from "../company/requireWritable";
 import { createProviderVisits } from "../providerSignIn/providerVisits";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
 import type { CompanyRecords } from "../record/companyRecords";
@@ -49,9 +49,7 @@ export function createConnectUsecase(
   return {
     async begin(caller, service) {
       const company = await database.companies.find(caller.companyId);
-      if (!company || hasTrialEnded(company, clock.now())) {
-        throw new ApiError("trialExpired");
-      }
+      requireWritable(company, clock.now());
       await createRateLimiter(database, clock).spend(
         "consentsPerAccount",
         caller.userId,

@@ -1,12 +1,11 @@
-import { hasTrialEnded } from "@minutewell/domain/company/trial";
 import { DAY } from "@minutewell/domain/time/duration";
 import type { inviteEndpoint } from "@minutewell/protocol/account/invitationEndpoints";
-import { ApiError } from "@minutewell/protocol/apiError";
 import type { EndpointReply } from "@minutewell/protocol/endpoint";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import { requireAdmin } from "../company/requireAdmin";
+import { requireWritable } from "../company/requireWritable";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
 import type { Caller } from "../session/caller";
 import { INVITATION_DAYS, invitationMailJob } from "./invitationMail";
@@ -48,9 +47,7 @@ export function createInviteUsecase(ports: BackendPorts): InviteUsecase {
     invite: (caller, emails) =>
       database.transaction(async (tx) => {
         const company = await tx.companies.lock(caller.companyId);
-        if (!company || hasTrialEnded(company, clock.now())) {
-          throw new ApiError("trialExpired");
-        }
+        requireWritable(company, clock.now());
         const members = await tx.users.listOfCompany(company.id);
         const alreadyMembers = members
           .map(({ email }) => email)

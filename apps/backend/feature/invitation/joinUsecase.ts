@@ -1,4 +1,3 @@
-import { hasTrialEnded } from "@minutewell/domain/company/trial";
 import type { Credentials } from "@minutewell/protocol/account/credentials";
 import {
   type ReceivedInvitation,
@@ -11,6 +10,7 @@ import type { Repositories } from "../../port/database";
 import { requireUser } from "../account/requireUser";
 import type { User } from "../account/userRepository";
 import type { Enrolment } from "../company/enrolment";
+import { requireWritable } from "../company/requireWritable";
 import type { Caller } from "../session/caller";
 import { revokeSessions } from "../session/endSessions";
 import type { SessionUsecase } from "../session/sessionUsecase";
@@ -55,7 +55,7 @@ export function createJoinUsecase(
     const company =
       invitation && (await tx.companies.find(invitation.companyId));
     if (!company) throw new ApiError("invitationGone");
-    if (hasTrialEnded(company, clock.now())) throw new ApiError("trialExpired");
+    requireWritable(company, clock.now());
     if (!(await isFreeToJoin(tx, user)))
       throw new ApiError("companyHasMembers");
     return { user, companyId: company.id };

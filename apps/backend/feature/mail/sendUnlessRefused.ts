@@ -1,5 +1,5 @@
 import type { BackendPorts } from "../../port/backendPorts";
-import { type Mail, MailError } from "../../port/mailer";
+import { isRefusedForGood, type Mail } from "../../port/mailer";
 
 /** For jobs: fails, and so is tried again, unless the mail server has refused for good. */
 export function sendUnlessRefused(
@@ -7,7 +7,7 @@ export function sendUnlessRefused(
   mail: Mail,
 ): Promise<void> {
   return mailer.send(mail).catch((err: unknown) => {
-    if (!(err instanceof MailError && err.isPermanent)) throw err;
+    if (!isRefusedForGood(err)) throw err;
     logger.warn({ err, mailId: mail.id }, "mail refused");
   });
 }

@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import { handleJob, type JobHandler } from "../../port/jobs";
-import { type Mail, MailError } from "../../port/mailer";
+import { isRefusedForGood, type Mail } from "../../port/mailer";
 import type { CompanyRecords } from "../record/companyRecords";
 import { writeMinutesMail } from "./minutesMail";
 import { withPlainNotes } from "./withPlainNotes";
@@ -42,7 +42,7 @@ export function handleDeliverMinutes(
       return "sent";
     } catch (err) {
       logger.warn({ err, mailId: mail.id }, "minutes not delivered");
-      return err instanceof MailError && err.isPermanent ? "refused" : "failed";
+      return isRefusedForGood(err) ? "refused" : "failed";
     }
   }
 

@@ -1,4 +1,3 @@
-import { hasTrialEnded } from "@minutewell/domain/company/trial";
 import {
   claimRecipients,
   withMailing,
@@ -8,6 +7,7 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { MinutesRequest } from "@minutewell/protocol/minutes/minutesEndpoints";
 
 import type { BackendPorts } from "../../port/backendPorts";
+import { requireWritable } from "../company/requireWritable";
 import { createRateLimiter } from "../rateLimit/rateLimiter";
 import type { CompanyRecords } from "../record/companyRecords";
 import type { Caller } from "../session/caller";
@@ -32,9 +32,7 @@ export function createMinutesUsecase(
         edit(tx, caller.companyId, async ({ companyId, records }) => {
           const at = clock.now();
           const company = await tx.companies.find(companyId);
-          if (!company || hasTrialEnded(company, at)) {
-            throw new ApiError("trialExpired");
-          }
+          requireWritable(company, at);
           const minutes = await readMinutes(
             readerFor(caller, tx),
             meetingId,

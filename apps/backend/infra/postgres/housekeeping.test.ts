@@ -41,7 +41,7 @@ test("pruning takes only what no device or retry can still need", async () => {
       from unnest(array['failed', 'waiting']) key`;
     await sql`select graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs where key = 'failed'))`;
 
-    await handlePruning(sql).run({}, { isLast: false });
+    await handlePruning(sql).run({});
     const [left] = await sql`select
       array(select token_hash from sessions order by 1) as sessions,
       (select count(*)::int from receipts) as receipts,

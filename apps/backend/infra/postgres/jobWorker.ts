@@ -34,7 +34,7 @@ function toTask(handler: JobHandler, logger: Logger, running?: Set<Job>): Task {
   return async (payload, { job }) => {
     running?.add(job);
     try {
-      await handler.run(payload, { isLast: job.attempts >= job.max_attempts });
+      await handler.run(payload);
     } catch (err) {
       logger.error({ err, job: handler.name }, "job failed");
       // The worker stores and prints the message, which could hold a query's values.

@@ -83,7 +83,7 @@ export async function setUpConnections() {
       /** Lets one polling interval pass. */
       async poll() {
         const job = backend.jobs.find(({ name }) => name === "pollConnections");
-        await job.run({}, { isLast: false });
+        await job.run({});
         backend.clock.advance(5 * MINUTE);
         await backend.runJobs();
       },

@@ -8,7 +8,7 @@ import { createSyncClient } from "@minutewell/dev/testing/testSyncClient";
 import { registerDeviceEndpoint } from "@minutewell/protocol/push/pushEndpoints";
 
 export const runReminderJob = ({ jobs }: Pick<TestBackend, "jobs">) =>
-  jobs.find(({ name }) => name === "sendReminders")?.run({}, { isLast: false });
+  jobs.find(({ name }) => name === "sendReminders")?.run({});
 
 /** Ana has a meeting, in which she gives items to an owner who was not invited. */
 export async function openReminderScene(
