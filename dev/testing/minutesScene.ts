@@ -11,6 +11,7 @@ import { sendMinutesEndpoint } from "@minutewell/protocol/minutes/minutesEndpoin
 import { onTestFinished } from "vitest";
 
 import type { TestBackend } from "./testBackend";
+import { actingOn } from "./testDevice";
 import { openTestEngine } from "./testEngine";
 
 export const GIA = "gia@example.com";
@@ -33,8 +34,7 @@ export async function openMinutesScene(
   backend.mailer.sent.length = 0;
   backend.mailer.failures.clear();
 
-  const act = (command, ...input) =>
-    device.edit((editor) => command(editor, ...input));
+  const act = actingOn(device);
   const now = backend.clock.now();
   const members = [ben, cleo].map(({ user: { name, email } }) => ({
     name,

@@ -1,5 +1,6 @@
 import { create } from "@minutewell/domain/change/change";
-import { openReplica } from "@minutewell/sync/replica/replica";
+import type { Editor } from "@minutewell/domain/change/editor";
+import { openReplica, type Replica } from "@minutewell/sync/replica/replica";
 import { v7 } from "uuid";
 
 import { createMemoryAudio } from "../memory/memoryAudio";
@@ -38,6 +39,14 @@ export function createTestPorts(start?: string) {
     recordStores: createMemoryRecordStores(),
     tabs: createMemoryTabs(),
   };
+}
+
+/** `act(command, ...input)` runs a command on the device. */
+export function actingOn(device: Pick<Replica, "edit">) {
+  return <Input extends unknown[], Result>(
+    command: (editor: Editor, ...input: Input) => Promise<Result>,
+    ...input: Input
+  ) => device.edit((editor) => command(editor, ...input));
 }
 
 /** A local user's device, for running commands in tests. */

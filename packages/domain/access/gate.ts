@@ -33,9 +33,7 @@ export function createGate(state: CompanyState, member: Member): Gate {
       await checkNaming({ earlier: records, later: draft }, actor, edit);
     }
     await countQuotas(edits);
-    for (const { entity, id, after } of edits) {
-      await (after ? records.putAny(entity, after) : records.erase(entity, id));
-    }
+    await records.absorb(edits);
     return outcome;
   };
 }

@@ -1,9 +1,9 @@
-import { create, update } from "../change/change";
+import { update } from "../change/change";
 import { changedFields } from "../change/changedFields";
 import { limits } from "../limits";
 import { editMeeting } from "../meeting/meetingCommands";
 import type { Meeting } from "../meeting/meetingSchema";
-import { participantId } from "../people/participantSchema";
+import { upsertParticipant } from "../people/participantWrites";
 import type { Importer, Seen } from "./calendarPass";
 import { addressOf, type CleanEvent } from "./cleanEvent";
 import { guestChanges, personIdsOf, withAddresses } from "./eventPeople";
@@ -55,13 +55,8 @@ async function followGuests(
 
   await editor.generate([
     ...leaving.map(({ id }) => update("participant", id, { removed: true })),
-    ...(await personIdsOf(importer, joining)).flatMap((personId, place) => {
-      const id = participantId(meetingId, personId);
-      const order = all.length + place;
-      return [
-        create("participant", id, { meetingId, personId, order }),
-        update("participant", id, { removed: false }),
-      ];
-    }),
+    ...(await personIdsOf(importer, joining)).flatMap((personId, place) =>
+      upsertParticipant(meetingId, personId, all.length + place),
+    ),
   ]);
 }

@@ -2,7 +2,7 @@ import { create } from "../change/change";
 import type { Editor } from "../change/editor";
 import { groupBy } from "../groupBy";
 import { readOwnPersonIds } from "../people/identity";
-import { participantId } from "../people/participantSchema";
+import { createParticipant } from "../people/participantWrites";
 import { addMissingCopies } from "../series/standing";
 import { DAY } from "../time/duration";
 import { startsIn } from "./calendarEvent";
@@ -149,11 +149,7 @@ async function createMeeting(
       endAt,
     }),
     ...personIds.map((personId, order) =>
-      create("participant", participantId(meetingId, personId), {
-        meetingId,
-        personId,
-        order,
-      }),
+      createParticipant(meetingId, personId, order),
     ),
   ]);
 }

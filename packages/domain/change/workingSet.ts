@@ -24,6 +24,8 @@ export type WorkingSet = RecordReader & {
   erase(entity: EntityName, id: string): Promise<void>;
   /** For laying another working set over this one. */
   source: RecordSource;
+  /** Takes over the edits of such a set. */
+  absorb(edits: readonly RecordEdit[]): Promise<void>;
   edits(): RecordEdit[];
   editsOf<E extends EntityName>(entity: E): RecordEdit<RecordOf<E>>[];
   /** Forgets the edits, and all that was read. */
@@ -100,6 +102,9 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
     put: (entity, record) => set(entity, record.id, record),
     putAny: (entity, record) => set(entity, record.id, record),
     erase: (entity, id) => set(entity, id, undefined),
+    async absorb(edits) {
+      for (const { entity, id, after } of edits) await set(entity, id, after);
+    },
     edits: () =>
       [...shelves.values()].flatMap(({ edits }) => [...edits.values()]),
     editsOf: <E extends EntityName>(entity: E) =>

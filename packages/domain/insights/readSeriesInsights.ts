@@ -1,4 +1,5 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
+import { readRaisedItems } from "../actionItem/readRaisedItems";
 import { readTopics } from "../agenda/agenda";
 import type { AgendaTopic } from "../agenda/agendaTopicSchema";
 import type { RecordReader } from "../record/recordReader";
@@ -57,9 +58,7 @@ export async function readSeriesInsights(
   const contents = await Promise.all(
     endings.map(async ({ meetingId: key }) => ({
       topics: await readTopics(reader, key),
-      items: (await reader.list("itemsOfMeeting", { key })).filter(
-        ({ originMeetingId, removed }) => originMeetingId === key && !removed,
-      ),
+      items: await readRaisedItems(reader, key),
     })),
   );
   return {

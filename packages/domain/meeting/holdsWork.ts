@@ -1,3 +1,5 @@
+import { readRaisedItems } from "../actionItem/readRaisedItems";
+import { readTopics } from "../agenda/agenda";
 import type { RecordReader } from "../record/recordReader";
 import { countContents } from "./countContents";
 
@@ -13,15 +15,9 @@ export async function holdsWork(
   if (notes + files + values > 0) return true;
   if (topics + items === 0) return false;
 
-  const query = { key: meetingId };
-  return (
-    (await reader.list("topicsOfMeeting", query)).some(
-      ({ removed, seriesTopicId, editTimes }) =>
-        !removed && (!seriesTopicId || "seriesTopicId" in editTimes),
-    ) ||
-    (await reader.list("itemsOfMeeting", query)).some(
-      ({ removed, originMeetingId }) =>
-        !removed && originMeetingId === meetingId,
-    )
+  const hasOwnTopic = (await readTopics(reader, meetingId)).some(
+    ({ seriesTopicId, editTimes }) =>
+      !seriesTopicId || "seriesTopicId" in editTimes,
   );
+  return hasOwnTopic || (await readRaisedItems(reader, meetingId)).length > 0;
 }

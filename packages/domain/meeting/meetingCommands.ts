@@ -2,7 +2,7 @@ import { create, update } from "../change/change";
 import { changedFields } from "../change/changedFields";
 import type { Editor } from "../change/editor";
 import { invitePeople, removeInvitee } from "../people/invitees";
-import { participantId } from "../people/participantSchema";
+import { createParticipant } from "../people/participantWrites";
 import type { PersonChoice } from "../people/personCommands";
 import type { Meeting } from "./meetingSchema";
 import { requireMeeting, requireOwnMeeting } from "./requireMeeting";
@@ -32,11 +32,7 @@ export async function createMeeting(
   const meetingId = editor.newId();
   await editor.change([
     create("meeting", meetingId, { ...fields, source, creatorId: personId }),
-    create("participant", participantId(meetingId, personId), {
-      meetingId,
-      personId,
-      order: 0,
-    }),
+    createParticipant(meetingId, personId, 0),
   ]);
   await invitePeople(editor, meetingId, invitees);
   return meetingId;

@@ -4,6 +4,15 @@ import type { RecordReader } from "../record/recordReader";
 import { RuleError } from "../ruleError";
 import type { Meeting } from "./meetingSchema";
 
+/** Null for a meeting that was deleted, or that this user may no longer see. */
+export async function findMeeting(
+  reader: RecordReader,
+  meetingId: string,
+): Promise<Meeting | null> {
+  const meeting = await reader.get("meeting", meetingId);
+  return meeting && !meeting.deleted ? meeting : null;
+}
+
 export async function requireMeeting(
   reader: RecordReader,
   meetingId: string,

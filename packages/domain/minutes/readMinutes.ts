@@ -5,6 +5,7 @@ import { bandOf } from "../kpi/kpiRules";
 import type { Kpi, KpiValue } from "../kpi/kpiSchema";
 import { readMeetingKpis } from "../kpi/readMeetingKpis";
 import type { Meeting } from "../meeting/meetingSchema";
+import { findMeeting } from "../meeting/requireMeeting";
 import { type AuthoredNote, readNotes } from "../note/readNotes";
 import { type Invitee, readInvitees } from "../people/invitees";
 import type { RecordReader } from "../record/recordReader";
@@ -47,8 +48,8 @@ export async function readMinutes(
   meetingId: string,
   now: number,
 ): Promise<Minutes | null> {
-  const meeting = await reader.get("meeting", meetingId);
-  if (!meeting || meeting.deleted) return null;
+  const meeting = await findMeeting(reader, meetingId);
+  if (!meeting) return null;
   const [position, invitees, notes, items, kpis, attachments] =
     await Promise.all([
       readTimerPosition(reader, meeting),

@@ -1,9 +1,15 @@
+import { groupBy } from "../groupBy";
 import type { RecordReader } from "../record/recordReader";
 import type { Person } from "./personSchema";
 
 /** Equal for two people records that stand for the same human. */
 export function identityOf(person: Person): string {
   return person.userId ?? person.email ?? person.id;
+}
+
+/** Each human once, where they first appear. */
+export function distinctPeople(people: readonly Person[]): Person[] {
+  return [...groupBy(people, identityOf).values()].map(([first]) => first);
 }
 
 /** This person and all others linked to the same user: everyone who is "me". */

@@ -1,11 +1,12 @@
-import { create, update, type Write } from "../change/change";
+import { update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import { limits } from "../limits";
 import { requireMeeting, requireOwnMeeting } from "../meeting/requireMeeting";
 import type { RecordReader } from "../record/recordReader";
 import { RuleError } from "../ruleError";
 import { identityOf } from "./identity";
-import { type Participant, participantId } from "./participantSchema";
+import type { Participant } from "./participantSchema";
+import { upsertParticipant } from "./participantWrites";
 import { findOrCreatePeople, type PersonChoice } from "./personCommands";
 import type { Person } from "./personSchema";
 
@@ -62,11 +63,7 @@ export async function invitePeople(
     invited.add(identityOf(person));
     added.push(person.id);
     order += 1;
-    const id = participantId(meetingId, person.id);
-    writes.push(
-      create("participant", id, { meetingId, personId: person.id, order }),
-      update("participant", id, { removed: false }),
-    );
+    writes.push(...upsertParticipant(meetingId, person.id, order));
   }
   checkRoom(present.length + added.length);
   await editor.change(writes);

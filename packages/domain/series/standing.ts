@@ -3,7 +3,7 @@ import type { Editor } from "../change/editor";
 import { limits } from "../limits";
 import type { Meeting } from "../meeting/meetingSchema";
 import { readOwnPersonIds } from "../people/identity";
-import { participantId } from "../people/participantSchema";
+import { createParticipant } from "../people/participantWrites";
 import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { RuleError } from "../ruleError";
@@ -64,11 +64,7 @@ export function standingCopies(
     ...invitees
       .slice(0, limits.participantsPerMeeting)
       .map(({ personId, order }) =>
-        create("participant", participantId(meetingId, personId), {
-          meetingId,
-          personId,
-          order,
-        }),
+        createParticipant(meetingId, personId, order),
       ),
     ...topics
       .slice(0, limits.topicsPerMeeting)

@@ -1,4 +1,5 @@
 import type { Attachment } from "@minutewell/domain/attachment/attachmentSchema";
+import { findMeeting } from "@minutewell/domain/meeting/requireMeeting";
 import { readOwnPersonIds } from "@minutewell/domain/people/identity";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
@@ -43,8 +44,8 @@ export function followRecords(
     const record = await reader.get("attachment", id);
     if (record && !record.deleted) return;
     const meeting =
-      recording && (await reader.get("meeting", recording.meetingId));
-    if (record || !meeting || meeting.deleted) return files.remove(path);
+      recording && (await findMeeting(reader, recording.meetingId));
+    if (record || !meeting) return files.remove(path);
     if (recovered.has(id) || status?.getState().readOnly) return;
     recovered.add(id);
     await report.saveRecording(recording);

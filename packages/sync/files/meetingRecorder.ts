@@ -1,5 +1,6 @@
 import { addRecording } from "@minutewell/domain/attachment/attachmentCommands";
 import { recordingTypes } from "@minutewell/domain/attachment/attachmentSchema";
+import { findMeeting } from "@minutewell/domain/meeting/requireMeeting";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import type { Recording } from "@minutewell/ports/audio";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
@@ -54,8 +55,8 @@ export function createMeetingRecorder(
   function whenOver(meetingId: string, end: () => void): () => void {
     return replica.subscribe(async (subjects) => {
       if (!subjects.has(recordKey("meeting", meetingId))) return;
-      const meeting = await replica.reader.get("meeting", meetingId);
-      if (!meeting || meeting.deleted || meeting.status === "ended") end();
+      const meeting = await findMeeting(replica.reader, meetingId);
+      if (!meeting || meeting.status === "ended") end();
     });
   }
 
@@ -79,8 +80,8 @@ export function createMeetingRecorder(
       running.setState(null, true);
       const { seconds } = recording.read();
       await recording.stop();
-      const meeting = await replica.reader.get("meeting", meetingId);
-      if (!meeting || meeting.deleted) return files.remove(path);
+      const meeting = await findMeeting(replica.reader, meetingId);
+      if (!meeting) return files.remove(path);
       await save(file, Math.round(seconds));
       voice.tellRecordingSaved();
     }

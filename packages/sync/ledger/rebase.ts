@@ -40,9 +40,7 @@ export async function rebase(
   for (const entity of entityNames) await catchUp(records, entity, plan);
 
   const replayed = await replay(records, plan);
-  for (const { entity, id, after } of replayed) {
-    await (after ? records.putAny(entity, after) : records.erase(entity, id));
-  }
+  await records.absorb(replayed);
   const pending = replayed.filter(awaitsServer);
   const stillKept = new Set(pending.map(keptKey));
   return {

@@ -88,9 +88,7 @@ export const planMirror: Planner = async (store, author, command) => {
   }
 
   const rebuilt = await plan(records.source, author, command, MIRRORED);
-  for (const { entity, id, after } of rebuilt.edits) {
-    await (after ? records.putAny(entity, after) : records.erase(entity, id));
-  }
+  await records.absorb(rebuilt.edits);
   const edits = records
     .edits()
     .filter(

@@ -12,10 +12,6 @@ import type { RecordReader } from "@minutewell/domain/record/recordReader";
 /** Counting stops here, so that a count costs no more than a page. */
 export const COUNT_LIMIT = 100;
 
-export function formatCount(count: number): string {
-  return count < COUNT_LIMIT ? String(count) : `${COUNT_LIMIT - 1}+`;
-}
-
 /** `meeting` is where the item is, or else the last of its meetings that this user can open. */
 export type ListedItem = { item: ActionItem; meeting: Meeting | undefined };
 

@@ -1,5 +1,5 @@
-import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
+import { findMeeting } from "@minutewell/domain/meeting/requireMeeting";
 import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 import {
@@ -12,10 +12,8 @@ export async function readMeetingPosition(
   reader: RecordReader,
   meetingId: string,
 ): Promise<TimerPosition | null> {
-  const meeting = await reader.get("meeting", meetingId);
-  return meeting && !meeting.deleted
-    ? readTimerPosition(reader, meeting)
-    : null;
+  const meeting = await findMeeting(reader, meetingId);
+  return meeting ? readTimerPosition(reader, meeting) : null;
 }
 
 /** The live meeting that was opened last, or else the latest one. */
@@ -26,17 +24,6 @@ export async function readFollowedPosition(
   const live = await reader.list("meetingsWithStatus", { key: "live" });
   const meeting = live.find(({ id }) => id === lastOpenedId) ?? live.at(-1);
   return meeting ? readTimerPosition(reader, meeting) : null;
-}
-
-/** The items that began in this meeting. */
-export async function readRaisedItems(
-  reader: RecordReader,
-  meetingId: string,
-): Promise<ActionItem[]> {
-  const items = await reader.list("itemsOfMeeting", { key: meetingId });
-  return items.filter(
-    (item) => !item.removed && item.originMeetingId === meetingId,
-  );
 }
 
 export async function readParked(

@@ -6,6 +6,7 @@ import {
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import { readCarriedItems } from "@minutewell/domain/carryOver/readCarriedItems";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { findMeeting } from "@minutewell/domain/meeting/requireMeeting";
 import { isUndelivered } from "@minutewell/domain/minutes/undelivered";
 import { readInvitees } from "@minutewell/domain/people/invitees";
 import type { Person } from "@minutewell/domain/people/personSchema";
@@ -41,14 +42,12 @@ export async function readMeetingDetail(
   personId: string,
 ): Promise<MeetingDetail | null> {
   const [meeting, topics, people, seriesView] = await Promise.all([
-    reader.get("meeting", meetingId),
+    findMeeting(reader, meetingId),
     readTopics(reader, meetingId),
     readMeetingPeople(reader, meetingId),
     readSeriesView(reader, meetingId, personId),
   ]);
-  return meeting && !meeting.deleted
-    ? { meeting, topics, people, seriesView }
-    : null;
+  return meeting ? { meeting, topics, people, seriesView } : null;
 }
 
 export async function readMeetingSummary(

@@ -1,18 +1,8 @@
-import { identityOf } from "@minutewell/domain/people/identity";
+import { distinctPeople } from "@minutewell/domain/people/identity";
 import { readInvitedIds } from "@minutewell/domain/people/invitedIds";
 import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
-
-/** Each human once, where they first appear. */
-export function distinctPeople(people: readonly Person[]): Person[] {
-  const byIdentity = new Map<string, Person>();
-  for (const person of people) {
-    const identity = identityOf(person);
-    if (!byIdentity.has(identity)) byIdentity.set(identity, person);
-  }
-  return [...byIdentity.values()];
-}
 
 /** The user, the meeting's invitees, then whoever else owns one of its items. */
 export async function readLikelyOwners(

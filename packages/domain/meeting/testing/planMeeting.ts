@@ -1,4 +1,4 @@
-import { openTestDevice } from "@minutewell/dev/testing/testDevice";
+import { actingOn, openTestDevice } from "@minutewell/dev/testing/testDevice";
 
 import { MINUTE } from "../../time/duration";
 import { createMeeting } from "../meetingCommands";
@@ -6,8 +6,7 @@ import { createMeeting } from "../meetingCommands";
 /** A device with one half-hour meeting. `run(command, ...input)` edits; `plan` adds more meetings. */
 export async function planMeeting(fields = {}) {
   const device = await openTestDevice();
-  const run = (command, ...input) =>
-    device.edit((editor) => command(editor, ...input));
+  const run = actingOn(device);
   const plan = ({ startAt = device.clock.now(), ...rest }) =>
     run(createMeeting, {
       title: "Weekly",

@@ -1,10 +1,8 @@
-import { openTestDevice } from "@minutewell/dev/testing/testDevice";
-
 import { addTopics } from "../../agenda/agendaCommands";
 import { performCommand } from "../../change/editor";
 import { createWorkingSet } from "../../change/workingSet";
-import { createMeeting } from "../../meeting/meetingCommands";
-import { MINUTE, SECOND } from "../../time/duration";
+import { planMeeting } from "../../meeting/testing/planMeeting";
+import { SECOND } from "../../time/duration";
 import { formatCountdown, remainingSeconds } from "../countdown";
 import { startMeeting } from "../startMeeting";
 import { readTimerPosition } from "../timerPosition";
@@ -14,18 +12,12 @@ export async function startTestMeeting(
   minutesOf: Record<string, number> = { Sales: 5, Hiring: 10, Office: 5 },
   invitees = [],
 ) {
-  const device = await openTestDevice();
+  const {
+    meetingId: id,
+    run: act,
+    ...device
+  } = await planMeeting({ title: "Leadership weekly", invitees });
   const { clock, reader, edit } = device;
-  const id = await edit((editor) =>
-    createMeeting(editor, {
-      title: "Leadership weekly",
-      startAt: editor.now,
-      endAt: editor.now + 30 * MINUTE,
-      invitees,
-    }),
-  );
-  const act = (command, ...input) =>
-    edit((editor) => command(editor, ...input));
   const topics = Object.entries(minutesOf).map(([title, plannedMinutes]) => ({
     title,
     plannedMinutes,

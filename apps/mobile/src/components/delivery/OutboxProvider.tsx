@@ -1,3 +1,4 @@
+import { findMeeting } from "@minutewell/domain/meeting/requireMeeting";
 import {
   createMinutesOutbox,
   type MinutesOutbox,
@@ -30,8 +31,8 @@ export function OutboxProvider({
   useEffect(
     () =>
       outbox?.start(async (error, meetingId) => {
-        const meeting = await replica.reader.get("meeting", meetingId);
-        if (!meeting || meeting.deleted) return;
+        const meeting = await findMeeting(replica.reader, meetingId);
+        if (!meeting) return;
         const reason =
           error.code === "rateLimited"
             ? t("delivery.allowanceUsed")

@@ -1,4 +1,5 @@
 import type { FollowThrough } from "@minutewell/domain/insights/readSeriesInsights";
+import { numberFormat } from "@minutewell/domain/number/notation";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -31,9 +32,7 @@ export function FollowThroughCard({
   return (
     <InsightCard
       title={t("items.title")}
-      figure={new Intl.NumberFormat(locale, { style: "percent" }).format(
-        onTime / total,
-      )}
+      figure={numberFormat(locale, { style: "percent" }).format(onTime / total)}
       legend={parts}
     >
       <View aria-hidden className="h-3 flex-row gap-[3px]">

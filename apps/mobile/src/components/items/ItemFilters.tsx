@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
-import { formatCount } from "../../repositories/itemRepository";
 import { Chip } from "../common/Chip";
 import { Dialog } from "../common/Dialog";
 import { Segments } from "../common/Segments";
+import { formatCount } from "./formatCount";
 import { PersonFilter } from "./PersonFilter";
 import type { ItemsView } from "./useItemsPage";
 import { usePerson } from "./usePerson";

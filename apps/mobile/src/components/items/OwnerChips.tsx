@@ -1,12 +1,9 @@
-import { identityOf } from "@minutewell/domain/people/identity";
+import { distinctPeople, identityOf } from "@minutewell/domain/people/identity";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
-import {
-  distinctPeople,
-  readLikelyOwners,
-} from "../../repositories/ownerRepository";
+import { readLikelyOwners } from "../../repositories/ownerRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Chip } from "../common/Chip";
 import { ChipRow, type ChipRowProps } from "./ChipRow";

@@ -5,8 +5,9 @@ import { Text, View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useRecords } from "../../hooks/useRecords";
-import { COUNT_LIMIT, formatCount } from "../../repositories/itemRepository";
+import { COUNT_LIMIT } from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { formatCount } from "./formatCount";
 
 type DueBadge = {
   /** Goes over the corner of the tab's icon. */

@@ -1,8 +1,8 @@
+import { readRaisedItems } from "@minutewell/domain/actionItem/readRaisedItems";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
-import { readRaisedItems } from "../../repositories/liveRepository";
 import { ListCard } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";

@@ -1,8 +1,8 @@
+import { readRaisedItems } from "@minutewell/domain/actionItem/readRaisedItems";
 import { readNotes } from "@minutewell/domain/note/readNotes";
 import type { ReactNode } from "react";
 
 import { useRecords } from "../../hooks/useRecords";
-import { readRaisedItems } from "../../repositories/liveRepository";
 import { Loaded } from "../common/Loaded";
 import { NoteStreamList } from "../notes/NoteStreamList";
 import type { PanelProps } from "./panel";
