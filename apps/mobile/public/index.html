@@ -18,7 +18,7 @@
       }
       html body * { scrollbar-color: var(--edge) transparent; scrollbar-width: thin; }
       html body :focus-visible { outline: 2px solid var(--accent); outline-offset: -2px; }
-      html body :is(input, textarea):focus-visible { outline: none; }
+      html body :is(input, textarea, h1, div[tabindex="-1"]):focus-visible { outline: none; }
       html body :is(input, textarea):placeholder-shown { color: var(--ink); }
       textarea { field-sizing: content; }
     </style>

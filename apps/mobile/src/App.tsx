@@ -1,3 +1,4 @@
+import { useFocusKeeper } from "./components/root/useFocusKeeper";
 import "../global.css";
 
 import { createI18n } from "@minutewell/i18n/i18n";
@@ -49,6 +50,7 @@ export function App({ ports }: { ports: DevicePorts }): ReactNode {
 }
 
 function AppSurface(): ReactNode {
+  useFocusKeeper();
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

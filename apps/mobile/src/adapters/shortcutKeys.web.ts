@@ -14,6 +14,11 @@ export function createShortcutKeys(): ShortcutKeys | null {
           if (key === "Escape") target.blur();
           return;
         }
+        // Among tabs, an arrow must not change the topic for everyone.
+        const choosing =
+          target instanceof HTMLElement &&
+          target.matches("[role=tab], [role=radio]");
+        if (choosing && key.startsWith("Arrow")) return;
         const modifier = event.ctrlKey || event.metaKey ? "mod+" : "";
         if (!listener(modifier + key.toLowerCase())) return;
         event.preventDefault();

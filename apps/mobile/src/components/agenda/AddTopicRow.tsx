@@ -2,13 +2,15 @@ import CornerDownLeft from "lucide-react-native/icons/corner-down-left";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type TextInput, useWindowDimensions, View } from "react-native";
+import { type TextInput, View } from "react-native";
 
+import { useTextScale } from "../../hooks/useTextScale";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { FieldError } from "../common/FieldError";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { KeepInView } from "../common/KeepInView";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
 import { RepeatSwitch } from "../series/RepeatSwitch";
@@ -27,8 +29,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
     repeats,
   );
   const readOnly = useReadOnly();
-  // On a phone, rem does not grow with the text.
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const error = useProblemText(text, problem);
   const wrongMinutes = problem?.code === "topicMinutesRange";
 
@@ -39,7 +40,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
   return (
     <KeepInView>
       <View className="min-h-[52px] flex-row flex-wrap content-center items-center justify-end">
-        <View className="min-w-[8rem] flex-1 flex-row items-center">
+        <RowBody needs={128} className="flex-row items-center">
           <View className="w-11 items-center">
             <Icon icon={Plus} tone="muted" size={18} />
           </View>
@@ -57,7 +58,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
             onChangeText={(text) => change({ text })}
             onSubmit={submit}
           />
-        </View>
+        </RowBody>
         <View className="flex-row items-center pl-2">
           <View className="flex-row items-center pr-2.5">
             <View className="absolute inset-x-0 inset-y-2 rounded-[15px] bg-sunken" />
@@ -67,8 +68,7 @@ export function AddTopicRow({ meetingId }: { meetingId: string }): ReactNode {
               label={t("add.minutes")}
               placeholder=""
               aria-invalid={wrongMinutes}
-              className="min-w-[2.75rem]"
-              style={{ minWidth: 44 * fontScale }}
+              style={{ minWidth: 44 * textScale }}
               inputClassName="text-center font-semibold"
               autoComplete="off"
               inputMode="numeric"

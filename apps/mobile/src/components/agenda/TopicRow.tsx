@@ -10,6 +10,7 @@ import Sortable from "react-native-sortables";
 import { Badge } from "../common/Badge";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { FoundMark } from "../search/FoundMark";
@@ -43,9 +44,9 @@ export function TopicRow({ topic, onEdit, onMenu }: Props): ReactNode {
         className="min-h-[52px] flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1 py-2.5"
         onPress={() => onEdit(topic)}
       >
-        <Text tone={parked ? "muted" : "ink"} className="min-w-[5.5rem] flex-1">
-          {title}
-        </Text>
+        <RowBody needs={88}>
+          <Text tone={parked ? "muted" : "ink"}>{title}</Text>
+        </RowBody>
         {repeats && <Icon icon={Repeat} tone="muted" size={14} />}
         <Badge label={length} />
       </Touchable>

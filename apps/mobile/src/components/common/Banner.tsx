@@ -4,6 +4,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -30,6 +31,7 @@ export function Banner({
   strip,
   className,
 }: Props): ReactNode {
+  const stacked = useIsCramped() && action !== undefined;
   return (
     <View
       role="status"
@@ -41,23 +43,41 @@ export function Banner({
       )}
     >
       <Icon icon={icon} tone={tone} size={strip ? 15 : 18} />
-      <Text
-        variant="caption"
-        tone={tone}
-        className={strip ? "shrink py-1.5" : "flex-1 py-3"}
+      <View
+        className={clsx(
+          strip ? "shrink" : "flex-1",
+          stacked ? "items-start" : "flex-row items-center gap-2.5",
+        )}
       >
-        {message}
-      </Text>
-      {action && (
-        <Touchable
-          className="min-h-11 min-w-11 max-w-[45%] justify-center"
-          onPress={action.onPress}
+        <Text
+          variant="caption"
+          tone={tone}
+          className={clsx(
+            "max-w-full shrink grow",
+            strip ? "py-1.5" : "py-3",
+            stacked && "pb-0",
+          )}
         >
-          <Text variant="label" tone={tone} className="text-right underline">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            className={clsx(
+              "min-h-11 min-w-11 justify-center",
+              stacked ? "max-w-full" : "max-w-[45%]",
+            )}
+            onPress={action.onPress}
+          >
+            <Text
+              variant="label"
+              tone={tone}
+              className={clsx("underline", !stacked && "text-right")}
+            >
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
       {dismiss && (
         <IconButton
           small

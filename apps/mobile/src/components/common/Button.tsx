@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useTheme } from "../../theme/ThemeProvider";
 import { Icon } from "./Icon";
@@ -21,6 +22,8 @@ type Props = TouchableProps & {
   variant?: keyof typeof variants;
   icon?: LucideIcon;
   iconAfter?: LucideIcon;
+  /** Stands for the label where large text would crowd out its neighbours. */
+  crampedIcon?: LucideIcon;
   /** Its action is running, started some other way, such as with Return. */
   busy?: boolean;
 };
@@ -31,6 +34,7 @@ export function Button({
   variant = "primary",
   icon,
   iconAfter,
+  crampedIcon,
   busy,
   className,
   onPress,
@@ -41,9 +45,13 @@ export function Button({
   const { run, pending: pressed } = useSingleFlight(onPress);
   const pending = busy || pressed;
   const { box, tone } = variants[variant];
+  const cramped = useIsCramped();
+  // Large words need the room that an icon would take.
+  const iconBefore = cramped ? crampedIcon : icon;
   return (
     <Touchable
       aria-busy={pending}
+      aria-label={crampedIcon && label}
       className={clsx(
         "flex-row items-center justify-center gap-2 rounded-[14px] py-2",
         box,
@@ -53,12 +61,16 @@ export function Button({
       {...props}
     >
       {pending && <ActivityIndicator aria-hidden color={colors[tone]} />}
-      {!pending && icon && <Icon icon={icon} tone={tone} size={18} />}
+      {!pending && iconBefore && (
+        <Icon icon={iconBefore} tone={tone} size={18} />
+      )}
       {!pending && children}
-      <Text variant="strong" tone={tone} className="shrink text-center">
-        {label}
-      </Text>
-      {iconAfter && <Icon icon={iconAfter} tone={tone} size={18} />}
+      {!(cramped && crampedIcon) && (
+        <Text variant="strong" tone={tone} className="shrink text-center">
+          {label}
+        </Text>
+      )}
+      {iconAfter && !cramped && <Icon icon={iconAfter} tone={tone} size={18} />}
     </Touchable>
   );
 }

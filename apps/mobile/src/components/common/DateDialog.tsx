@@ -68,7 +68,7 @@ export function DateDialog({
           onPress={() => setMonth(firstOfMonth(addDays(month, 31)))}
         />
       </View>
-      <View className="-mx-2 -mt-3 flex-row flex-wrap">
+      <View className="-mx-4 -mt-3 flex-row flex-wrap">
         {days.slice(0, 7).map((day) => (
           <View key={`weekday ${day}`} aria-hidden className={CELL}>
             <Text variant="tag" tone="muted">
@@ -80,6 +80,8 @@ export function DateDialog({
           <Touchable
             key={day}
             aria-label={fullDate(day)}
+            selected={day === value || undefined}
+            aria-current={day === today ? "date" : undefined}
             className={clsx(
               CELL,
               "rounded-[14px]",

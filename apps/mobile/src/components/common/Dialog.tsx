@@ -1,7 +1,8 @@
+import { clsx } from "clsx";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
@@ -25,11 +26,16 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
+  // A week of days must fit at a thumb's width each.
+  const narrow = useWindowDimensions().width < 360;
   return (
     <Overlay
       label={title}
       onClose={onClose}
-      className="items-center justify-center p-3"
+      className={clsx(
+        "items-center justify-center py-3",
+        narrow ? "px-1" : "px-3",
+      )}
     >
       <Card className="max-h-full w-full max-w-[440px] shrink">
         <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { type ReactNode, useId } from "react";
 import { View } from "react-native";
 
 import { Icon } from "./Icon";
@@ -29,6 +29,7 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactNode {
+  const captionId = useId();
   const content = (
     <>
       {icon && <Icon icon={icon} tone={tone ?? "muted"} />}
@@ -36,7 +37,7 @@ export function ListRow({
       <View className="flex-1 py-2.5">
         <Text tone={tone}>{title}</Text>
         {caption ? (
-          <Text variant="caption" tone="muted">
+          <Text id={captionId} variant="caption" tone="muted">
             {caption}
           </Text>
         ) : null}
@@ -46,7 +47,17 @@ export function ListRow({
   );
   if (!onPress) return <View className={ROW}>{content}</View>;
   return (
-    <Touchable className={ROW} onPress={onPress} {...props}>
+    <Touchable
+      className={ROW}
+      onPress={onPress}
+      // A label replaces all that the row says, so the caption follows as a description.
+      {...(caption &&
+        props["aria-label"] && {
+          accessibilityHint: caption,
+          "aria-describedby": captionId,
+        })}
+      {...props}
+    >
       {content}
     </Touchable>
   );

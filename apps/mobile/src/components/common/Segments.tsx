@@ -1,7 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -22,11 +23,16 @@ export function Segments<Value extends string | boolean>({
   onChange,
   kind = "tab",
 }: Props<Value>): ReactNode {
-  return (
+  // Tabs stay on screen, where several rows of them would leave no room for their content.
+  const scrolls = useIsCramped() && kind === "tab";
+  const segments = (
     <View
       role={kind === "tab" ? "tablist" : "radiogroup"}
       aria-label={label}
-      className="flex-row flex-wrap rounded-[13px] bg-sunken"
+      className={clsx(
+        "flex-row rounded-[13px] bg-sunken",
+        scrolls ? "grow" : "flex-wrap",
+      )}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -37,7 +43,9 @@ export function Segments<Value extends string | boolean>({
             selected={selected}
             onPress={() => onChange(option.value)}
             className="min-h-11 max-w-full grow rounded-[13px] p-[3px]"
-            style={{ minWidth: `${Math.floor(90 / options.length)}%` }}
+            style={{
+              minWidth: scrolls ? 44 : `${Math.floor(90 / options.length)}%`,
+            }}
           >
             <View
               className={clsx(
@@ -46,7 +54,7 @@ export function Segments<Value extends string | boolean>({
               )}
             >
               <Text
-                variant="strong"
+                variant={scrolls ? "tag" : "strong"}
                 tone={selected ? "ink" : "muted"}
                 className="text-center"
               >
@@ -57,5 +65,16 @@ export function Segments<Value extends string | boolean>({
         );
       })}
     </View>
+  );
+  if (!scrolls) return segments;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      className="shrink-0 grow-0"
+      contentContainerClassName="grow"
+    >
+      {segments}
+    </ScrollView>
   );
 }

@@ -45,7 +45,11 @@ export function Sheet({ label, onClose, children }: Props): ReactNode {
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <View className="flex-1 border-x border-line bg-background">
+          <View
+            // Takes the first focus, which would go to the main button while the rest loads.
+            tabIndex={-1}
+            className="flex-1 border-x border-line bg-background"
+          >
             {children}
           </View>
         </BottomSheet>

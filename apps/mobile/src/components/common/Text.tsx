@@ -10,7 +10,8 @@ import { type TextTone, textClasses } from "./tones";
 
 const variants = {
   hero: "text-[3.5rem]/[3.75rem] font-bold tracking-[-1.5px]",
-  title: "text-[1.75rem]/[2.125rem] font-bold tracking-[-0.6px]",
+  title:
+    "text-[1.75rem]/[2.125rem] font-bold tracking-[-0.6px] web:text-[length:min(1.75rem,39px)] web:leading-[1.215]",
   heading: "text-[1.1875rem]/[1.5rem] font-bold tracking-[-0.2px]",
   lead: "text-[1.0625rem]/[1.5rem]",
   strong: "text-[0.9375rem]/[1.3125rem] font-semibold",
@@ -19,6 +20,9 @@ const variants = {
   caption: "text-[0.8125rem]/[1.125rem]",
   tag: "text-[0.75rem]/[1rem] font-semibold",
 } as const;
+
+// Like the systems' own titles, ours grow less than other text, so that a word still fits a line.
+const TITLE_GROWTH = 1.4;
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
@@ -44,6 +48,7 @@ export function Text({
     <NativeText
       className={clsx(variants[variant], textClasses[tone], className)}
       style={tabular ? [TABULAR, style] : style}
+      maxFontSizeMultiplier={variant === "title" ? TITLE_GROWTH : undefined}
       {...(level && { role: "heading", "aria-level": level })}
       {...props}
     />

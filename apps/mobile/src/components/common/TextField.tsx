@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import { type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useId, useState } from "react";
 import {
   Platform,
   TextInput,
@@ -51,6 +51,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const noteId = useId();
   const [focused, setFocused] = useState(false);
 
   function handleKey(event: TextInputKeyPressEvent): void {
@@ -82,6 +83,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          accessibilityHint={hint}
+          {...((error || hint) && { "aria-describedby": noteId })}
           placeholder={labelInside ? label : undefined}
           placeholderTextColor={colors.muted}
           // Under 16 px, Safari zooms in on the focused field.
@@ -114,9 +117,9 @@ export function TextField({
         />
         {trailing}
       </View>
-      <FieldError error={error} />
+      <FieldError id={noteId} error={error} />
       {hint && !error ? (
-        <Text variant="caption" tone="muted" className="pt-1.5">
+        <Text id={noteId} variant="caption" tone="muted" className="pt-1.5">
           {hint}
         </Text>
       ) : null}

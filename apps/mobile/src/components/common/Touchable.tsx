@@ -7,12 +7,19 @@ import {
   type View,
 } from "react-native";
 
+import { neighbourChoice } from "./choiceKeys";
+
 export type TouchableProps = Omit<PressableProps, "onPress" | "children"> & {
   onPress(): unknown;
-  /** Whether a tab, radio, checkbox or switch is on. */
+  /** Whether it is on, or the chosen one. */
   selected?: boolean;
   children?: ReactNode;
   ref?: Ref<View>;
+};
+
+const stateOf: Record<string, string> = {
+  tab: "aria-selected",
+  button: Platform.OS === "web" ? "aria-pressed" : "aria-selected",
 };
 
 /** The base of all that can be tapped: it has a role, and shows that it was pressed. */
@@ -24,8 +31,13 @@ export function Touchable({
   onPress,
   ...props
 }: TouchableProps): ReactNode {
-  // In the browser, only buttons answer to the space bar by themselves.
-  function pressOnSpace(event: KeyboardEvent): void {
+  // In the browser, only buttons answer to keys by themselves.
+  function handleKey(event: KeyboardEvent): void {
+    const neighbour = neighbourChoice(event);
+    if (neighbour) {
+      event.preventDefault();
+      neighbour.focus();
+    }
     if (event.key !== " " || role === "button" || disabled) return;
     event.preventDefault();
     onPress();
@@ -34,8 +46,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      aria-selected={role === "tab" ? selected : undefined}
-      aria-checked={role === "tab" || role === "button" ? undefined : selected}
+      {...{ [stateOf[role] ?? "aria-checked"]: selected }}
       disabled={disabled}
       className={clsx(
         "active:opacity-60",
@@ -43,7 +54,7 @@ export function Touchable({
         className,
       )}
       onPress={() => onPress()}
-      {...(Platform.OS === "web" && { onKeyDown: pressOnSpace })}
+      {...(Platform.OS === "web" && { onKeyDown: handleKey })}
       {...props}
     />
   );

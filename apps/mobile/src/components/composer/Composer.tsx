@@ -1,5 +1,6 @@
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, type TextInput, View } from "react-native";
@@ -92,7 +93,12 @@ export function Composer({
           onPressIn={field.onFocus}
           {...field}
         />
-        <Button label={t("common:add")} disabled={readOnly} onPress={add} />
+        <Button
+          crampedIcon={ArrowUp}
+          label={t("common:add")}
+          disabled={readOnly}
+          onPress={add}
+        />
       </View>
       <FieldError error={errors.text} />
       {entry.kind === "item" && (

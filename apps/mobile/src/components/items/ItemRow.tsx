@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
+import { useTextScale } from "../../hooks/useTextScale";
 import { Avatar } from "../common/Avatar";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
@@ -43,6 +44,7 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
   const [open, setOpen] = useState<OpenDialog | null>(null);
   const { title } = item;
   const wide = useIsWide();
+  const textScale = useTextScale();
 
   // Beside a meeting's title, a phone has room for a first name only.
   function ownerCaption(): string {
@@ -73,7 +75,8 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
         <Touchable
           role={onOpen ? "link" : "button"}
           aria-label={onOpen ? undefined : t("row.edit", { title })}
-          className="min-h-11 shrink grow basis-28 justify-center py-2.5"
+          className="min-h-11 shrink grow justify-center py-2.5"
+          style={{ flexBasis: 112 * textScale }}
           onPress={onOpen ?? edit}
         >
           <Text

@@ -13,6 +13,7 @@ import { View } from "react-native";
 import { useCommand } from "../../hooks/useCommand";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { FoundMark } from "../search/FoundMark";
@@ -50,12 +51,9 @@ export const LiveTopicRow = memo(
             />
           </View>
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2 py-2.5">
-            <Text
-              tone={current ? "accent" : "ink"}
-              className="shrink grow basis-20"
-            >
-              {title}
-            </Text>
+            <RowBody needs={80}>
+              <Text tone={current ? "accent" : "ink"}>{title}</Text>
+            </RowBody>
             <Text variant="caption" tone={tone} tabular>
               {visited
                 ? formatSeconds(actualSeconds)

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import { useTextScale } from "../../hooks/useTextScale";
 import type { PageProps } from "../../navigation/routes";
 import { useDraft } from "../composer/useDraft";
 import type { Panel, PanelName } from "./panel";
@@ -41,7 +42,8 @@ type LiveLayout = {
 };
 
 export function useLiveLayout(meeting: Meeting): LiveLayout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const textScale = useTextScale();
   const wide = useIsWide();
   const typing = useKeyboardOpen();
   const showsChips = useStore(
@@ -64,7 +66,7 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
   return {
     wide,
     compactTimer:
-      typing || height / fontScale < (showsChips ? ROOMY_WITH_CHIPS : ROOMY),
+      typing || height / textScale < (showsChips ? ROOMY_WITH_CHIPS : ROOMY),
     // On a small phone, a keyboard and the composer leave no room for them.
     tabs: wide || (typing && showsChips && !covering) ? [] : shown,
     left,

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useTextScale } from "../../hooks/useTextScale";
 import { Dialog } from "../common/Dialog";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
@@ -76,6 +77,7 @@ function NumberGrid({
   format,
   onPick,
 }: GridProps): ReactNode {
+  const minWidth = 32 * useTextScale();
   return (
     <View>
       <Text aria-hidden variant="label" tone="muted" className="pb-1.5">
@@ -92,9 +94,10 @@ function NumberGrid({
             role="radio"
             selected={number === value}
             className={clsx(
-              "min-h-11 min-w-[2.25rem] grow basis-[16%] items-center justify-center rounded-[14px]",
+              "min-h-11 grow basis-[16%] items-center justify-center rounded-[14px]",
               number === value ? "bg-ink" : "bg-transparent",
             )}
+            style={{ minWidth }}
             onPress={() => onPick(number)}
           >
             <Text

@@ -9,9 +9,10 @@ import Clock from "lucide-react-native/icons/clock";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, useWindowDimensions, View } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useTextScale } from "../../hooks/useTextScale";
 import { LengthChips } from "../agenda/LengthChips";
 import { DateDialog } from "../common/DateDialog";
 import { IconButton } from "../common/IconButton";
@@ -29,7 +30,7 @@ export function WhenFields({
 }): ReactNode {
   const { t } = useTranslation(["meetings", "common"]);
   const formats = useFormats();
-  const largeText = useWindowDimensions().fontScale > 1.2;
+  const largeText = useTextScale() > 1.2;
   const [picker, setPicker] = useState<"date" | "start">();
   const { field: date } = useController({ control, name: "date" });
   const { field: start } = useController({ control, name: "start" });

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { useFormats } from "../../contexts/FormatsContext";
 import { useOpenDetail } from "../../navigation/ListPaneContext";
 import { meetingScreens } from "../../navigation/meetingScreens";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { useWithWhom } from "../people/useWithWhom";
@@ -53,7 +54,7 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
           {t("minutes", { count: scheduledMinutes(meeting) })}
         </Text>
       </View>
-      <View className="min-w-[6rem] flex-1">
+      <RowBody>
         <Text variant="strong" numberOfLines={2}>
           {meeting.title}
         </Text>
@@ -65,7 +66,7 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
             {t("meetings:row.undelivered")}
           </Text>
         )}
-      </View>
+      </RowBody>
       <MeetingStatus meeting={meeting} period={period} summary={summary} />
     </Touchable>
   );

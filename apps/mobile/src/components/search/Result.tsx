@@ -14,6 +14,7 @@ import { View } from "react-native";
 import { useFormats } from "../../contexts/FormatsContext";
 import { meetingScreens } from "../../navigation/meetingScreens";
 import { Icon } from "../common/Icon";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 
@@ -51,9 +52,9 @@ export function MeetingResult({
       className={HEADING}
       onPress={() => navigation.navigate(meetingScreens[status], { meetingId })}
     >
-      <Text variant="strong" className="shrink grow basis-32">
-        {highlight(title, terms)}
-      </Text>
+      <RowBody needs={128}>
+        <Text variant="strong">{highlight(title, terms)}</Text>
+      </RowBody>
       <Text variant="caption" tone="muted">
         {weekdayDate(startAt)}
       </Text>

@@ -1,11 +1,9 @@
 import type { TimerPosition } from "@minutewell/domain/timer/timerPosition";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
 
 import { usePorts } from "../../contexts/PortsContext";
-import { Text } from "../common/Text";
-import { useAnnouncement } from "../common/useAnnouncement";
+import { Spoken } from "../common/Spoken";
 import { useCountdown } from "./useCountdown";
 import { useFollowedMeeting } from "./useFollowedMeeting";
 
@@ -30,15 +28,5 @@ function Cues({ position }: { position: TimerPosition }): ReactNode {
     }
   }, [haptics, id, phase]);
 
-  const message = t(`spoken.${phase}`, { title });
-  useAnnouncement(message);
-  if (Platform.OS !== "web") return null;
-  return (
-    <View
-      aria-live="polite"
-      className="absolute h-px w-px overflow-hidden opacity-0"
-    >
-      <Text>{message}</Text>
-    </View>
-  );
+  return <Spoken message={t(`spoken.${phase}`, { title })} />;
 }

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Text } from "../common/Text";
 import { TopicTrack } from "./TopicTrack";
 import { useCountdown } from "./useCountdown";
@@ -80,18 +81,30 @@ export function TimerFace({ position, children }: Props): ReactNode {
 export function TimerLine({ position, children }: Props): ReactNode {
   const { t } = useTranslation("live");
   const { digits, phase } = useCountdown(position);
+  const cramped = useIsCramped();
   const { box, tone } = looks[phase];
   return (
     <View
       className={clsx(
-        "flex-row items-center rounded-[16px] border pl-3.5 pr-1",
+        "flex-row flex-wrap items-center rounded-[16px] border pl-3.5 pr-1",
         box,
       )}
     >
-      <Text variant="strong" level={2} numberOfLines={1} className="flex-1">
+      <Text
+        variant="strong"
+        level={2}
+        numberOfLines={1}
+        className={cramped ? "w-full pt-1" : "flex-1"}
+      >
         {position.topic?.title ?? t("timer.wholeMeeting")}
       </Text>
-      <Text role="timer" variant="heading" tone={tone} tabular className="px-2">
+      <Text
+        role="timer"
+        variant="heading"
+        tone={tone}
+        tabular
+        className={cramped ? "grow" : "px-2"}
+      >
         {digits}
       </Text>
       {children}

@@ -4,14 +4,10 @@ import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Platform,
-  type TextInput,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Platform, type TextInput, View } from "react-native";
 
 import { useRecords } from "../../../hooks/useRecords";
+import { useTextScale } from "../../../hooks/useTextScale";
 import { readLatestValues } from "../../../repositories/kpiRepository";
 import { useReadOnly } from "../../../session/useSyncStatus";
 import { FieldError } from "../../common/FieldError";
@@ -42,7 +38,7 @@ export function ValueRow({
 }: Props): ReactNode {
   const { t } = useTranslation("kpis");
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const words = useKpiWords();
   const { kpi } = row;
   const { shown, error, input } = useValueField(row, meeting.id, onDone);
@@ -58,7 +54,8 @@ export function ValueRow({
         <Touchable
           // Tab goes from value to value.
           tabIndex={Platform.OS === "web" ? -1 : undefined}
-          className="min-h-11 min-w-[6rem] flex-1 justify-center"
+          className="min-h-11 shrink grow justify-center"
+          style={{ flexBasis: 96 * textScale }}
           onPress={() => navigation.navigate("Kpi", { kpiId: kpi.id })}
         >
           <Text>{kpi.name}</Text>
@@ -72,7 +69,7 @@ export function ValueRow({
           <View
             className="min-w-[4rem] shrink"
             style={{
-              width: FIELD_PADDING + characters * CHARACTER_WIDTH * fontScale,
+              width: FIELD_PADDING + characters * CHARACTER_WIDTH * textScale,
             }}
           >
             <TextField
