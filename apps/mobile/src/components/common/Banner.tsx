@@ -31,7 +31,8 @@ export function Banner({
   strip,
   className,
 }: Props): ReactNode {
-  const stacked = useIsCramped() && action !== undefined;
+  const cramped = useIsCramped();
+  const stacked = cramped && action !== undefined;
   return (
     <View
       role="status"
@@ -42,7 +43,7 @@ export function Banner({
         className,
       )}
     >
-      <Icon icon={icon} tone={tone} size={strip ? 15 : 18} />
+      {!cramped && <Icon icon={icon} tone={tone} size={strip ? 15 : 18} />}
       <View
         className={clsx(
           strip ? "shrink" : "flex-1",

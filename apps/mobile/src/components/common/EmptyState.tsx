@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -14,12 +15,13 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, body, children }: Props): ReactNode {
+  const margins = useIsCramped() ? "px-1 py-4" : "px-6 py-8";
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
+    <View className={`grow items-center justify-center gap-2 ${margins}`}>
       <View className="mb-2 rounded-full bg-accent-tint p-4">
         <Icon icon={icon} tone="accent" size={28} />
       </View>
-      <Text variant="heading" level={2} className="text-center">
+      <Text variant="heading" level={2} className="max-w-full text-center">
         {title}
       </Text>
       <Text tone="muted" className="w-full max-w-80 text-center">

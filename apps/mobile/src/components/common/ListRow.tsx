@@ -1,8 +1,11 @@
+import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, useId } from "react";
 import { View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Icon } from "./Icon";
+import { RowBody } from "./RowBody";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 import type { TextTone } from "./tones";
@@ -17,8 +20,6 @@ export type ListRowProps = Partial<TouchableProps> & {
   trailing?: ReactNode;
 };
 
-const ROW = "min-h-[52px] flex-row items-center gap-3 px-3.5";
-
 export function ListRow({
   title,
   caption,
@@ -30,25 +31,32 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   const captionId = useId();
+  const cramped = useIsCramped();
+  const row = clsx(
+    "min-h-[52px] flex-row items-center gap-x-3 px-3.5",
+    cramped && "flex-wrap justify-end pb-1",
+  );
   const content = (
     <>
-      {icon && <Icon icon={icon} tone={tone ?? "muted"} />}
-      {leading}
-      <View className="flex-1 py-2.5">
-        <Text tone={tone}>{title}</Text>
-        {caption ? (
-          <Text id={captionId} variant="caption" tone="muted">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <RowBody needs={cramped ? 96 : 0} className="flex-row items-center gap-3">
+        {icon && !cramped && <Icon icon={icon} tone={tone ?? "muted"} />}
+        {leading}
+        <View className="flex-1 py-2.5">
+          <Text tone={tone}>{title}</Text>
+          {caption ? (
+            <Text id={captionId} variant="caption" tone="muted">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+      </RowBody>
       {trailing}
     </>
   );
-  if (!onPress) return <View className={ROW}>{content}</View>;
+  if (!onPress) return <View className={row}>{content}</View>;
   return (
     <Touchable
-      className={ROW}
+      className={row}
       onPress={onPress}
       // A label replaces all that the row says, so the caption follows as a description.
       {...(caption &&

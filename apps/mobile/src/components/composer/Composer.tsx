@@ -10,9 +10,11 @@ import { AttachButton } from "../attachments/AttachButton";
 import { Button } from "../common/Button";
 import { FieldError } from "../common/FieldError";
 import { Segments } from "../common/Segments";
+import { Spoken } from "../common/Spoken";
 import { TextField } from "../common/TextField";
 import { DueChips } from "../items/DueChips";
 import { OwnerChips } from "../items/OwnerChips";
+import { excerptOf } from "../notes/excerptOf";
 import { DraftTopic } from "./DraftTopic";
 import { useComposer } from "./useComposer";
 import { type Draft, entryKinds } from "./useDraft";
@@ -43,7 +45,7 @@ export function Composer({
   const readOnly = useReadOnly();
   const ended = meeting.status === "ended";
   const composer = useComposer(meeting.id, currentTopicId, onAdded);
-  const { entry, errors, change } = composer;
+  const { entry, errors, added, change } = composer;
   const input = useRef<TextInput>(null);
 
   function write(kind: Draft["kind"]): void {
@@ -101,6 +103,11 @@ export function Composer({
         />
       </View>
       <FieldError error={errors.text} />
+      <Spoken
+        message={
+          added && t("composer.added", { text: excerptOf({ body: added }) })
+        }
+      />
       {entry.kind === "item" && (
         <View className="pt-1.5">
           <OwnerChips

@@ -52,6 +52,8 @@ export function useComposer(
 ): {
   entry: Entry;
   errors: Errors;
+  /** The text that was added last. */
+  added: string | undefined;
   change(fields: Partial<Draft>): void;
   type(text: string): void;
   add(): Promise<void>;
@@ -60,6 +62,7 @@ export function useComposer(
   const run = useCommand();
   const store = useDraft(meetingId);
   const [refusedKind, setRefusedKind] = useState<Draft["kind"] | null>(null);
+  const [added, setAdded] = useState<string>();
 
   function entryOf(draft: Draft): Entry {
     const topicId = draft.under ? draft.under.topicId : currentTopicId;
@@ -83,11 +86,19 @@ export function useComposer(
     const { text } = store.getState();
     store.setState(blankDraft);
     type(text.startsWith(draft.text) ? text.slice(draft.text.length) : text);
+    setAdded(draft.text);
     onAdded?.();
   }
 
   const adding = useSingleFlight(add);
   const entry = entryOf(useStore(store));
   const errors = (refusedKind === entry.kind && check(entry).errors) || {};
-  return { entry, errors, change: store.setState, type, add: adding.run };
+  return {
+    entry,
+    errors,
+    added,
+    change: store.setState,
+    type,
+    add: adding.run,
+  };
 }

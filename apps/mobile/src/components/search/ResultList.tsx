@@ -49,13 +49,11 @@ export function ResultList({ answer, onEnd }: Props): ReactNode {
       keyExtractor={({ key }) => key}
       getItemType={({ passage }) => (passage ? "passage" : "meeting")}
       ListEmptyComponent={
-        <View role="status" aria-live="polite">
-          <EmptyState
-            icon={SearchX}
-            title={t(`none.${filter}`)}
-            body={t(filter === "all" ? "none.body" : "none.filteredBody")}
-          />
-        </View>
+        <EmptyState
+          icon={SearchX}
+          title={t(`none.${filter}`)}
+          body={t(filter === "all" ? "none.body" : "none.filteredBody")}
+        />
       }
       onEndReached={onEnd}
       onEndReachedThreshold={0.5}

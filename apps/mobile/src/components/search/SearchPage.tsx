@@ -11,6 +11,7 @@ import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
 import { ScrollArea } from "../common/ScrollArea";
 import { Segments } from "../common/Segments";
+import { Spoken } from "../common/Spoken";
 import { TextField } from "../common/TextField";
 import { ResultList } from "./ResultList";
 import { searchFilters, useSearchPage } from "./useSearchPage";
@@ -19,6 +20,8 @@ export function SearchPage(): ReactNode {
   const { t } = useTranslation("search");
   const { typed, filter, query, ask, loadMore } = useSearchPage();
   const field = useRef<TextInput>(null);
+  const count = query.data?.meetings.length;
+  const outcome = count ? t("showing", { count }) : t(`none.${filter}`);
 
   function clear(): void {
     ask({ typed: "" });
@@ -68,6 +71,7 @@ export function SearchPage(): ReactNode {
         </View>
       }
     >
+      <Spoken message={query.data ? outcome : undefined} />
       <Loaded query={query}>
         {(answer) => {
           if (answer) return <ResultList answer={answer} onEnd={loadMore} />;

@@ -28,5 +28,6 @@ function Cues({ position }: { position: TimerPosition }): ReactNode {
     }
   }, [haptics, id, phase]);
 
-  return <Spoken message={t(`spoken.${phase}`, { title })} />;
+  const state = position.timer.paused ? "paused" : phase;
+  return <Spoken message={t(`spoken.${state}`, { title })} />;
 }
