@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Card } from "./Card";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
@@ -26,6 +27,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
+  const cramped = useIsCramped();
   // A week of days must fit at a thumb's width each.
   const narrow = useWindowDimensions().width < 360;
   return (
@@ -40,7 +42,7 @@ export function Dialog({
       <Card className="max-h-full w-full max-w-[440px] shrink">
         <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
           <Text
-            variant="heading"
+            variant={cramped ? "strong" : "heading"}
             level={2}
             numberOfLines={3}
             className="flex-1"

@@ -1,8 +1,10 @@
+import { clsx } from "clsx";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useGoBack } from "../../navigation/useGoBack";
 import { usePageTitle } from "../../navigation/usePageTitle";
 import { IconButton } from "./IconButton";
@@ -34,13 +36,19 @@ export function BackHeader({
 }: Props & { pageTitle?: string }): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const cramped = useIsCramped();
   usePageTitle(pageTitle);
   return (
-    <View className="-mx-2.5 flex-row items-center gap-1 py-2">
+    <View
+      className={clsx(
+        "-mx-2.5 flex-row items-center py-2",
+        !cramped && "gap-1",
+      )}
+    >
       <IconButton icon={ChevronLeft} label={t("back")} onPress={goBack} />
       <View className="flex-1">
         {title ? (
-          <Text variant="heading" level={1}>
+          <Text variant={cramped ? "strong" : "heading"} level={1}>
             {title}
           </Text>
         ) : null}

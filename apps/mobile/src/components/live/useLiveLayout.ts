@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
 import { useTextScale } from "../../hooks/useTextScale";
@@ -46,6 +47,7 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
   const textScale = useTextScale();
   const wide = useIsWide();
   const typing = useKeyboardOpen();
+  const tight = useIsCramped() || typing;
   const showsChips = useStore(
     useDraft(meeting.id),
     ({ kind }) => kind === "item",
@@ -67,8 +69,8 @@ export function useLiveLayout(meeting: Meeting): LiveLayout {
     wide,
     compactTimer:
       typing || height / textScale < (showsChips ? ROOMY_WITH_CHIPS : ROOMY),
-    // On a small phone, a keyboard and the composer leave no room for them.
-    tabs: wide || (typing && showsChips && !covering) ? [] : shown,
+    // On a small phone, the composer with a keyboard or large text leaves no room for them.
+    tabs: wide || (tight && showsChips && !covering) ? [] : shown,
     left,
     right: wide ? stacked.filter((panel) => !left.includes(panel)) : [],
     covering,

@@ -1,6 +1,7 @@
 import type { PersonChoice } from "@minutewell/domain/people/personCommands";
 import type { ReactNode } from "react";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Avatar } from "../common/Avatar";
 import { ListRow, type ListRowProps } from "../common/ListRow";
 
@@ -12,11 +13,12 @@ type Props = Omit<ListRowProps, "title"> & { person: PersonChoice };
 
 export function PersonRow({ person, ...props }: Props): ReactNode {
   const name = nameOf(person);
+  const cramped = useIsCramped();
   return (
     <ListRow
       title={name}
       caption={person.email === name ? undefined : (person.email ?? undefined)}
-      leading={<Avatar name={name} />}
+      leading={!cramped && <Avatar name={name} />}
       {...props}
     />
   );
