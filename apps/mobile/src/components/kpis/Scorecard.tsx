@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useTextScale } from "../../hooks/useTextScale";
 import type { Scores } from "../../repositories/kpiRepository";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
@@ -13,7 +14,7 @@ import { ScoreCell } from "./ScoreCell";
 import { useKpiWords } from "./useKpiWords";
 
 const DAY_AND_MONTH = { day: "numeric", month: "short" } as const;
-const ROW = "min-h-[4.5rem] border-t border-line";
+const ROW = "border-t border-line";
 const ROW_HEIGHT = 72;
 
 /** KPIs by meetings, latest first. The names stay in place while the meetings scroll. */
@@ -24,7 +25,7 @@ export function Scorecard({ trends, occasions }: Scores): ReactNode {
   const words = useKpiWords();
   const [edited, setEdited] = useState<ValueSlot | null>(null);
   // Each column is as wide as its longest value, so rows line up by height alone.
-  const row = { height: ROW_HEIGHT * useWindowDimensions().fontScale };
+  const row = { height: ROW_HEIGHT * useTextScale() };
   // A young series leaves room for the weeks to come, rather than stretch its values.
   const few = occasions.length < 6;
 

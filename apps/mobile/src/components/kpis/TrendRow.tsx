@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import type { Trend } from "../../repositories/kpiRepository";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
 import { BandBadge } from "./BandBadge";
@@ -27,7 +28,7 @@ export function TrendRow({ kpi, values, lastMeetingId }: Props): ReactNode {
       className="min-h-16 flex-row flex-wrap items-center justify-end gap-x-3 px-3.5 py-2.5"
       onPress={() => navigation.navigate("Kpi", { kpiId: kpi.id })}
     >
-      <View className="min-w-[6rem] flex-1">
+      <RowBody>
         <Text>{kpi.name}</Text>
         <Text variant="caption" tone="muted">
           {words.goal(kpi)}
@@ -37,7 +38,7 @@ export function TrendRow({ kpi, values, lastMeetingId }: Props): ReactNode {
             {t("lastLogged", { date: shortDate(last.meetingStartAt) })}
           </Text>
         )}
-      </View>
+      </RowBody>
       {latest === undefined ? (
         <Text variant="caption" tone="muted">
           {t("chart.empty")}

@@ -13,6 +13,7 @@ import { useCommand } from "../../hooks/useCommand";
 import { Badge } from "../common/Badge";
 import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
+import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
 import { BringBackButton } from "../live/BringBackButton";
@@ -40,7 +41,9 @@ export function MinutesLineRow({
   if (status) {
     return (
       <View className="min-h-[52px] flex-row flex-wrap content-center items-center gap-x-3 px-3.5 py-2.5">
-        <Text className="shrink grow basis-24">{text}</Text>
+        <RowBody>
+          <Text>{text}</Text>
+        </RowBody>
         <Text variant="strong" tabular className="shrink">
           {detail}
         </Text>
@@ -105,13 +108,11 @@ export function TopicHeading({
         hasNotes ? "bg-sunken" : "bg-card",
       )}
     >
-      <Text
-        variant={hasNotes ? "strong" : "body"}
-        level={3}
-        className="shrink grow basis-32"
-      >
-        {section.heading}
-      </Text>
+      <RowBody needs={128}>
+        <Text variant={hasNotes ? "strong" : "body"} level={3}>
+          {section.heading}
+        </Text>
+      </RowBody>
       <Text variant="caption" tone="muted" tabular>
         {section.detail}
       </Text>
