@@ -5,7 +5,7 @@ import ImageOff from "lucide-react-native/icons/image-off";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -38,6 +38,12 @@ export function PhotoViewer({
   const step = (by: number): void =>
     onShow((photos.at((place + by) % total) ?? photo).id);
 
+  function sharePhoto(): void {
+    // On iOS an overlay stays above the system's share sheet.
+    if (Platform.OS === "ios") onClose();
+    share.onPress();
+  }
+
   return (
     <Overlay label={photo.fileName} onClose={onClose} className="p-2">
       <Card className="flex-1">
@@ -45,7 +51,7 @@ export function PhotoViewer({
           <Text variant="strong" level={2} numberOfLines={2} className="flex-1">
             {photo.fileName}
           </Text>
-          <IconButton tone="muted" {...share} />
+          <IconButton tone="muted" {...share} onPress={sharePhoto} />
           <IconButton
             icon={X}
             tone="muted"
