@@ -55,10 +55,12 @@ export function TabNavigator(): ReactNode {
 function BottomBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const wide = useIsWide();
   const typing = useKeyboardOpen();
+  // Under another screen, the return bar would tick unseen.
+  const shown = useIsFocused();
   if (wide || typing) return null;
   return (
     <>
-      <ReturnBar />
+      {shown && <ReturnBar />}
       <TabList
         current={state.routeNames[state.index] as TabName}
         onOpen={(name) => navigation.navigate(name)}
