@@ -55,6 +55,10 @@ module.exports = ({ projectRoot }) => {
       ],
       withoutCloudBackup,
       "expo-localization",
+      [
+        "expo-notifications",
+        { icon: asset("notification-icon.png"), color: light.accent },
+      ],
       ["expo-secure-store", { faceIDPermission: false }],
       "expo-sqlite",
       [
