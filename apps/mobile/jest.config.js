@@ -13,6 +13,7 @@ const untranspiled = [
 ];
 
 module.exports = {
+  globalSetup: "<rootDir>/src/testing/compileStyles.js",
   testTimeout: 180_000,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
@@ -24,7 +25,7 @@ module.exports = {
     setupFilesAfterEnv: ["<rootDir>/src/testing/nativeSetup.ts"],
     moduleNameMapper: {
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
-      "\\.css$": "<rootDir>/src/testing/noStyles.ts",
+      "\\.css$": "<rootDir>/src/testing/phoneStyles.ts",
     },
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [`/node_modules/(?!(${untranspiled.join("|")})/)`],

@@ -1,8 +1,10 @@
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction(act);
 
 jest.mock(
   "react-native-safe-area-context",
@@ -11,3 +13,10 @@ jest.mock(
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+// Reanimated and the sheet look for a scroller's native view, and Jest has none.
+const NO_NATIVE_VIEW = /animatedRef is not initialized|scrollable node handle/;
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!NO_NATIVE_VIEW.test(parts[0])) warn(...parts);
+};

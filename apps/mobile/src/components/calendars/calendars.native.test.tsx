@@ -1,11 +1,9 @@
 import { sampleEvent } from "@minutewell/dev/app/sampleCalendars";
 import { createMemoryCalendar } from "@minutewell/dev/memory/memoryCalendar";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
-
-const press = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 
 async function askWithAnswer(answer) {
   const events = [sampleEvent("Dentist", "2027-02-09T08:00Z")];

@@ -1,16 +1,9 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { Circle } from "react-native-svg";
 
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
-
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test("a value typed in Live is saved when its panel closes, charted and exported", async () => {
   const { fileExporter } = renderApp();

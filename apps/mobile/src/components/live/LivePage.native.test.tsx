@@ -1,15 +1,9 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-} from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
 
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const fill = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const see = async (text) =>

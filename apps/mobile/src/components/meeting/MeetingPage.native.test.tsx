@@ -1,9 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
 
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 const enter = async (label, text) =>
   userEvent.type(await screen.findByLabelText(label), text, {
     submitEditing: true,

@@ -1,9 +1,7 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
-
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test("a local user sets their name, then deletes their data", async () => {
   const { keyValues } = renderApp();

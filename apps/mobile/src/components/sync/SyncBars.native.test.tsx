@@ -4,10 +4,8 @@ import { createSyncPorts } from "@minutewell/dev/testing/testEngine";
 import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { writeProfiles } from "../../session/profiles";
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
-
-const press = async (name, role = "button") =>
-  userEvent.press(await screen.findByRole(role, { name }));
 
 test("an edit made offline waits, holds up signing out, and then reaches the server", async () => {
   const backend = openMemoryBackend();

@@ -2,10 +2,9 @@
 import { createSyncPorts } from "@minutewell/dev/testing/testEngine";
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { press } from "../../testing/press";
 import { renderApp } from "../../testing/renderApp";
 
-const press = async (name) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 const fill = async (label, text) =>
   userEvent.paste(await screen.findByLabelText(label), text);
 

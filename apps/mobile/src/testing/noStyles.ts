@@ -1,2 +1,0 @@
-// Jest loads this in place of global.css.
-export {};
