@@ -161,11 +161,13 @@ test("a series' minutes list the logged KPIs, and items that were carried in or 
 
   expect((await outline(series, first)).slice(3)).toEqual([
     "# Action items",
-    expect.stringMatching(/^Send the quote .*due 12 Feb · carried forward$/),
+    expect.stringMatching(/^Send the quote .*due 12 Feb$/),
     "# KPIs",
     "Replies | 0% | Red",
   ]);
-  expect((await outline(series, second)).at(-1)).toMatch(/carried in$/);
+  expect((await outline(series, second)).at(-1)).toMatch(
+    /due 12 Feb · from 1 Feb$/,
+  );
 });
 
 test("a note that failed to decrypt is marked as left out", async () => {

@@ -148,10 +148,10 @@ function itemLines(
   { t, formats }: Wording,
 ): MinutesLine[] {
   return items.map((item) => {
-    const context = joinFacts(
-      item.originMeetingId !== meeting.id && t("carriedIn"),
-      item.meetingId !== meeting.id && t("carriedOn"),
-    );
+    const context =
+      item.originMeetingId === meeting.id
+        ? undefined
+        : t("carriedFrom", { date: formats.shortDate(item.createdAt) });
     const due = t("due", { date: formats.shortDate(item.dueDate) });
     const detail = joinFacts(
       item.ownerName,

@@ -42,7 +42,8 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
   return (
     <View className="flex-1">
       <SyncBars />
-      <ReminderBar />
+      {/* It can wait: the whole room may be looking at a live meeting. */}
+      {route?.name !== "Live" && <ReminderBar />}
       <RecordingBar />
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
