@@ -9,7 +9,7 @@ import type { ProviderName } from "@minutewell/protocol/account/credentials";
 
 import { devEnvironment } from "./devEnvironment";
 import { type SmtpInbox, startSmtpInbox } from "./inbox/smtpInbox";
-import { type Host, listen, loopback } from "./listen";
+import { type Host, listen, loopback } from "./http/listen";
 import {
   type LocalProvider,
   localProviderPorts,

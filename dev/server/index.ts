@@ -11,7 +11,7 @@ import { createDatabaseIfMissing } from "./databases";
 import { startDevBackend } from "./devBackend";
 import { devEnvironment } from "./devEnvironment";
 import { createInboxPage } from "./inbox/inboxPage";
-import { type Host, listen } from "./listen";
+import { type Host, listen } from "./http/listen";
 import { seedTestLogins, testLogins } from "./testLogins";
 
 const {

@@ -1,7 +1,7 @@
 import { Hono } from "hono";
 import { html } from "hono/html";
 
-import { type Html, standInPage } from "../standInPage";
+import { type Html, standInPage } from "../http/standInPage";
 import type { ReceivedMail } from "./smtpInbox";
 
 function summary(mail: ReceivedMail, index: number): Html {

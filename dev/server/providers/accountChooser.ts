@@ -1,7 +1,7 @@
 import type { ProviderName } from "@minutewell/protocol/account/credentials";
 import { html } from "hono/html";
 
-import { type Html, standInPage } from "../standInPage";
+import { type Html, standInPage } from "../http/standInPage";
 
 export const titles = {
   google: "Google stand-in",

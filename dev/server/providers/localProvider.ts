@@ -15,7 +15,7 @@ import {
   OAuth2Service,
 } from "oauth2-mock-server";
 
-import { type Host, listen, loopback } from "../listen";
+import { type Host, listen, loopback } from "../http/listen";
 import { accountChooser, titles } from "./accountChooser";
 import { type ConsentBook, createConsentBook } from "./consentBook";
 import { createGoogleApi } from "./googleApi";

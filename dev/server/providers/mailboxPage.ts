@@ -2,7 +2,7 @@ import { HOUR } from "@minutewell/domain/time/duration";
 import { Hono } from "hono";
 import { html } from "hono/html";
 
-import { type Html, standInPage } from "../standInPage";
+import { type Html, standInPage } from "../http/standInPage";
 import type { ConsentBook } from "./consentBook";
 import type { Mailbox, MailboxEvent, MailboxTask } from "./mailbox";
 

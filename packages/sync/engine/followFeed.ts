@@ -7,7 +7,7 @@ import type {
 import type { Ledger } from "../ledger/ledger";
 import { receive } from "../ledger/receive";
 import { mayReceive, type SyncState } from "../ledger/syncState";
-import type { Exchange } from "./pushChanges";
+import type { Exchange } from "../upload/pushChanges";
 
 function sizeOf({ records, removals }: RecordBatch): number {
   return Object.values(records).reduce(

@@ -10,7 +10,7 @@ import { resendLostEdits } from "../upload/resendLostEdits";
 import { unstampRecords } from "../upload/unstampRecords";
 import { uploadSlice } from "../upload/uploadSlice";
 import { pullFeed, takeEvent } from "./followFeed";
-import { type Exchange, pushQueued } from "./pushChanges";
+import { type Exchange, pushQueued } from "../upload/pushChanges";
 import { type Connection, isFinal, problemOf } from "./syncStatus";
 import { createWorker } from "./worker";
 

@@ -1,4 +1,4 @@
-import type { Exchange } from "../engine/pushChanges";
+import type { Exchange } from "./pushChanges";
 import { finishStep } from "../ledger/finishStep";
 import { lostEditKey } from "../ledger/lostEdits";
 import { readOwnIds, readOwnLostEdits } from "./ownWork";

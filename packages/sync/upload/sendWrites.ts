@@ -1,7 +1,7 @@
 import type { Write } from "@minutewell/domain/change/change";
 import { limits } from "@minutewell/domain/limits";
 
-import { type Exchange, pushSome } from "../engine/pushChanges";
+import { type Exchange, pushSome } from "./pushChanges";
 import { receive } from "../ledger/receive";
 import { refusalsAmong } from "../ledger/refusals";
 import type { SyncState } from "../ledger/syncState";

@@ -1,4 +1,4 @@
-import type { Exchange } from "../engine/pushChanges";
+import type { Exchange } from "./pushChanges";
 import { finishStep } from "../ledger/finishStep";
 import { creationOf } from "../replica/sendableFields";
 import { readBaseSlice } from "./baseSlices";

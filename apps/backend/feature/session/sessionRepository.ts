@@ -3,7 +3,7 @@ import { preparedStatements } from "@minutewell/drizzle/preparedStatements";
 import { sessions } from "@minutewell/drizzle/schema/accountSchema";
 import { and, eq, gt, ne } from "drizzle-orm";
 
-import { createBatcher } from "../batcher";
+import { createBatcher } from "../../lib/batcher";
 import type { Caller } from "./caller";
 
 export type Session = typeof sessions.$inferSelect;

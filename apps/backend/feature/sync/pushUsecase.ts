@@ -11,7 +11,7 @@ import { LRUCache } from "lru-cache";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
-import { createBatcher } from "../batcher";
+import { createBatcher } from "../../lib/batcher";
 import type { ClockReading, Tick } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
 import { createRecordCache, type RecordCache } from "../record/recordCache";

@@ -1,5 +1,5 @@
 import type { Database, Repositories } from "../../port/database";
-import { createBatcher } from "../batcher";
+import { createBatcher } from "../../lib/batcher";
 
 const LANES = 3;
 const MOST_COMPANIES = 50;

@@ -4,7 +4,7 @@ import { createFormats, type Formats } from "@minutewell/i18n/formats";
 import type { RegionSettings } from "@minutewell/ports/region";
 import { createContext, type ReactNode, useMemo } from "react";
 
-import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useRequiredContext } from "./useRequiredContext";
 import { useTick } from "../hooks/useTick";
 import { usePorts } from "./PortsContext";
 

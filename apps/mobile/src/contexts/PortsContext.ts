@@ -1,7 +1,7 @@
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import { createContext } from "react";
 
-import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useRequiredContext } from "./useRequiredContext";
 
 export const PortsContext = createContext<DevicePorts | null>(null);
 

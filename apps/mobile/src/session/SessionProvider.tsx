@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { RestoreProgress } from "../components/backup/RestoreProgress";
 import { Loaded } from "../components/common/Loaded";
 import { usePorts } from "../contexts/PortsContext";
-import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useRequiredContext } from "../contexts/useRequiredContext";
 import {
   createSessionController,
   type SessionActions,

@@ -7,7 +7,7 @@ import type { AttachmentFiles } from "@minutewell/sync/files/attachmentFiles";
 import type { Replica } from "@minutewell/sync/replica/replica";
 import { createContext } from "react";
 
-import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useRequiredContext } from "../contexts/useRequiredContext";
 import type { Profile } from "./profiles";
 import type { RecordQueries } from "./recordQueries";
 

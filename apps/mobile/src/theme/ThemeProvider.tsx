@@ -4,7 +4,7 @@ import { createContext, type ReactNode, useEffect, useMemo } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 
 import { usePreference } from "../hooks/usePreference";
-import { useRequiredContext } from "../hooks/useRequiredContext";
+import { useRequiredContext } from "../contexts/useRequiredContext";
 import tokens from "./tokens.json";
 
 export const themeChoices = ["system", "light", "dark"] as const;

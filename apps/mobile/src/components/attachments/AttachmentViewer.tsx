@@ -3,7 +3,7 @@ import type { Attachment } from "@minutewell/domain/attachment/attachmentSchema"
 import { createContext, type ReactNode, useState } from "react";
 
 import { useRecords } from "../../hooks/useRecords";
-import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { PhotoViewer } from "./PhotoViewer";
 import { PlayerDialog } from "./PlayerDialog";
 

@@ -7,7 +7,7 @@ import { useRecords } from "../../hooks/useRecords";
 import { ListCard } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
-import { PanelHint } from "../live/PanelHint";
+import { PanelHint } from "../common/PanelHint";
 import type { Panel } from "../live/panel";
 import { AttachButton } from "./AttachButton";
 import { AttachmentRow } from "./AttachmentRow";

@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Text } from "./Text";

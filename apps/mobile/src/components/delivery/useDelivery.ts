@@ -10,7 +10,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useTick } from "../../hooks/useTick";
 import { useReadOnly, useSyncStatus } from "../../session/useSyncStatus";

@@ -13,7 +13,7 @@ import { BackHeader } from "../common/ScreenHeader";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { SeriesInsightsSection } from "../insights/SeriesInsightsSection";
-import { PanelHint } from "../live/PanelHint";
+import { PanelHint } from "../common/PanelHint";
 import { AddKpiButton } from "./AddKpiButton";
 import { LoadedPage } from "./LoadedPage";
 import { ReorderKpis } from "./ReorderKpis";

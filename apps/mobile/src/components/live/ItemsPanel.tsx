@@ -8,7 +8,7 @@ import { Loaded } from "../common/Loaded";
 import { Section } from "../common/Section";
 import { ItemRow } from "../items/ItemRow";
 import { CarriedItemsSection } from "../series/CarriedItemsSection";
-import { PanelHint } from "./PanelHint";
+import { PanelHint } from "../common/PanelHint";
 import type { PanelProps } from "./panel";
 
 export function ItemsPanel({ meeting }: PanelProps): ReactNode {

@@ -18,7 +18,7 @@ import { Section } from "../common/Section";
 import { excerptOf } from "../notes/excerptOf";
 import { FoundMark } from "../search/FoundMark";
 import { BringBackButton } from "./BringBackButton";
-import { PanelHint } from "./PanelHint";
+import { PanelHint } from "../common/PanelHint";
 import type { PanelProps } from "./panel";
 
 export function ParkingPanel({ meeting }: PanelProps): ReactNode {

@@ -4,7 +4,7 @@ import { moveNote } from "@minutewell/domain/note/noteCommands";
 import { createContext, type ReactNode, useState } from "react";
 
 import { useCommand } from "../../hooks/useCommand";
-import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { NewItemDialog } from "../items/NewItemDialog";
 import { EditNoteDialog } from "./EditNoteDialog";
 import { type NoteDialogName, NoteMenu } from "./NoteMenu";

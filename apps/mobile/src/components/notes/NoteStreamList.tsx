@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { CardSlice } from "../common/Card";
 import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
-import { PanelHint } from "../live/PanelHint";
+import { PanelHint } from "../common/PanelHint";
 import { NoteRow } from "./NoteRow";
 import { type Entry, type StreamRow, streamRows } from "./noteStream";
 import { useFollowStream } from "./useFollowStream";

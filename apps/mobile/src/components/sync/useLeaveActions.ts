@@ -6,7 +6,7 @@ import {
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRequiredContext } from "../../hooks/useRequiredContext";
+import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useSession } from "../../session/SessionProvider";
 import {

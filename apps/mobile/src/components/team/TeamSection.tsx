@@ -18,7 +18,7 @@ import { ListCard } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
-import { NameDialog } from "../settings/NameDialog";
+import { NameDialog } from "../common/NameDialog";
 import { MemberList } from "./MemberList";
 import { SentInvitations } from "./SentInvitations";
 

@@ -9,7 +9,7 @@ import type { TextInput } from "react-native";
 import { ListCard } from "../../common/Card";
 import { Loaded } from "../../common/Loaded";
 import { Section } from "../../common/Section";
-import { PanelHint } from "../../live/PanelHint";
+import { PanelHint } from "../../common/PanelHint";
 import type { Panel, PanelProps } from "../../live/panel";
 import { AddKpiButton } from "../AddKpiButton";
 import { useMeetingKpis } from "../useKpis";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "../common/Text";
+import { Text } from "./Text";
 
 /** Stands where a panel's card will be, and says how to fill it. */
 export function PanelHint({ text }: { text: string }): ReactNode {

@@ -5,8 +5,8 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
-import { FormDialog } from "../common/FormDialog";
-import { FormField } from "../common/FormField";
+import { FormDialog } from "./FormDialog";
+import { FormField } from "./FormField";
 
 const resolver = zodResolver(z.object({ name: nameSchema }));
 
