@@ -3,8 +3,8 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { createContext, type ReactNode, useEffect, useMemo } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 
-import { usePreference } from "../hooks/usePreference";
 import { useRequiredContext } from "../contexts/useRequiredContext";
+import { usePreference } from "../hooks/usePreference";
 import tokens from "./tokens.json";
 
 export const themeChoices = ["system", "light", "dark"] as const;
