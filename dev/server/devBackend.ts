@@ -8,8 +8,8 @@ import {
 import type { ProviderName } from "@minutewell/protocol/account/credentials";
 
 import { devEnvironment } from "./devEnvironment";
-import { type SmtpInbox, startSmtpInbox } from "./inbox/smtpInbox";
 import { type Host, listen, loopback } from "./http/listen";
+import { type SmtpInbox, startSmtpInbox } from "./inbox/smtpInbox";
 import {
   type LocalProvider,
   localProviderPorts,

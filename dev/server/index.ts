@@ -10,8 +10,8 @@ import { TEST_PASSWORD } from "./createTeam";
 import { createDatabaseIfMissing } from "./databases";
 import { startDevBackend } from "./devBackend";
 import { devEnvironment } from "./devEnvironment";
-import { createInboxPage } from "./inbox/inboxPage";
 import { type Host, listen } from "./http/listen";
+import { createInboxPage } from "./inbox/inboxPage";
 import { seedTestLogins, testLogins } from "./testLogins";
 
 const {

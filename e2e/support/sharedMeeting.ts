@@ -8,6 +8,8 @@ import { expect } from "@playwright/test";
 import { test as base } from "./fixtures";
 import { timer } from "./live";
 
+export const OFFLINE = "Offline — will sync";
+
 export const test = base.extend({
   /** Ana's live meeting with Ben and Cleo. Its first topic is Budget, the next Hiring. */
   meeting: async ({ server, createTeam, openDevice }, use) => {

@@ -6,11 +6,11 @@ import type { Ledger } from "../ledger/ledger";
 import { mayReceive, maySend } from "../ledger/syncState";
 import type { SyncServer } from "../server/syncServer";
 import { reviewMissingWork, sweepMissingWork } from "../upload/missingWork";
+import { type Exchange, pushQueued } from "../upload/pushChanges";
 import { resendLostEdits } from "../upload/resendLostEdits";
 import { unstampRecords } from "../upload/unstampRecords";
 import { uploadSlice } from "../upload/uploadSlice";
 import { pullFeed, takeEvent } from "./followFeed";
-import { type Exchange, pushQueued } from "../upload/pushChanges";
 import { type Connection, isFinal, problemOf } from "./syncStatus";
 import { createWorker } from "./worker";
 

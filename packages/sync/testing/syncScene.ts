@@ -6,11 +6,14 @@ import { openTestEngine } from "@minutewell/dev/testing/testEngine";
 import { createMeeting } from "@minutewell/domain/meeting/meetingCommands";
 import { addNote } from "@minutewell/domain/note/noteCommands";
 import { HOUR } from "@minutewell/domain/time/duration";
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 
 import type { Replica } from "../replica/replica";
 
 type Device = Pick<Replica, "edit" | "reader">;
+
+export const eventually = <Value>(read: () => Value) =>
+  expect.poll(read, { timeout: 20_000 });
 
 /** Closes a device or a backend when the test is over. */
 export async function closing<Thing extends { close(): unknown }>(

@@ -1,7 +1,7 @@
-import type { Exchange } from "./pushChanges";
 import { finishStep } from "../ledger/finishStep";
 import { lostEditKey } from "../ledger/lostEdits";
 import { readOwnIds, readOwnLostEdits } from "./ownWork";
+import type { Exchange } from "./pushChanges";
 import { sendWrites } from "./sendWrites";
 
 /** An upload leaves alone what the server already has. This sends the edits that those copies lack. */

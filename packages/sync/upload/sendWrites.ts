@@ -1,10 +1,10 @@
 import type { Write } from "@minutewell/domain/change/change";
 import { limits } from "@minutewell/domain/limits";
 
-import { type Exchange, pushSome } from "./pushChanges";
 import { receive } from "../ledger/receive";
 import { refusalsAmong } from "../ledger/refusals";
 import type { SyncState } from "../ledger/syncState";
+import { type Exchange, pushSome } from "./pushChanges";
 
 /**
  * Sends as many of the writes as one request takes, each a change of its own,

@@ -1,4 +1,3 @@
-import type { Exchange } from "./pushChanges";
 import { finishStep } from "../ledger/finishStep";
 import { creationOf } from "../replica/sendableFields";
 import { readBaseSlice } from "./baseSlices";
@@ -9,6 +8,7 @@ import {
   type OwnIds,
   readOwnIds,
 } from "./ownWork";
+import type { Exchange } from "./pushChanges";
 import { sendWrites } from "./sendWrites";
 
 /**

@@ -9,9 +9,9 @@ import type {
 } from "@minutewell/protocol/sync/syncMessages";
 import { LRUCache } from "lru-cache";
 
+import { createBatcher } from "../../lib/batcher";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
-import { createBatcher } from "../../lib/batcher";
 import type { ClockReading, Tick } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
 import { createRecordCache, type RecordCache } from "../record/recordCache";

@@ -1,5 +1,5 @@
-import type { Database, Repositories } from "../../port/database";
 import { createBatcher } from "../../lib/batcher";
+import type { Database, Repositories } from "../../port/database";
 
 const LANES = 3;
 const MOST_COMPANIES = 50;

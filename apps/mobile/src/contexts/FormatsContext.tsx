@@ -4,9 +4,9 @@ import { createFormats, type Formats } from "@minutewell/i18n/formats";
 import type { RegionSettings } from "@minutewell/ports/region";
 import { createContext, type ReactNode, useMemo } from "react";
 
-import { useRequiredContext } from "./useRequiredContext";
 import { useTick } from "../hooks/useTick";
 import { usePorts } from "./PortsContext";
+import { useRequiredContext } from "./useRequiredContext";
 
 type DeviceFormats = Formats & RegionSettings & { today: string };
 

@@ -2,8 +2,8 @@ import { readAttachments } from "@minutewell/domain/attachment/attachmentCommand
 import type { Attachment } from "@minutewell/domain/attachment/attachmentSchema";
 import { createContext, type ReactNode, useState } from "react";
 
-import { useRecords } from "../../hooks/useRecords";
 import { useRequiredContext } from "../../contexts/useRequiredContext";
+import { useRecords } from "../../hooks/useRecords";
 import { PhotoViewer } from "./PhotoViewer";
 import { PlayerDialog } from "./PlayerDialog";
 

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { useRecords } from "../../hooks/useRecords";
 import { ListCard } from "../common/Card";
 import { Loaded } from "../common/Loaded";
+import { PanelHint } from "../common/PanelHint";
 import { Section } from "../common/Section";
 import { ItemRow } from "../items/ItemRow";
 import { CarriedItemsSection } from "../series/CarriedItemsSection";
-import { PanelHint } from "../common/PanelHint";
 import type { PanelProps } from "./panel";
 
 export function ItemsPanel({ meeting }: PanelProps): ReactNode {

@@ -14,11 +14,11 @@ import { readParked } from "../../repositories/liveRepository";
 import { ListCard } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Loaded } from "../common/Loaded";
+import { PanelHint } from "../common/PanelHint";
 import { Section } from "../common/Section";
 import { excerptOf } from "../notes/excerptOf";
 import { FoundMark } from "../search/FoundMark";
 import { BringBackButton } from "./BringBackButton";
-import { PanelHint } from "../common/PanelHint";
 import type { PanelProps } from "./panel";
 
 export function ParkingPanel({ meeting }: PanelProps): ReactNode {

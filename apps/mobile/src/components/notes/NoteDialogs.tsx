@@ -3,8 +3,8 @@ import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
 import { moveNote } from "@minutewell/domain/note/noteCommands";
 import { createContext, type ReactNode, useState } from "react";
 
-import { useCommand } from "../../hooks/useCommand";
 import { useRequiredContext } from "../../contexts/useRequiredContext";
+import { useCommand } from "../../hooks/useCommand";
 import { NewItemDialog } from "../items/NewItemDialog";
 import { EditNoteDialog } from "./EditNoteDialog";
 import { type NoteDialogName, NoteMenu } from "./NoteMenu";

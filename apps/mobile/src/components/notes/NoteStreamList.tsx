@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CardSlice } from "../common/Card";
+import { PanelHint } from "../common/PanelHint";
 import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
-import { PanelHint } from "../common/PanelHint";
 import { NoteRow } from "./NoteRow";
 import { type Entry, type StreamRow, streamRows } from "./noteStream";
 import { useFollowStream } from "./useFollowStream";

@@ -9,8 +9,8 @@ import { Avatar } from "../common/Avatar";
 import { Banner } from "../common/Banner";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
-import { usePerson } from "../items/usePerson";
 import { NameDialog } from "../common/NameDialog";
+import { usePerson } from "../items/usePerson";
 
 /** Someone without an account is `unnamed` until they replace the name they started with. */
 export function useOwnName(): { name: string; unnamed: boolean } {

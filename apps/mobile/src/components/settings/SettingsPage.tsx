@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { AccountSection } from "../account/AccountSection";
 import { NoAccountSection } from "../account/NoAccountSection";
+import { OwnAccountSection } from "../account/OwnAccountSection";
 import { BackupSection } from "../backup/BackupSection";
 import { CalendarsSection } from "../calendars/CalendarsSection";
 import { Screen } from "../common/Screen";
@@ -23,7 +23,7 @@ export function SettingsPage(): ReactNode {
   return (
     <Screen header={<TitleHeader title={t("tabs.settings")} />}>
       {account && <ReceivedInvitations />}
-      {account ? <AccountSection /> : <NoAccountSection />}
+      {account ? <OwnAccountSection /> : <NoAccountSection />}
       {account && <TeamSection />}
       <CalendarsSection />
       {account && <ConnectionsSection />}

@@ -17,8 +17,8 @@ import { useAccount, useWorkspace } from "../../session/WorkspaceContext";
 import { ListCard } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
-import { Section } from "../common/Section";
 import { NameDialog } from "../common/NameDialog";
+import { Section } from "../common/Section";
 import { MemberList } from "./MemberList";
 import { SentInvitations } from "./SentInvitations";
 

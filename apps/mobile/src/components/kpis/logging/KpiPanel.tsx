@@ -8,8 +8,8 @@ import type { TextInput } from "react-native";
 
 import { ListCard } from "../../common/Card";
 import { Loaded } from "../../common/Loaded";
-import { Section } from "../../common/Section";
 import { PanelHint } from "../../common/PanelHint";
+import { Section } from "../../common/Section";
 import type { Panel, PanelProps } from "../../live/panel";
 import { AddKpiButton } from "../AddKpiButton";
 import { useMeetingKpis } from "../useKpis";

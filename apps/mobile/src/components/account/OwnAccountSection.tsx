@@ -19,7 +19,7 @@ import { OwnNameRow } from "../settings/OwnName";
 import { ChangePasswordDialog } from "./ChangePasswordDialog";
 import { TwoFactorOffDialog } from "./TwoFactorOffDialog";
 
-export function AccountSection(): ReactNode {
+export function OwnAccountSection(): ReactNode {
   const { t } = useTranslation("account");
   const { email, hasPassword } = useAccount().signIn.user;
   const [changing, setChanging] = useState(false);

@@ -1,0 +1,82 @@
+import { update } from "@minutewell/domain/change/change";
+import { deleteMeeting } from "@minutewell/domain/meeting/meetingCommands";
+import { DAY } from "@minutewell/domain/time/duration";
+import { expect } from "@playwright/test";
+
+import { checkScreen } from "./support/checkScreen";
+import { button, dialog, text } from "./support/controls";
+import { addNote } from "./support/live";
+import { OFFLINE, test } from "./support/sharedMeeting";
+
+test("the text of a refused note is offered back", async ({ meeting }) => {
+  const permissions = ["clipboard-read", "clipboard-write"];
+  const ben = await meeting.join(meeting.ben, { permissions });
+  const body =
+    "The vendor needs twelve weeks, unless we take over the packaging ourselves";
+  await ben.context().setOffline(true);
+  await addNote(ben, body);
+  await meeting.run((editor) => deleteMeeting(editor, meeting.id));
+  await ben.context().setOffline(false);
+
+  await button(ben, "Review").click();
+  await expect(text(dialog(ben, "Not saved"), body)).toBeVisible();
+  await checkScreen(ben, "refused");
+  await button(ben, "Copy text").click();
+  await expect
+    .poll(() => ben.evaluate(() => navigator.clipboard.readText()))
+    .toBe(body);
+  await button(ben, "Discard these changes").click();
+  await expect(button(ben, "Review")).toBeHidden();
+});
+
+test("an expired trial is read-only, and its queued note uploads once it is extended", async ({
+  meeting,
+  server,
+}) => {
+  const ana = await meeting.join(meeting.ana);
+  const ben = await meeting.join(meeting.ben);
+  await ana.context().setOffline(true);
+  await addNote(ana, "Written in time");
+  server.clock.set(Date.now() + 15 * DAY);
+  await ana.context().setOffline(false);
+
+  await expect(text(ana, /^Trial ended/)).toBeVisible();
+  await expect(button(ana, "Next topic")).toBeDisabled();
+  await checkScreen(ana, "trial-ended");
+  await expect(text(ben, "Written in time")).toBeHidden();
+
+  await server.companies.extendTrial(meeting.ana.company.id, 2);
+  await expect(text(ben, "Written in time")).toBeVisible();
+  await expect(text(ana, /^Your trial ends in/)).toBeVisible();
+  await expect(button(ana, "Next topic")).toBeEnabled();
+});
+
+test("an edit that a restored server lacks is offered for upload", async ({
+  meeting,
+  server,
+}) => {
+  const { database } = server.ports;
+  const { company } = meeting.ana;
+  const onServer = () =>
+    server.records.reader(company.id).get("meeting", meeting.id);
+  const backup = await onServer();
+  await meeting.run((editor) =>
+    editor.change([update("meeting", meeting.id, { title: "Board prep" })]),
+  );
+  const ana = await meeting.join(meeting.ana);
+  await ana.context().setOffline(true);
+  await expect(text(ana, OFFLINE)).toBeVisible();
+
+  await database.transaction((tx) =>
+    server.records.edit(tx, company.id, ({ records }) =>
+      records.put("meeting", backup),
+    ),
+  );
+  await database.clocks.renewEpochs();
+  await ana.context().setOffline(false);
+  await expect(dialog(ana, "Upload your missing work?")).toBeVisible();
+  await checkScreen(ana, "restore-offer");
+  await button(ana, "Upload").click();
+
+  await expect.poll(onServer).toMatchObject({ title: "Board prep" });
+});
