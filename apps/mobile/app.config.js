@@ -15,10 +15,21 @@ module.exports = ({ projectRoot }) => {
     version: require("./package.json").version,
     icon: asset("icon.png"),
     userInterfaceStyle: "automatic",
-    ios: { bundleIdentifier: "app.minutewell", supportsTablet: true },
+    ios: {
+      bundleIdentifier: "app.minutewell",
+      supportsTablet: true,
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+        NSLocalNetworkUsageDescription:
+          "Minutewell connects to your company's server if that is on this network.",
+        NSPhotoLibraryAddUsageDescription:
+          "Minutewell saves a meeting's photo to your library when you ask it to.",
+      },
+    },
     android: {
       package: "app.minutewell",
       allowBackup: false,
+      blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
       adaptiveIcon: {
         foregroundImage: asset("adaptive-icon.png"),
         monochromeImage: asset("adaptive-icon.png"),
