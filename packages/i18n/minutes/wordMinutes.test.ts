@@ -124,6 +124,22 @@ test("minutes hold all that was recorded, and never audio", async () => {
   ]);
 });
 
+test.each([
+  [true, 35, "On time · started early · 35 of 30 min"],
+  [false, 25, "Ran over · started late · 25 of 30 min"],
+])(
+  "an outcome that its length contradicts says why",
+  async (onTime, length, label) => {
+    const { reader, id } = await startTestMeeting();
+    const minutes = {
+      ...(await readMinutes(reader, id, 0)),
+      onTime,
+      actualSeconds: length * 60,
+    };
+    expect(wordMinutes(minutes, wording).outcome.label).toBe(label);
+  },
+);
+
 test("ending early keeps the whole agenda, as the preview showed it", async () => {
   const meeting = await startTestMeeting();
   meeting.wait(20);

@@ -104,10 +104,13 @@ function outcomeOf(minutes: Minutes, wording: Wording): Status {
   const { t } = wording;
   // Without the reason, "Ran over · 40 of 45 min" would read as a mistake.
   const startedLate = !onTime && actualSeconds < plannedMinutes * 60;
+  const startedEarly =
+    onTime && Math.round(actualSeconds / 60) > plannedMinutes;
   return {
     label: joinFacts(
       t(onTime ? "onTime" : "ranOver"),
       startedLate && t("startedLate"),
+      startedEarly && t("startedEarly"),
       lengthOf(minutes, wording),
     ),
     tone: onTime ? "green" : "amber",
