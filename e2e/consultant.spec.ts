@@ -91,7 +91,8 @@ test("someone without an account tidies up a client meeting", async ({
   await test.step("a carried item is still due at the next meeting", async () => {
     await tab(page, "Action items").click();
     await tab(page, "Owed to me · 1").click();
-    await button(page, "Edit Send the supplier list").click();
+    await text(page, "Send the supplier list").hover();
+    await page.mouse.down();
     await expect(radio(page, "Next meeting")).toBeChecked();
   });
 });

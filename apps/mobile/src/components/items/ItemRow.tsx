@@ -28,7 +28,7 @@ type Props = {
   item: ActionItem;
   /** Follows the owner's name. */
   caption?: string;
-  /** Outside its meeting, the row leads there, and a pencil edits it. */
+  /** Outside its meeting, the row leads there, and a long press edits it. */
   onOpen?(): void;
 };
 
@@ -78,6 +78,7 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
           className="min-h-11 shrink grow justify-center py-2.5"
           style={{ flexBasis: 112 * textScale }}
           onPress={onOpen ?? edit}
+          onLongPress={edit}
         >
           <Text
             tone={done ? "muted" : "ink"}
@@ -103,7 +104,7 @@ export function ItemRow({ item, caption, onOpen }: Props): ReactNode {
           />
         </View>
       </View>
-      {onOpen && (
+      {onOpen && wide && (
         <IconButton
           small
           icon={Pencil}
