@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { usePorts } from "../../contexts/PortsContext";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useTick } from "../../hooks/useTick";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Icon } from "../common/Icon";
@@ -35,11 +36,17 @@ function Bar({
   useTick(clock, SECOND / 2);
   // Where recording in the background is not allowed, a locked screen would pause it.
   useEffect(() => screenWake.hold(), [screenWake]);
+  const cramped = useIsCramped();
   const { seconds, paused } = running.read();
   return (
     <View className="flex-row items-center gap-2.5 bg-red-tint pl-4">
       <Icon icon={paused ? MicOff : Mic} tone="red" size={17} />
-      <Text variant="strong" tone="red" tabular className="flex-1">
+      <Text
+        variant={cramped ? "tag" : "strong"}
+        tone="red"
+        tabular
+        className="flex-1"
+      >
         {t(paused ? "recording.paused" : "recording.running")} ·{" "}
         {formatSeconds(Math.floor(seconds))}
       </Text>
@@ -48,10 +55,12 @@ function Bar({
         className="min-h-11 flex-row items-center gap-1.5 px-4"
         onPress={onStop}
       >
-        <Icon icon={CircleStop} tone="red" size={17} />
-        <Text variant="strong" tone="red">
-          {t("recording.stopShort")}
-        </Text>
+        <Icon icon={CircleStop} tone="red" size={cramped ? 28 : 17} />
+        {!cramped && (
+          <Text variant="strong" tone="red">
+            {t("recording.stopShort")}
+          </Text>
+        )}
       </Touchable>
     </View>
   );

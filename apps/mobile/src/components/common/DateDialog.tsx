@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { Dialog } from "./Dialog";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -38,6 +39,7 @@ export function DateDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { today, firstWeekday, dateWith, fullDate } = useFormats();
+  const dayVariant = useIsCramped() ? "tag" : "strong";
   const [month, setMonth] = useState(firstOfMonth(value ?? today));
   const lead = (weekdayOf(month) - firstWeekday + 7) % 7;
   const days = Array.from({ length: 42 }, (_, n) => addDays(month, n - lead));
@@ -98,7 +100,7 @@ export function DateDialog({
           >
             <Text
               tabular
-              variant={firstOfMonth(day) === month ? "strong" : "caption"}
+              variant={firstOfMonth(day) === month ? dayVariant : "caption"}
               tone={
                 day === value
                   ? "background"

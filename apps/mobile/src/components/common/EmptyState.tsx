@@ -15,7 +15,7 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, body, children }: Props): ReactNode {
-  const margins = useIsCramped() ? "px-1 py-4" : "px-6 py-8";
+  const margins = useIsCramped() ? "px-3 py-4" : "px-6 py-8";
   return (
     <View className={`grow items-center justify-center gap-2 ${margins}`}>
       <View className="mb-2 rounded-full bg-accent-tint p-4">

@@ -18,9 +18,10 @@ type Props = {
 
 /** The large title of a tab. */
 export function TitleHeader({ title, children }: Props): ReactNode {
+  const variant = useIsCramped() ? "strong" : "title";
   return (
     <View className="min-h-[68px] flex-row items-center gap-2 pb-2 pt-4">
-      <Text variant="title" level={1} className="flex-1">
+      <Text variant={variant} level={1} className="flex-1">
         {title}
       </Text>
       <View className="-mr-2.5 flex-row items-center">{children}</View>

@@ -9,7 +9,7 @@ import {
 import { type TextTone, textClasses } from "./tones";
 
 const variants = {
-  hero: "text-[3.5rem]/[3.75rem] font-bold tracking-[-1.5px]",
+  hero: "text-[56px]/[60px] font-bold tracking-[-1.5px]",
   title:
     "text-[1.75rem]/[2.125rem] font-bold tracking-[-0.6px] web:text-[length:min(1.75rem,39px)] web:leading-[1.215]",
   heading: "text-[1.1875rem]/[1.5rem] font-bold tracking-[-0.2px]",
@@ -21,8 +21,8 @@ const variants = {
   tag: "text-[0.75rem]/[1rem] font-semibold",
 } as const;
 
-// Like the systems' own titles, ours grow less than other text, so that a word still fits a line.
-const TITLE_GROWTH = 1.4;
+// As in the systems' own apps, what is large already grows less, so that a word still fits a line.
+const mostGrowth: Record<string, number> = { hero: 1.2, title: 1.4 };
 
 const TABULAR: TextStyle = { fontVariant: ["tabular-nums"] };
 
@@ -48,7 +48,7 @@ export function Text({
     <NativeText
       className={clsx(variants[variant], textClasses[tone], className)}
       style={tabular ? [TABULAR, style] : style}
-      maxFontSizeMultiplier={variant === "title" ? TITLE_GROWTH : undefined}
+      maxFontSizeMultiplier={mostGrowth[variant]}
       {...(level && { role: "heading", "aria-level": level })}
       {...props}
     />

@@ -6,6 +6,7 @@ import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { create } from "zustand";
 
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import { RowBody } from "./RowBody";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import type { ToastAction } from "./toast";
@@ -45,15 +46,17 @@ function ToastCard({
     <View
       role="alert"
       className={clsx(
-        "w-[92%] max-w-[440px] flex-row items-center rounded-[14px]",
+        "w-[92%] max-w-[440px] flex-row flex-wrap items-center justify-end rounded-[14px]",
         type === "error" ? "bg-red" : "bg-ink",
       )}
       // An offset is fixed once a toast shows, but a composer may grow under it.
       style={{ marginBottom: position === "bottom" ? lift : 0 }}
     >
-      <Text tone="background" numberOfLines={4} className="flex-1 px-4 py-3">
-        {text1}
-      </Text>
+      <RowBody className="px-4 py-3">
+        <Text tone="background" numberOfLines={8}>
+          {text1}
+        </Text>
+      </RowBody>
       {action && (
         <Touchable
           className="min-h-11 justify-center px-4"

@@ -5,6 +5,7 @@ import { type ReactNode, type Ref, useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, type TextInput, View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { AttachButton } from "../attachments/AttachButton";
 import { Button } from "../common/Button";
@@ -33,6 +34,9 @@ type Props = {
   ref?: Ref<ComposerHandle>;
 };
 
+// Two lines of large text, so that the notes stay in view.
+const CRAMPED_FIELD = { maxHeight: 104, paddingLeft: 8, paddingRight: 2 };
+
 export function Composer({
   meeting,
   topics,
@@ -43,6 +47,7 @@ export function Composer({
 }: Props): ReactNode {
   const { t } = useTranslation(["live", "common"]);
   const readOnly = useReadOnly();
+  const cramped = useIsCramped();
   const ended = meeting.status === "ended";
   const composer = useComposer(meeting.id, currentTopicId, onAdded);
   const { entry, errors, added, change } = composer;
@@ -88,6 +93,7 @@ export function Composer({
           label={t(`composer.fields.${entry.kind}`)}
           labelInside
           multiline
+          style={cramped && CRAMPED_FIELD}
           aria-invalid={Boolean(errors.text)}
           value={entry.text}
           onChangeText={composer.type}

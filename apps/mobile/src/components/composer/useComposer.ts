@@ -70,6 +70,7 @@ export function useComposer(
   }
 
   function type(text: string): void {
+    setAdded(undefined);
     if (text === "") setRefusedKind(null);
     store.setState(({ under }) => ({
       text,

@@ -1,6 +1,6 @@
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import CircleStop from "lucide-react-native/icons/circle-stop";
+import Flag from "lucide-react-native/icons/flag";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -36,7 +36,7 @@ export function LiveHeader({ meeting, onEnd, children }: Props): ReactNode {
             variant="secondary"
             className="max-w-[60%]"
             label={t("end")}
-            crampedIcon={CircleStop}
+            crampedIcon={Flag}
             disabled={readOnly}
             onPress={onEnd}
           />

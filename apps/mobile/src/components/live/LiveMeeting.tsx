@@ -48,7 +48,12 @@ export function LiveMeeting({
             <PanelColumn place="left" panels={left} position={position} />
           )}
           <View className="flex-1">
-            <View className={clsx("gap-2 px-4", wide && "pb-3")}>
+            <View
+              className={clsx(
+                "gap-2 px-4",
+                wide ? "pb-3" : layout.tabs.length === 0 && "pb-1",
+              )}
+            >
               {meeting.status === "live" ? (
                 <>
                   <ForgottenBanner position={position} onEnd={askToEnd} />

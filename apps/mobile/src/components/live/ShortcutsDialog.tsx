@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Card } from "../common/Card";
 import { Dialog } from "../common/Dialog";
+import { RowBody } from "../common/RowBody";
 import { SwitchRow } from "../common/SwitchRow";
 import { Text } from "../common/Text";
 import { fieldKeys, shortcuts } from "./shortcutList";
@@ -46,8 +47,13 @@ function KeyList({
 }): ReactNode {
   const { t } = useTranslation("live");
   return entries.map(({ action, keys }) => (
-    <View key={action} className="flex-row items-center gap-1">
-      <Text className="flex-1">{t(`shortcuts.${action}`)}</Text>
+    <View
+      key={action}
+      className="flex-row flex-wrap items-center justify-end gap-1"
+    >
+      <RowBody>
+        <Text>{t(`shortcuts.${action}`)}</Text>
+      </RowBody>
       {keys.map((key) => (
         <View
           key={key}

@@ -18,9 +18,6 @@ const looks = {
   overtime: { box: "border-red-tint bg-red-tint", tone: "red" },
 } as const;
 
-// Large enough already: growing with the text would push the notes off the screen.
-const DIGITS = { fontSize: 56, lineHeight: 60 };
-
 type Props = { position: TimerPosition; children: ReactNode };
 
 export function TimerFace({ position, children }: Props): ReactNode {
@@ -52,14 +49,7 @@ export function TimerFace({ position, children }: Props): ReactNode {
           )}
         </View>
         <View className="flex-row flex-wrap items-end gap-x-2 pt-1">
-          <Text
-            role="timer"
-            variant="hero"
-            tone={tone}
-            tabular
-            maxFontSizeMultiplier={1.2}
-            style={DIGITS}
-          >
+          <Text role="timer" variant="hero" tone={tone} tabular>
             {digits}
           </Text>
           <View className="grow basis-20 items-end pb-0.5">
