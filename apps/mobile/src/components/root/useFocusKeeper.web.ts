@@ -25,6 +25,16 @@ export function useFocusKeeper(): void {
 
     function remember({ target: control }: FocusEvent): void {
       if (!(control instanceof HTMLElement)) return;
+      const before = trail.at(-1)?.control;
+      // A menu that closes takes the focus back, even from the dialog that it has just opened.
+      if (
+        before?.isConnected &&
+        before.closest("[aria-modal]") &&
+        control.closest("main")
+      ) {
+        before.focus();
+        return;
+      }
       const stop = { control, heading: lastShown("h1") };
       trail = [...trail.slice(-TRAIL_LENGTH), stop];
     }
@@ -40,7 +50,7 @@ export function useFocusKeeper(): void {
           (dialog ?? document).contains(stop.control) &&
           isShown(stop.control) &&
           // A field would bring up a phone's keyboard.
-          !stop.control.matches("input, textarea, [role=none]"),
+          !stop.control.matches("input, textarea"),
       );
       const target =
         earlier.at(-1)?.control ??
