@@ -71,7 +71,7 @@ export function AttachmentRow({ attachment }: Props): ReactNode {
 
   return (
     <View className="flex-row items-center">
-      <View className="-mr-2 flex-1">
+      <View className="flex-1">
         <ListRow
           title={fileName}
           caption={caption}

@@ -53,7 +53,7 @@ export function Button({
       aria-busy={pending}
       aria-label={crampedIcon && label}
       className={clsx(
-        "flex-row items-center justify-center gap-2 rounded-[14px] py-2",
+        "max-w-full flex-row items-center justify-center gap-2 rounded-[14px] py-2",
         box,
         className,
       )}

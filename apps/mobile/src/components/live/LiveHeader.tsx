@@ -34,7 +34,6 @@ export function LiveHeader({ meeting, onEnd, children }: Props): ReactNode {
           <MeetingMenu meeting={meeting} />
           <Button
             variant="secondary"
-            className="max-w-[60%]"
             label={t("end")}
             crampedIcon={Flag}
             disabled={readOnly}

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
 import { useOpenDetail } from "../../navigation/ListPaneContext";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
@@ -20,6 +21,7 @@ export function MeetingsPane(): ReactNode {
   const [period, setPeriod] = usePeriod();
   const { startHuddle } = useStartMeeting();
   const readOnly = useReadOnly();
+  const cramped = useIsCramped();
   const open = useOpenDetail();
 
   return (
@@ -45,8 +47,9 @@ export function MeetingsPane(): ReactNode {
         <View className="flex-row flex-wrap gap-2.5">
           <Button
             variant="secondary"
-            className="min-w-[42%] grow"
+            className={cramped ? undefined : "min-w-[42%] grow"}
             icon={Zap}
+            crampedIcon={Zap}
             label={t("list.huddle")}
             disabled={readOnly}
             onPress={startHuddle}
