@@ -7,6 +7,11 @@ export function identityOf(person: Person): string {
   return person.userId ?? person.email ?? person.id;
 }
 
+/** Someone's own person that has lost its user. A local user's looks the same. */
+export function isFormerMember({ userId, creatorId }: Person): boolean {
+  return !userId && !creatorId;
+}
+
 /** Each human once, where they first appear. */
 export function distinctPeople(people: readonly Person[]): Person[] {
   return [...groupBy(people, identityOf).values()].map(([first]) => first);

@@ -121,6 +121,25 @@ describe.each(testBackends)("on $name", ({ open }) => {
     ).toEqual([ana, ana, ana, ben].map(({ personId }) => personId));
   });
 
+  test("an item given to a guest with a leaver's address passes on, and no other guest's", async () => {
+    const meeting = sample.meeting(ana);
+    const guests = [ben.email, "gia@example.com"].map((email) =>
+      sample.guest(ana, { email }),
+    );
+    await ana.write(meeting, ...guests);
+    await remove(ana, ben);
+    const items = guests.map(({ id }) =>
+      sample.item(meeting, ana, { ownerId: id }),
+    );
+    await ana.write(...items);
+
+    const held = await ana.pull();
+    expect(items.map((item) => held.get(keyOf(item)).ownerId)).toEqual([
+      ana.personId,
+      guests[1].id,
+    ]);
+  });
+
   test("only the admin removes, and only others of the same company", async () => {
     const [eve] = await createSyncTeam(backend, ["Eve"]);
     await expect(remove(ben, cleo)).rejects.toThrow("adminOnly");
