@@ -104,11 +104,19 @@ export function handleDeliverMinutes(
     );
   }
 
-  return handleJob(deliverMinutesJob, async (order) => {
+  /** A sender who joins another company takes the meeting along. */
+  async function followSender(order: Order): Promise<Order> {
+    const { companyId } = (await database.users.find(order.senderId)) ?? order;
+    return { ...order, companyId };
+  }
+
+  return handleJob(deliverMinutesJob, async (queued) => {
     for (;;) {
+      const order = await followSender(queued);
       const emails = await readClaimed(order);
       if (emails.length === 0) return;
-      await store(order, await sendRound(order, emails));
+      const outcomes = await sendRound(order, emails);
+      await store(await followSender(order), outcomes);
     }
   });
 }

@@ -1,5 +1,6 @@
 import { GIA, openMinutesScene } from "@minutewell/dev/testing/minutesScene";
 import { testBackends } from "@minutewell/dev/testing/testBackend";
+import { createSyncClient } from "@minutewell/dev/testing/testSyncClient";
 import {
   addItem,
   setItemDone,
@@ -7,7 +8,8 @@ import {
 import { needsCorrection } from "@minutewell/domain/minutes/mailing";
 import { editNote } from "@minutewell/domain/note/noteCommands";
 import { DAY, MINUTE } from "@minutewell/domain/time/duration";
-import { afterAll, describe, expect, test } from "vitest";
+import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
+import { afterAll, describe, expect, test, vi } from "vitest";
 
 import { createPinoLogger } from "../../infra/logger";
 import { MailError } from "../../port/mailer";
@@ -49,6 +51,38 @@ describe.each(testBackends)("on $name", async ({ open }) => {
     );
     expect(await scene.send()).toEqual([]);
   });
+
+  test.each(["before", "during"])(
+    "minutes go out once although their sender changes company %s the mailing",
+    async (moment) => {
+      const [host] = await backend.createTeam(["Eve"]);
+      const scene = await openMinutesScene(backend);
+      await scene.note("Vendor wants 12 weeks");
+      await scene.end();
+      await scene.request();
+      let ana = createSyncClient(backend, scene.ana);
+      for (const { user } of [scene.ben, scene.cleo, scene.dev]) {
+        const params = { userId: user.id };
+        await ana.api.call(removeMemberEndpoint, { params });
+      }
+      if (moment === "before") ana = await ana.join(host.user);
+      else {
+        vi.spyOn(backend.mailer, "send").mockImplementationOnce(
+          async (mail) => {
+            ana = await ana.join(host.user);
+            await backend.mailer.send(mail);
+          },
+        );
+      }
+
+      const mails = await scene.newMails();
+      expect(mails).toHaveLength(3);
+      expect(mails[0].text).toContain("Vendor wants 12 weeks");
+      expect(await ana.get("meeting", scene.id)).toMatchObject({
+        minutesSentAt: backend.clock.now(),
+      });
+    },
+  );
 
   test("a resend reaches only those who lack the minutes", async () => {
     const scene = await openMinutesScene(backend);
