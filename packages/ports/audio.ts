@@ -28,5 +28,7 @@ export type DeviceAudio = {
   isDenied(): Promise<boolean>;
   /** Records to a path of `DeviceFiles`. Null if the microphone is denied. */
   record(path: string, onCutOff: () => void): Promise<Recording | null>;
+  /** Moves what a killed app had recorded to the path that it was meant for. */
+  recover(): Promise<void>;
   openPlayer(uri: string, onStatus: (status: PlayerStatus) => void): Player;
 };

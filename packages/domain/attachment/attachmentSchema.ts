@@ -11,7 +11,11 @@ import {
 
 export const attachmentKinds = ["photo", "file", "audio"] as const;
 
-export const recordingTypes = { m4a: "audio/mp4", webm: "audio/webm" };
+export const recordingTypes = {
+  aac: "audio/aac",
+  m4a: "audio/mp4",
+  webm: "audio/webm",
+};
 export type RecordingFormat = keyof typeof recordingTypes;
 
 /** The type of a file that says nothing of its content, and that no browser renders. */

@@ -4,6 +4,8 @@ import {
   recordingTypes,
 } from "@minutewell/domain/attachment/attachmentSchema";
 
+const formats = Object.keys(recordingTypes) as RecordingFormat[];
+
 export type RecordingFile = {
   id: string;
   meetingId: string;
@@ -25,7 +27,8 @@ export function attachmentPath(
 ): string {
   const { id, kind, meetingId, mimeType } = attachment;
   if (kind === "audio") {
-    const format = mimeType === recordingTypes.webm ? "webm" : "m4a";
+    const format =
+      formats.find((each) => recordingTypes[each] === mimeType) ?? "m4a";
     return recordingPath(storeName, { id, meetingId, format });
   }
   return `${storeName}/${id}.${kind === "photo" ? "jpg" : "bin"}`;
@@ -35,7 +38,7 @@ export function readPath(path: string): {
   id: string;
   recording: RecordingFile | null;
 } {
-  const [, id = "", meetingId = "", format] = path.split(/[/.]/);
-  const isRecording = format === "m4a" || format === "webm";
-  return { id, recording: isRecording ? { id, meetingId, format } : null };
+  const [, id = "", meetingId = "", extension] = path.split(/[/.]/);
+  const format = formats.find((each) => each === extension);
+  return { id, recording: format ? { id, meetingId, format } : null };
 }

@@ -44,6 +44,7 @@ export async function openWorkspace(
     };
   }
 
+  await ports.audio.recover().catch(console.error);
   const signIn = account && (await credentials.read());
   if (account && signIn?.user.id === account.userId) {
     await returnRecordings(ports.files, account);

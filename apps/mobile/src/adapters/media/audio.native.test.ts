@@ -4,6 +4,7 @@ import {
   setAudioModeAsync,
 } from "expo-audio";
 import { Directory, File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 
 import { createAudio } from "./audio";
 import { createDeviceFiles } from "./deviceFiles";
@@ -21,12 +22,11 @@ test("a denied microphone starts no recorder", async () => {
   expect(AudioModule.AudioRecorder).not.toHaveBeenCalled();
 });
 
-test("where the background is refused it records in front, and keeps the file", async () => {
+function mockRecorder(name) {
   requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
   const folder = new Directory(Paths.document, "Audio");
-  folder.create();
-  new File(folder, "killed.m4a").write("x");
-  const output = new File(folder, "new.m4a");
+  folder.create({ idempotent: true });
+  const output = new File(folder, name);
   AudioModule.AudioRecorder.mockImplementation(() => ({
     uri: output.uri,
     async prepareToRecordAsync() {
@@ -38,7 +38,11 @@ test("where the background is refused it records in front, and keeps the file", 
     async stop() {},
     release() {},
   }));
+  return folder;
+}
 
+test("where the background is refused it records in front, and keeps the file", async () => {
+  const folder = mockRecorder("whole");
   const recording = await createAudio().record("store/a.b.m4a", jest.fn());
   await recording.stop();
 
@@ -47,4 +51,22 @@ test("where the background is refused it records in front, and keeps the file", 
   expect(await files.sizeOf("store/a.b.m4a")).toBe(5);
   expect(folder.list()).toEqual([]);
   expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
+});
+
+test("what a killed app had recorded is kept on iOS, and cleared away on Android", async () => {
+  const killed = createAudio();
+  mockRecorder("killed");
+  await killed.record(`killed/a.b.${killed.format}`, jest.fn());
+  const [{ extension }] = AudioModule.AudioRecorder.mock.lastCall;
+
+  const relaunched = createAudio();
+  await relaunched.recover();
+  expect([extension, await createDeviceFiles().list("killed")]).toEqual(
+    Platform.OS === "ios" ? [".aac", ["killed/a.b.aac"]] : [".m4a", []],
+  );
+
+  const folder = mockRecorder("running");
+  await relaunched.record("store/c.d.aac", jest.fn());
+  await relaunched.recover();
+  expect(folder.list().map(({ name }) => name)).toEqual(["running"]);
 });

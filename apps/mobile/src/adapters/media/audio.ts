@@ -9,10 +9,16 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from "expo-audio";
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import { createDeviceFiles } from "./deviceFiles";
+
+// Bare AAC stays playable if the app is killed, but Android's player cannot seek in it.
+const format = Platform.OS === "ios" ? "aac" : "m4a";
+
+/** Says where the latest recording was begun, and where it belongs. */
+const marker = (): File => new File(Paths.document, "recording.json");
 
 // A flag that is left out is switched off, so each call gives the whole mode.
 function setMode(recording: boolean, inBackground = false): Promise<void> {
@@ -26,9 +32,9 @@ function setMode(recording: boolean, inBackground = false): Promise<void> {
 
 async function startRecorder(inBackground: boolean): Promise<AudioRecorder> {
   await setMode(true, inBackground);
-  const { extension, sampleRate, ios, android } = RecordingPresets.HIGH_QUALITY;
+  const { sampleRate, ios, android } = RecordingPresets.HIGH_QUALITY;
   const recorder = new AudioModule.AudioRecorder({
-    extension,
+    extension: `.${format}`,
     sampleRate,
     numberOfChannels: 1,
     bitRate: 64_000,
@@ -52,12 +58,17 @@ function removeUnfinished(current: File): void {
   }
 }
 
+// By names, because iOS moves the app's folder with every update.
+function markForRecovery({ parentDirectory, name }: File, path: string): void {
+  marker().write(JSON.stringify({ folder: parentDirectory.name, name, path }));
+}
+
 export function createAudio(): DeviceAudio {
   const files = createDeviceFiles();
   let recording = false;
 
   return {
-    format: "m4a",
+    format,
     async isDenied() {
       const { granted, canAskAgain } = await getRecordingPermissionsAsync();
       return !granted && !canAskAgain;
@@ -71,7 +82,8 @@ export function createAudio(): DeviceAudio {
       );
       recording = true;
       const { uri } = recorder;
-      if (uri) removeUnfinished(new File(uri));
+      if (uri && format === "aac") markForRecovery(new File(uri), path);
+      else if (uri) removeUnfinished(new File(uri));
       const ending = recorder.addListener("recordingStatusUpdate", (status) => {
         if (status.isFinished || status.hasError) onCutOff();
       });
@@ -90,6 +102,14 @@ export function createAudio(): DeviceAudio {
           await setMode(false);
         },
       };
+    },
+
+    async recover() {
+      if (recording || !marker().exists) return;
+      const { folder, name, path } = JSON.parse(await marker().text());
+      const left = new File(Paths.document, folder, name);
+      if (left.exists && left.size > 0) await files.keep(path, left.uri);
+      marker().delete();
     },
 
     openPlayer(uri, onStatus) {

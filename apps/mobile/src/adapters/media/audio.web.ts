@@ -75,6 +75,9 @@ export function createAudio(): DeviceAudio {
       return startRecording(recorder, path, onCutOff);
     },
 
+    // Each part is stored at its path as it is recorded.
+    async recover() {},
+
     openPlayer(uri, onStatus) {
       const audio = new Audio(uri);
       const closing = new AbortController();
