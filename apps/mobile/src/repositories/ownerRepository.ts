@@ -1,8 +1,18 @@
-import { distinctPeople } from "@minutewell/domain/people/identity";
+import {
+  distinctPeople,
+  isFormerMember,
+} from "@minutewell/domain/people/identity";
 import { readInvitedIds } from "@minutewell/domain/people/invitedIds";
 import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
+
+// The server would pass a former member's item on to the meeting's creator.
+function offered(people: Person[], personId: string): Person[] {
+  return distinctPeople(people).filter(
+    (person) => person.id === personId || !isFormerMember(person),
+  );
+}
 
 /** The user, the meeting's invitees, then whoever else owns one of its items. */
 export async function readLikelyOwners(
@@ -19,7 +29,7 @@ export async function readLikelyOwners(
     ...invitedIds,
     ...items.flatMap((item) => (item.removed ? [] : item.ownerId)),
   ]);
-  return distinctPeople([...people.values()]);
+  return offered([...people.values()], personId);
 }
 
 /** The likely owners, then the company's members, then guests of other meetings. */
@@ -32,5 +42,5 @@ export async function readPossibleOwners(
     readLikelyOwners(reader, meetingId, personId),
     readKnownPeople(reader),
   ]);
-  return distinctPeople([...likely, ...everyone]);
+  return offered([...likely, ...everyone], personId);
 }
