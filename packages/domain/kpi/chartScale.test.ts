@@ -37,6 +37,13 @@ test("every point lies inside the chart, in the band that its chip names", () =>
         }
       },
     ),
+    {
+      examples: [
+        ["50", "80", []],
+        ["50", "80", ["50", "50"]],
+        ["50", "80", Array.from({ length: 260 }, (_, week) => `${week - 60}`)],
+      ],
+    },
   );
 });
 
