@@ -1,7 +1,7 @@
 import { seedDemoCompany } from "@minutewell/dev/demo/seedDemoCompany";
 import { expect } from "@playwright/test";
 
-import { button, heading, tab } from "../support/controls";
+import { button, heading, tab, text } from "../support/controls";
 import { test } from "../support/fixtures";
 import { logValue } from "../support/kpis";
 import { addActionItem, addNote, startMeeting } from "../support/live";
@@ -68,10 +68,13 @@ test("the README's pictures", async ({
   await logValue(page, "Qualified leads", "56");
   await logValue(page, "Replies within a day", "88");
   await logValue(page, "Open support tickets", "61");
-  for (const seconds of [271, 560]) {
+  for (const [seconds, place] of [
+    [271, "2 of 5"],
+    [560, "3 of 5"],
+  ]) {
     await pass(seconds);
     await button(page, "Next topic").click();
-    await page.waitForTimeout(500);
+    await expect(text(page, place)).toBeVisible();
   }
   await addNote(page, "The support backlog has doubled since November.");
   await pass(95);
