@@ -26,11 +26,13 @@ export function createNoteSeal(
 ): NoteSeal {
   const { companyId, keyVersion } = options;
   const header = formatSealedNote({ keyVersion, base64: "" });
-  // The last push's notes come back twice: in its reply, and on the stream.
+  // The last push's notes go out again while offline, and come back in its reply and on the stream.
   const lastSent = new Map<string, { text: string; sealed: string }>();
 
   async function sealText(text: string, noteId: string): Promise<string> {
     if (text === "") return "";
+    const sent = lastSent.get(noteId);
+    if (sent?.text === text) return sent.sealed;
     const base64 = await cipher.seal(text, sealContext(companyId, noteId));
     const sealed = header + base64;
     lastSent.set(noteId, { text, sealed });
@@ -78,7 +80,10 @@ export function createNoteSeal(
 
   return {
     seal(changes) {
-      lastSent.clear();
+      const ids = new Set(
+        changes.flatMap(({ writes }) => writes.map(({ id }) => id)),
+      );
+      for (const id of lastSent.keys()) if (!ids.has(id)) lastSent.delete(id);
       return Promise.all(
         changes.map(async (change) => ({
           ...change,
