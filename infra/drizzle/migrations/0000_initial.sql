@@ -433,39 +433,39 @@ CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> 
 CREATE UNIQUE INDEX "invitations_company_id_email_index" ON "invitations" USING btree ("company_id","email");--> statement-breakpoint
 CREATE INDEX "invitations_email_index" ON "invitations" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "action_items_meeting_ids_index" ON "action_items" USING gin ("meeting_ids") WITH (fastupdate=false);--> statement-breakpoint
-CREATE INDEX "action_items_meeting_index" ON "action_items" USING btree ("meeting_id");--> statement-breakpoint
-CREATE INDEX "action_items_origin_index" ON "action_items" USING btree ("origin_meeting_id");--> statement-breakpoint
-CREATE INDEX "action_items_series_index" ON "action_items" USING btree ("series_id");--> statement-breakpoint
-CREATE INDEX "action_items_topic_index" ON "action_items" USING btree ("topic_id");--> statement-breakpoint
-CREATE INDEX "action_items_owner_index" ON "action_items" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "action_items_creator_index" ON "action_items" USING btree ("creator_id");--> statement-breakpoint
-CREATE INDEX "attachments_meeting_index" ON "attachments" USING btree ("meeting_id");--> statement-breakpoint
-CREATE INDEX "attachments_creator_index" ON "attachments" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "action_items_meeting_index" ON "action_items" USING btree ("meeting_id") WHERE "action_items"."meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "action_items_origin_index" ON "action_items" USING btree ("origin_meeting_id") WHERE "action_items"."origin_meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "action_items_series_index" ON "action_items" USING btree ("series_id") WHERE "action_items"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "action_items_topic_index" ON "action_items" USING btree ("topic_id") WHERE "action_items"."topic_id" is not null;--> statement-breakpoint
+CREATE INDEX "action_items_owner_index" ON "action_items" USING btree ("owner_id") WHERE "action_items"."owner_id" is not null;--> statement-breakpoint
+CREATE INDEX "action_items_creator_index" ON "action_items" USING btree ("creator_id") WHERE "action_items"."creator_id" is not null;--> statement-breakpoint
+CREATE INDEX "attachments_meeting_index" ON "attachments" USING btree ("meeting_id") WHERE "attachments"."meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "attachments_creator_index" ON "attachments" USING btree ("creator_id") WHERE "attachments"."creator_id" is not null;--> statement-breakpoint
 CREATE INDEX "attachments_remote_key_index" ON "attachments" USING btree ("remote_key");--> statement-breakpoint
-CREATE INDEX "kpi_values_kpi_index" ON "kpi_values" USING btree ("kpi_id");--> statement-breakpoint
-CREATE INDEX "kpi_values_meeting_index" ON "kpi_values" USING btree ("meeting_id");--> statement-breakpoint
-CREATE INDEX "note_blocks_meeting_index" ON "note_blocks" USING btree ("meeting_id");--> statement-breakpoint
-CREATE INDEX "note_blocks_topic_index" ON "note_blocks" USING btree ("topic_id");--> statement-breakpoint
-CREATE INDEX "note_blocks_author_index" ON "note_blocks" USING btree ("author_id");--> statement-breakpoint
-CREATE INDEX "note_blocks_editor_index" ON "note_blocks" USING btree ("editor_id");--> statement-breakpoint
-CREATE INDEX "agenda_topics_meeting_index" ON "agenda_topics" USING btree ("meeting_id");--> statement-breakpoint
-CREATE INDEX "agenda_topics_origin_index" ON "agenda_topics" USING btree ("series_topic_id");--> statement-breakpoint
+CREATE INDEX "kpi_values_kpi_index" ON "kpi_values" USING btree ("kpi_id") WHERE "kpi_values"."kpi_id" is not null;--> statement-breakpoint
+CREATE INDEX "kpi_values_meeting_index" ON "kpi_values" USING btree ("meeting_id") WHERE "kpi_values"."meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "note_blocks_meeting_index" ON "note_blocks" USING btree ("meeting_id") WHERE "note_blocks"."meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "note_blocks_topic_index" ON "note_blocks" USING btree ("topic_id") WHERE "note_blocks"."topic_id" is not null;--> statement-breakpoint
+CREATE INDEX "note_blocks_author_index" ON "note_blocks" USING btree ("author_id") WHERE "note_blocks"."author_id" is not null;--> statement-breakpoint
+CREATE INDEX "note_blocks_editor_index" ON "note_blocks" USING btree ("editor_id") WHERE "note_blocks"."editor_id" is not null;--> statement-breakpoint
+CREATE INDEX "agenda_topics_meeting_index" ON "agenda_topics" USING btree ("meeting_id") WHERE "agenda_topics"."meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "agenda_topics_origin_index" ON "agenda_topics" USING btree ("series_topic_id") WHERE "agenda_topics"."series_topic_id" is not null;--> statement-breakpoint
 CREATE INDEX "meetings_status_company_id_start_at_index" ON "meetings" USING btree ("status","company_id","start_at");--> statement-breakpoint
-CREATE INDEX "meetings_series_index" ON "meetings" USING btree ("series_id");--> statement-breakpoint
-CREATE INDEX "meetings_creator_index" ON "meetings" USING btree ("creator_id");--> statement-breakpoint
-CREATE INDEX "participants_meeting_index" ON "participants" USING btree ("meeting_id");--> statement-breakpoint
-CREATE INDEX "participants_person_index" ON "participants" USING btree ("person_id");--> statement-breakpoint
+CREATE INDEX "meetings_series_index" ON "meetings" USING btree ("series_id") WHERE "meetings"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "meetings_creator_index" ON "meetings" USING btree ("creator_id") WHERE "meetings"."creator_id" is not null;--> statement-breakpoint
+CREATE INDEX "participants_meeting_index" ON "participants" USING btree ("meeting_id") WHERE "participants"."meeting_id" is not null;--> statement-breakpoint
+CREATE INDEX "participants_person_index" ON "participants" USING btree ("person_id") WHERE "participants"."person_id" is not null;--> statement-breakpoint
 CREATE INDEX "company_records_company_id_index" ON "company_records" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "people_company_id_email_index" ON "people" USING btree ("company_id","email");--> statement-breakpoint
 CREATE INDEX "people_user_id_index" ON "people" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "people_creator_index" ON "people" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "people_creator_index" ON "people" USING btree ("creator_id") WHERE "people"."creator_id" is not null;--> statement-breakpoint
 CREATE INDEX "task_links_company_id_user_id_index" ON "task_links" USING btree ("company_id","user_id");--> statement-breakpoint
-CREATE INDEX "kpis_series_index" ON "kpis" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "kpis_series_index" ON "kpis" USING btree ("series_id") WHERE "kpis"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "series_company_id_index" ON "series" USING btree ("company_id");--> statement-breakpoint
-CREATE INDEX "series_creator_index" ON "series" USING btree ("creator_id");--> statement-breakpoint
-CREATE INDEX "series_invitees_series_index" ON "series_invitees" USING btree ("series_id");--> statement-breakpoint
-CREATE INDEX "series_invitees_person_index" ON "series_invitees" USING btree ("person_id");--> statement-breakpoint
-CREATE INDEX "series_topics_series_index" ON "series_topics" USING btree ("series_id");--> statement-breakpoint
+CREATE INDEX "series_creator_index" ON "series" USING btree ("creator_id") WHERE "series"."creator_id" is not null;--> statement-breakpoint
+CREATE INDEX "series_invitees_series_index" ON "series_invitees" USING btree ("series_id") WHERE "series_invitees"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "series_invitees_person_index" ON "series_invitees" USING btree ("person_id") WHERE "series_invitees"."person_id" is not null;--> statement-breakpoint
+CREATE INDEX "series_topics_series_index" ON "series_topics" USING btree ("series_id") WHERE "series_topics"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "provider_identities_user_id_index" ON "provider_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feed_pull_index" ON "feed" USING btree ("user_id","company_id","stamp","entity","record_id");

@@ -1,5 +1,5 @@
 import { limits } from "@minutewell/domain/limits";
-import { sql } from "drizzle-orm";
+import { isNotNull, sql } from "drizzle-orm";
 import {
   check,
   foreignKey,
@@ -41,7 +41,7 @@ export function refersTo(
       columns: [column, companyId],
       foreignColumns: [target.id, target.companyId],
     }),
-    index(`${name}_index`).on(column),
+    index(`${name}_index`).on(column).where(isNotNull(column)),
   ];
 }
 
