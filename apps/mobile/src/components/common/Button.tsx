@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { useIsCramped } from "../../hooks/useIsCramped";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
@@ -64,7 +64,7 @@ export function Button({
       {!pending && iconBefore && (
         <Icon icon={iconBefore} tone={tone} size={18} />
       )}
-      {!pending && children}
+      {!pending && children && <View>{children}</View>}
       {!(cramped && crampedIcon) && (
         <Text variant="strong" tone={tone} className="shrink text-center">
           {label}

@@ -10,7 +10,6 @@ export function BringBackButton({ title, onPress }: Props): ReactNode {
   return (
     <Button
       variant="link"
-      className="max-w-[40%]"
       label={t("parking.bringBack")}
       aria-label={t("parking.bringBackNamed", { title })}
       onPress={onPress}

@@ -4,6 +4,8 @@ import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useIsCramped } from "../../hooks/useIsCramped";
+import { useReadOnly } from "../../session/useSyncStatus";
 import { Banner } from "../common/Banner";
 import { useAnnouncement } from "../common/useAnnouncement";
 import { useShowMinutes } from "../minutes/useShowMinutes";
@@ -17,7 +19,10 @@ export function ForgottenBanner({
 }: ForgottenProps): ReactNode {
   const { t } = useTranslation("live");
   const since = useForgottenSince(position);
-  if (!since) return null;
+  const readOnly = useReadOnly();
+  // With large text it would leave no room for the notes, and the End sheet makes the same offer.
+  const cramped = useIsCramped();
+  if (!since || readOnly || cramped) return null;
   return (
     <Banner
       icon={Moon}

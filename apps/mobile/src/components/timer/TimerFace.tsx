@@ -18,6 +18,9 @@ const looks = {
   overtime: { box: "border-red-tint bg-red-tint", tone: "red" },
 } as const;
 
+// Hours of overtime need smaller digits.
+const MOST_LARGE_DIGITS = 7;
+
 type Props = { position: TimerPosition; children: ReactNode };
 
 export function TimerFace({ position, children }: Props): ReactNode {
@@ -49,7 +52,12 @@ export function TimerFace({ position, children }: Props): ReactNode {
           )}
         </View>
         <View className="flex-row flex-wrap items-end gap-x-2 pt-1">
-          <Text role="timer" variant="hero" tone={tone} tabular>
+          <Text
+            role="timer"
+            variant={digits.length > MOST_LARGE_DIGITS ? "title" : "hero"}
+            tone={tone}
+            tabular
+          >
             {digits}
           </Text>
           <View className="grow basis-20 items-end pb-0.5">
@@ -90,7 +98,7 @@ export function TimerLine({ position, children }: Props): ReactNode {
       </Text>
       <Text
         role="timer"
-        variant="heading"
+        variant={digits.length > MOST_LARGE_DIGITS ? "label" : "heading"}
         tone={tone}
         tabular
         className={cramped ? "grow" : "px-2"}
