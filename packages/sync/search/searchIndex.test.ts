@@ -141,3 +141,13 @@ it("finds a teammate's note until access to its meeting is lost", async () => {
   expect(await dump(ben.ports)).not.toContain("salary");
   expect(await find(ben, "salary")).toEqual([]);
 });
+
+it("finds an edit made to a filled entry while others still wait", async () => {
+  const device = await openTestDevice();
+  const meetings = Array.from({ length: 15 }, () => sample.meeting(device));
+  await store(device, ...meetings);
+  expect(await device.search.fillSome()).toBe(true);
+
+  await store(device, sample.note(meetings[0], device, { body: "Oslo" }));
+  expect(await find(device, "oslo")).toEqual(["Oslo"]);
+});

@@ -44,6 +44,8 @@ export function createSearchIndex(store: SharedStore): SearchIndex {
   /** Newest first. Nothing is read or held until the first search. */
   let entries: SearchEntry[] | undefined;
   let changedKeys: Set<string> | undefined;
+  // Chromium steps over every index key that was ever removed, so each batch resumes past the last.
+  let lastFilledId = "";
   const textsOf = new WeakMap<SearchEntry, SearchTexts | undefined>();
 
   store.subscribe((subjects) => {
@@ -53,14 +55,18 @@ export function createSearchIndex(store: SharedStore): SearchIndex {
     if (keys.length > 0) entries &&= without(entries, keys);
   });
 
-  async function readBlank(): Promise<SearchEntry[]> {
-    const range = { ...prefixRange(BLANK_ENTRIES), limit: FILLED_AT_ONCE };
-    return (await store.rows.range(range)) as SearchEntry[];
+  async function readBlank(afterId: string): Promise<SearchEntry[]> {
+    return (await store.rows.range({
+      ...prefixRange(BLANK_ENTRIES),
+      above: BLANK_ENTRIES + afterId,
+      limit: FILLED_AT_ONCE,
+    })) as SearchEntry[];
   }
 
   function fillSome(): Promise<boolean> {
     return store.exclusive(async () => {
-      const blank = await readBlank();
+      const resumed = lastFilledId !== "";
+      const blank = await readBlank(lastFilledId);
       const meetings = await Promise.all(
         blank.map(({ meetingId }) => readPassages(reader, meetingId)),
       );
@@ -71,7 +77,9 @@ export function createSearchIndex(store: SharedStore): SearchIndex {
           .flatMap(entryRows),
         deletes: empty.flatMap(entryRows).map(({ key }) => key),
       });
-      return blank.length === FILLED_AT_ONCE;
+      lastFilledId = blank[FILLED_AT_ONCE - 1]?.meetingId ?? "";
+      // An edit may have blanked an earlier entry, so only a look from the start can tell that none is left.
+      return resumed || blank.length === FILLED_AT_ONCE;
     });
   }
 
