@@ -61,6 +61,16 @@ describe.each([
     ]);
   });
 
+  it.each([1, 150])(
+    "gets many keys, of which one in %i is stored",
+    async (step) => {
+      const keys = Array.from({ length: 301 }, (_, place) => `k${900 - place}`);
+      const stored = keys.map((key, place) => (place % step ? undefined : key));
+      await store.write(stored.filter(Boolean).map((key) => row(key)));
+      expect(keysOf(await store.get(keys))).toEqual(stored);
+    },
+  );
+
   it("keeps a value exactly", async () => {
     const value = { text: `日本語 😀 "'\\ \n); --`, list: [1.5, null, false] };
     await store.write([{ key: "d", value, indexKeys: [] }]);

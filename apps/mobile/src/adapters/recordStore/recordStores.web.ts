@@ -6,6 +6,8 @@ import type {
 } from "@minutewell/ports/recordStore";
 import Dexie from "dexie";
 
+const MANY_KEYS = 100;
+
 async function openDexieStore(name: string): Promise<RecordStore> {
   const database = new Dexie(name, { cache: "disabled" });
   database.version(1).stores({ rows: "key, *indexKeys" });
@@ -22,9 +24,28 @@ async function openDexieStore(name: string): Promise<RecordStore> {
     return (await found.toArray()).map(({ value }) => value);
   }
 
+  // Each key costs a request. A sync asks for many that are not here yet, and since
+  // most ids grow with time, one look between the least and the greatest often answers for all.
+  async function getRows(
+    keys: readonly string[],
+  ): Promise<(StoreRow | undefined)[]> {
+    if (keys.length > MANY_KEYS) {
+      const sorted = [...keys].sort();
+      const between = await rows
+        .where("key")
+        .between(sorted[0], sorted.at(-1), true, true)
+        .limit(MANY_KEYS)
+        .toArray();
+      if (between.length < MANY_KEYS) {
+        const byKey = new Map(between.map((row) => [row.key, row]));
+        return keys.map((key) => byKey.get(key));
+      }
+    }
+    return rows.bulkGet([...keys]);
+  }
+
   return {
-    get: async (keys) =>
-      (await rows.bulkGet([...keys])).map((row) => row?.value),
+    get: async (keys) => (await getRows(keys)).map((row) => row?.value),
     range: (range) => selectRange("indexKeys", range),
     scan: (range) => selectRange("key", range),
     write: (puts, deletes = []) =>
