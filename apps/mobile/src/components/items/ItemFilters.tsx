@@ -1,11 +1,17 @@
 import { actionItemStatuses } from "@minutewell/domain/actionItem/actionItemSchema";
-import { itemSides } from "@minutewell/domain/actionItem/readItemList";
+import {
+  type ItemSide,
+  itemSides,
+} from "@minutewell/domain/actionItem/readItemList";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
+import { useRecords } from "../../hooks/useRecords";
+import { readCountedItems } from "../../repositories/itemRepository";
+import { useWorkspace } from "../../session/WorkspaceContext";
 import { Chip } from "../common/Chip";
 import { Dialog } from "../common/Dialog";
 import { Segments } from "../common/Segments";
@@ -14,12 +20,24 @@ import { PersonFilter } from "./PersonFilter";
 import type { ItemsView } from "./useItemsPage";
 import { usePerson } from "./usePerson";
 
+function useOpenCount(side: ItemSide): number | undefined {
+  const { personId } = useWorkspace();
+  return useRecords(
+    ["openCount", side],
+    async (reader) => (await readCountedItems(reader, personId, side)).length,
+  ).data;
+}
+
 export function ItemFilters(view: ItemsView): ReactNode {
-  const { filter, counts, refine } = view;
+  const { filter, refine } = view;
   const { t } = useTranslation("items");
   const other = usePerson(filter.otherId ?? null);
   const [picking, setPicking] = useState(false);
   const wide = useIsWide();
+  const counts = {
+    iOwe: useOpenCount("iOwe"),
+    owedToMe: useOpenCount("owedToMe"),
+  };
 
   const sides = itemSides.map((value) => {
     const total = counts[value];

@@ -17,6 +17,8 @@ import { Section } from "../common/Section";
 import { PermissionBanner } from "../reminders/PermissionBanner";
 import { NoRecords } from "../sync/NoRecords";
 import { LinkedItemRow } from "./LinkedItemRow";
+import { useIsMe } from "./useIsMe";
+import { usePerson } from "./usePerson";
 
 const PAGE_SIZE = 30;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
@@ -28,6 +30,9 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
   const { personId } = useWorkspace();
   const { today, firstWeekday, dateWith } = useFormats();
   const [limit, setLimit] = useState(PAGE_SIZE);
+  // Every row asks for these. Read ahead of the list, they spare each row a second render.
+  useIsMe();
+  usePerson(personId);
   const listed = useRecords(
     ["listedItems", filter, limit],
     (reader) => readListedItems(reader, personId, filter, limit),

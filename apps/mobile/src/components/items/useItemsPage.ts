@@ -1,16 +1,11 @@
-import type {
-  ItemFilter,
-  ItemSide,
-} from "@minutewell/domain/actionItem/readItemList";
+import type { ItemFilter } from "@minutewell/domain/actionItem/readItemList";
 import { fileNameFor } from "@minutewell/domain/exporting/fileName";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useExportFile } from "../../hooks/useExportFile";
-import { useRecords } from "../../hooks/useRecords";
 import type { TabRoutes } from "../../navigation/routes";
-import { readCountedItems } from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { writeItemsCsv } from "./itemsCsv";
 
@@ -18,18 +13,9 @@ export type ItemsPageProps = BottomTabScreenProps<TabRoutes, "Items">;
 
 export type ItemsView = {
   filter: ItemFilter;
-  counts: Record<ItemSide, number | undefined>;
   refine(change: Partial<ItemFilter>): void;
   exportCsv(): Promise<void>;
 };
-
-function useOpenCount(side: ItemSide): number | undefined {
-  const { personId } = useWorkspace();
-  return useRecords(
-    ["openCount", side],
-    async (reader) => (await readCountedItems(reader, personId, side)).length,
-  ).data;
-}
 
 export function useItemsPage({ route, navigation }: ItemsPageProps): ItemsView {
   const { t } = useTranslation("items");
@@ -47,10 +33,6 @@ export function useItemsPage({ route, navigation }: ItemsPageProps): ItemsView {
 
   return {
     filter,
-    counts: {
-      iOwe: useOpenCount("iOwe"),
-      owedToMe: useOpenCount("owedToMe"),
-    },
     refine(change) {
       const given = Object.entries({ ...filter, ...change }).filter(
         ([, value]) => value !== undefined,

@@ -1,5 +1,5 @@
 import { scaleChart } from "@minutewell/domain/kpi/chartScale";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,9 +9,11 @@ import { Text } from "../../common/Text";
 import { ChartDrawing } from "./ChartDrawing";
 import { useChartSummary } from "./useChartSummary";
 
-export function KpiChart({ kpi, values }: Trend): ReactNode {
+/** `width` is 0 until it has been measured. */
+type Props = Trend & { width: number };
+
+export function KpiChart({ kpi, values, width }: Props): ReactNode {
   const { t } = useTranslation("kpis");
-  const [width, setWidth] = useState(0);
   const height = useIsWide() ? 280 : 210;
   const scale = scaleChart(kpi, values);
 
@@ -22,7 +24,6 @@ export function KpiChart({ kpi, values }: Trend): ReactNode {
         role="img"
         aria-label={useChartSummary(kpi, scale)}
         style={{ height }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
           <ChartDrawing kpi={kpi} scale={scale} width={width} height={height} />

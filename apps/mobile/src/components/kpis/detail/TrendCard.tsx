@@ -19,6 +19,8 @@ const SPANS = [SCORECARD_LENGTH, 52, undefined];
 export function TrendCard({ kpi }: { kpi: Kpi }): ReactNode {
   const { t } = useTranslation("kpis");
   const [span, setSpan] = useState(SPANS[0]);
+  // Measured while the values load, so that the chart is drawn ahead of the list below it.
+  const [width, setWidth] = useState(0);
   const query = useRecords(
     ["kpiValues", kpi.id, span],
     // One more than is drawn tells whether a longer span is worth offering.
@@ -27,32 +29,43 @@ export function TrendCard({ kpi }: { kpi: Kpi }): ReactNode {
   );
 
   return (
-    <Card className="min-h-72 gap-3 p-3.5">
-      <Loaded query={query}>
-        {(values) => (
-          <>
-            <LatestValue kpi={kpi} values={values} />
-            <KpiChart kpi={kpi} values={span ? values.slice(-span) : values} />
-            {values.length > SCORECARD_LENGTH && (
-              <View
-                role="radiogroup"
-                aria-label={t("chart.span")}
-                className="-my-1 flex-row flex-wrap justify-center gap-x-1.5"
-              >
-                {SPANS.map((count) => (
-                  <Chip
-                    key={String(count)}
-                    role="radio"
-                    label={count ? t("chart.last", { count }) : t("chart.all")}
-                    selected={count === span}
-                    onPress={() => setSpan(count)}
-                  />
-                ))}
-              </View>
-            )}
-          </>
-        )}
-      </Loaded>
+    <Card className="min-h-72 p-3.5">
+      <View
+        className="grow gap-3"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <Loaded query={query}>
+          {(values) => (
+            <>
+              <LatestValue kpi={kpi} values={values} />
+              <KpiChart
+                kpi={kpi}
+                values={span ? values.slice(-span) : values}
+                width={width}
+              />
+              {values.length > SCORECARD_LENGTH && (
+                <View
+                  role="radiogroup"
+                  aria-label={t("chart.span")}
+                  className="-my-1 flex-row flex-wrap justify-center gap-x-1.5"
+                >
+                  {SPANS.map((count) => (
+                    <Chip
+                      key={String(count)}
+                      role="radio"
+                      label={
+                        count ? t("chart.last", { count }) : t("chart.all")
+                      }
+                      selected={count === span}
+                      onPress={() => setSpan(count)}
+                    />
+                  ))}
+                </View>
+              )}
+            </>
+          )}
+        </Loaded>
+      </View>
     </Card>
   );
 }
