@@ -3,6 +3,7 @@ import { generateOccurrences } from "@minutewell/domain/series/generateOccurrenc
 import { readWaiting } from "@minutewell/domain/series/occurrence";
 import { readStanding } from "@minutewell/domain/series/standing";
 import { useMutation } from "@tanstack/react-query";
+import { Mutex } from "async-mutex";
 import { type ReactNode, useEffect } from "react";
 
 import { useFormats } from "../../contexts/FormatsContext";
@@ -10,6 +11,9 @@ import { useRecords } from "../../hooks/useRecords";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useMayGenerate } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
+
+// One series is read at a time, so that a launch's first screen never waits behind them all.
+const outlineReads = new Mutex();
 
 /** Keeps the coming occurrences of every series generated for as long as it is rendered. */
 export function SeriesKeeper(): ReactNode {
@@ -25,7 +29,7 @@ export function SeriesKeeper(): ReactNode {
 function Generator({ seriesId }: { seriesId: string }): null {
   const { replica, clock } = useWorkspace();
   const { data: outline } = useRecords(["seriesOutline", seriesId], (reader) =>
-    readOutline(reader, seriesId, clock.now()),
+    outlineReads.runExclusive(() => readOutline(reader, seriesId, clock.now())),
   );
   const onError = useShowFailure();
   const { mutate: generate } = useMutation({
