@@ -1,7 +1,6 @@
 import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
 import { dueGroupOf } from "@minutewell/domain/actionItem/dueGroup";
 import type { ItemFilter } from "@minutewell/domain/actionItem/readItemList";
-import { FlashList } from "@shopify/flash-list";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { readListedItems } from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
+import { LongList } from "../common/LongList";
 import { ScrollArea } from "../common/ScrollArea";
 import { Section } from "../common/Section";
 import { PermissionBanner } from "../reminders/PermissionBanner";
@@ -62,7 +62,7 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
   return (
     <Loaded query={listed}>
       {(rows) => (
-        <FlashList
+        <LongList
           data={rows}
           ListHeaderComponent={
             filter.side === "iOwe" && filter.status === "open"

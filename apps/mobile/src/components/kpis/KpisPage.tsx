@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +13,7 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 import { Button } from "../common/Button";
 import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
+import { LongList } from "../common/LongList";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { ScrollArea } from "../common/ScrollArea";
@@ -93,7 +93,7 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
   }
 
   return (
-    <FlashList
+    <LongList
       data={[...tracked, ...others]}
       renderItem={renderSeries}
       keyExtractor={({ series }) => series.id}

@@ -1,5 +1,4 @@
 import { daysBetween } from "@minutewell/domain/time/calendarDate";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useContext, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import { ListPaneContext } from "../../navigation/ListPaneContext";
 import { CalendarBanner } from "../calendars/CalendarBanner";
 import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
+import { LongList } from "../common/LongList";
 import { Section } from "../common/Section";
 import { UndeliveredBanner } from "../delivery/UndeliveredBanner";
 import { type ListEntry, listEntries } from "./listEntries";
@@ -52,7 +52,7 @@ export function MeetingList({ period }: { period: Period }): ReactNode {
         entries.length === 0 ? (
           <NoMeetings period={period} />
         ) : (
-          <FlashList
+          <LongList
             data={entries}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}
@@ -69,6 +69,8 @@ export function MeetingList({ period }: { period: Period }): ReactNode {
                 </>
               ) : null
             }
+            // As on phones. A browser would draw twice as far ahead, and each row reads its own facts.
+            drawDistance={250}
             onEndReached={loadMore}
             onEndReachedThreshold={1}
             // Otherwise a new first meeting would appear above the visible rows.

@@ -1,5 +1,5 @@
 import type { Minutes } from "@minutewell/domain/minutes/readMinutes";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import {
   type ReactElement,
   type ReactNode,
@@ -15,6 +15,7 @@ import { FilesSection } from "../attachments/FilesSection";
 import { Badge } from "../common/Badge";
 import { CardSlice } from "../common/Card";
 import { Dialog } from "../common/Dialog";
+import { LongList } from "../common/LongList";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { DeliveryCard } from "../delivery/DeliveryCard";
@@ -64,7 +65,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
 
   return (
     <>
-      <FlashList
+      <LongList
         ref={list}
         onLoad={() =>
           scrollToFound(

@@ -1,10 +1,10 @@
 import type { TimerPosition } from "@minutewell/domain/timer/timerPosition";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { CardSlice } from "../common/Card";
+import { LongList } from "../common/LongList";
 import { PanelHint } from "../common/PanelHint";
 import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
@@ -59,7 +59,7 @@ export function NoteStreamList({ position, entries }: Props): ReactNode {
 
   return (
     <View className="flex-1" onLayout={onLayout}>
-      <FlashList
+      <LongList
         ref={list}
         onLoad={onLoad}
         data={rows}

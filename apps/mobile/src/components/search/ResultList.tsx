@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useCallback, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +6,7 @@ import { Platform, View } from "react-native";
 
 import { CardSlice } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
+import { LongList } from "../common/LongList";
 import { LoneItem } from "./LoneItem";
 import { MeetingResult, PassageResult } from "./Result";
 import { type ResultRow, resultRows } from "./resultRows";
@@ -42,7 +43,7 @@ export function ResultList({ answer, onEnd }: Props): ReactNode {
   );
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       data={rows}
       renderItem={renderRow}

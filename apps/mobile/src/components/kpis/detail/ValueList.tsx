@@ -1,5 +1,4 @@
 import type { Kpi } from "@minutewell/domain/kpi/kpiSchema";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,6 +12,7 @@ import { useWorkspace } from "../../../session/WorkspaceContext";
 import { CardSlice } from "../../common/Card";
 import { ListRow } from "../../common/ListRow";
 import { Loaded } from "../../common/Loaded";
+import { LongList } from "../../common/LongList";
 import { Section } from "../../common/Section";
 import { Text } from "../../common/Text";
 import { BandedValue } from "../BandedValue";
@@ -40,7 +40,7 @@ export function ValueList({ kpi, children }: Props): ReactNode {
 
   return (
     <>
-      <FlashList
+      <LongList
         data={entries}
         keyExtractor={({ meetingId }) => meetingId}
         contentContainerStyle={PADDING}
