@@ -199,3 +199,19 @@ test("a failed write is shown, and what was typed can be saved afterwards", asyn
   await button(page, "Save").click();
   await expect(button(page, "Flights, 10 min")).toBeVisible();
 });
+
+test("the list keeps its place under an open meeting", async ({ page }) => {
+  await page.clock.setFixedTime(MONDAY_MORNING);
+  await startWithoutAccount(page);
+  await createMeeting(page, { title: "Stand-up", repeat: "Weekly" });
+  await page.setViewportSize({ width: 390, height: 420 });
+  await button(page, "Back").click();
+
+  const row = meetingRows(page, "Stand-up").nth(2);
+  await expect(row).toBeVisible();
+  await expect(row).not.toBeInViewport();
+  await row.click();
+  await expect(heading(page, "Agenda")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(row).toBeInViewport();
+});
