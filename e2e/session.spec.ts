@@ -15,31 +15,9 @@ import {
 import { addNote } from "./support/live";
 import { chooseFromMenu, createMeeting } from "./support/meetings";
 import { test } from "./support/sharedMeeting";
+import { storedOn } from "./support/storedOn";
 
 const SYNC = /\/sync\b/;
-
-// All users' files share one database, so its rows count instead of its name.
-const storedOn = (page) =>
-  page.evaluate(async () => {
-    const FILES = "minutewell-files";
-    const resultOf = (request) =>
-      new Promise((resolve) =>
-        request.addEventListener("success", () => resolve(request.result)),
-      );
-    const names = (await indexedDB.databases()).map(({ name }) => name);
-    const files =
-      names.includes(FILES) && (await resultOf(indexedDB.open(FILES)));
-    const parts = files
-      ? await resultOf(files.transaction("parts").objectStore("parts").getAll())
-      : [];
-    return [
-      ...names.filter((name) => name !== FILES),
-      ...parts.map(({ path }) => path),
-      ...Object.keys(localStorage).filter(
-        (key) => !key.startsWith("preference/"),
-      ),
-    ];
-  });
 
 test("offline notes outlive a restart and an expired sign-in, and signing out warns of them", async ({
   meeting,

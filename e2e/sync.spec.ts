@@ -5,6 +5,7 @@ import { checkScreen } from "./support/checkScreen";
 import { button, field, text } from "./support/controls";
 import { addNote, timer } from "./support/live";
 import { OFFLINE, test } from "./support/sharedMeeting";
+import { storedOn } from "./support/storedOn";
 
 const WITHIN_5_S = { timeout: 5_000 };
 
@@ -160,7 +161,5 @@ test("two tabs share one store and one connection, which passes on when its tab 
   await third.goto("/settings");
   await button(third, "Sign out").click();
   await expect(button(second, "Use without account")).toBeVisible();
-  await expect
-    .poll(() => second.evaluate(() => indexedDB.databases()))
-    .toEqual([]);
+  await expect.poll(() => storedOn(second)).toEqual([]);
 });
