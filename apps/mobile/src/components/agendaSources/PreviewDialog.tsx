@@ -2,8 +2,8 @@ import type { AgendaContent } from "@minutewell/domain/agenda/fillAgenda";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../common/Button";
 import { Dialog } from "../common/Dialog";
+import { DialogButtons } from "../common/DialogButtons";
 import { TopicsPreview } from "./TopicsPreview";
 
 export type SourceActions = {
@@ -33,19 +33,13 @@ export function PreviewDialog({
       title={title}
       onClose={onClose}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            className="grow"
-            label={t("common:back")}
-            onPress={onBack}
-          />
-          <Button
-            className="grow"
-            label={t("preview.add", { count: content.topics.length })}
-            onPress={() => onAdd(content)}
-          />
-        </>
+        <DialogButtons
+          dismiss={{ label: t("common:back"), onPress: onBack }}
+          main={{
+            label: t("preview.add", { count: content.topics.length }),
+            onPress: () => onAdd(content),
+          }}
+        />
       }
     >
       <TopicsPreview topics={content.topics} />

@@ -2,13 +2,13 @@ import type { Attachment } from "@minutewell/domain/attachment/attachmentSchema"
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ImageOff from "lucide-react-native/icons/image-off";
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { CloseButton } from "../common/CloseButton";
 import { EmptyState } from "../common/EmptyState";
 import { IconButton } from "../common/IconButton";
 import { Loaded } from "../common/Loaded";
@@ -52,12 +52,7 @@ export function PhotoViewer({
             {photo.fileName}
           </Text>
           <IconButton tone="muted" {...share} onPress={sharePhoto} />
-          <IconButton
-            icon={X}
-            tone="muted"
-            label={t("common:close")}
-            onPress={onClose}
-          />
+          <CloseButton onPress={onClose} />
         </View>
         <View className="flex-1 justify-center overflow-hidden bg-sunken">
           <Picture key={photo.id} photo={photo} onStep={step} />

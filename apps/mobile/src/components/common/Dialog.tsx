@@ -1,12 +1,10 @@
 import { clsx } from "clsx";
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
 import { useIsCramped } from "../../hooks/useIsCramped";
 import { Card } from "./Card";
-import { IconButton } from "./IconButton";
+import { CloseButton } from "./CloseButton";
 import { Overlay } from "./Overlay";
 import { ScrollArea } from "./ScrollArea";
 import { Text } from "./Text";
@@ -26,7 +24,6 @@ export function Dialog({
   footer,
   children,
 }: DialogProps): ReactNode {
-  const { t } = useTranslation();
   const cramped = useIsCramped();
   // A week of days must fit at a thumb's width each.
   const narrow = useWindowDimensions().width < 360;
@@ -49,12 +46,7 @@ export function Dialog({
           >
             {title}
           </Text>
-          <IconButton
-            icon={X}
-            tone="muted"
-            label={t("close")}
-            onPress={onClose}
-          />
+          <CloseButton onPress={onClose} />
         </View>
         <ScrollArea
           className="shrink grow-0"

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "./Button";
 import { useConfirmDiscard } from "./ConfirmProvider";
 import { Dialog, type DialogProps } from "./Dialog";
+import { DialogButtons } from "./DialogButtons";
 
 type Props = Omit<DialogProps, "footer"> & {
   /** Closing asks first while something typed would be lost. */
@@ -30,19 +30,10 @@ export function FormDialog({
     <Dialog
       onClose={close}
       footer={
-        <>
-          <Button
-            variant="secondary"
-            className="grow"
-            label={t("cancel")}
-            onPress={close}
-          />
-          <Button
-            className="grow"
-            label={submitLabel ?? t("save")}
-            onPress={onSubmit}
-          />
-        </>
+        <DialogButtons
+          dismiss={{ label: t("cancel"), onPress: close }}
+          main={{ label: submitLabel ?? t("save"), onPress: onSubmit }}
+        />
       }
       {...props}
     />

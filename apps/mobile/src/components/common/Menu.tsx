@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import { Card } from "./Card";
+import { CloseButton } from "./CloseButton";
 import { IconButton } from "./IconButton";
 import { ListRow } from "./ListRow";
 import { Overlay } from "./Overlay";
@@ -33,7 +33,6 @@ export function Menu({
   onClose,
   children,
 }: Props & { onClose(): void; children?: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const place = useIsWide() ? "justify-center" : "justify-end";
   return (
     <Overlay
@@ -51,12 +50,7 @@ export function Menu({
           >
             {title}
           </Text>
-          <IconButton
-            icon={X}
-            tone="muted"
-            label={t("close")}
-            onPress={onClose}
-          />
+          <CloseButton onPress={onClose} />
         </View>
         <ScrollView
           className="shrink grow-0"

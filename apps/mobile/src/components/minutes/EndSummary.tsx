@@ -1,14 +1,13 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import type { Minutes } from "@minutewell/domain/minutes/readMinutes";
 import type { MinutesSection } from "@minutewell/i18n/minutes/wordedMinutes";
-import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type ListRenderItemInfo, View } from "react-native";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Badge } from "../common/Badge";
-import { IconButton } from "../common/IconButton";
+import { CloseButton } from "../common/CloseButton";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
 import { AttendanceSection } from "../live/AttendanceSection";
@@ -37,12 +36,7 @@ export function EndSummary({ minutes, warnings, onClose }: Props): ReactNode {
           </Text>
           <Badge {...worded.outcome} />
         </View>
-        <IconButton
-          icon={X}
-          tone="muted"
-          label={t("common:close")}
-          onPress={onClose}
-        />
+        <CloseButton onPress={onClose} />
       </View>
       <BottomSheetFlatList
         // The checklist above the preview already names them.
