@@ -12,11 +12,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ConfirmProvider } from "./components/common/ConfirmProvider";
 import { ToastHost } from "./components/common/ToastHost";
 import { CrashBoundary } from "./components/root/CrashBoundary";
+import { FormatsProvider } from "./components/root/FormatsProvider";
+import { RootNavigator } from "./components/root/RootNavigator";
+import { SessionProvider } from "./components/root/SessionProvider";
 import { UpdateNotice } from "./components/root/UpdateNotice";
-import { FormatsProvider } from "./contexts/FormatsContext";
 import { PortsContext } from "./contexts/PortsContext";
-import { RootNavigator } from "./navigation/RootNavigator";
-import { SessionProvider } from "./session/SessionProvider";
 import { ThemeProvider } from "./theme/ThemeProvider";
 import { ThemeScope } from "./theme/ThemeScope";
 

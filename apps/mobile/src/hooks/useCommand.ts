@@ -2,8 +2,8 @@ import type { Command } from "@minutewell/domain/change/editor";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { showNotice } from "../components/common/toast";
 import { useWorkspace } from "../session/WorkspaceContext";
+import { showNotice } from "../toast/toast";
 import { useShowFailure } from "./useShowFailure";
 
 type Undoable<Result> = {

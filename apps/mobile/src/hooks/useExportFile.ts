@@ -2,9 +2,9 @@ import type { RecordReader } from "@minutewell/domain/record/recordReader";
 import type { ExportedFile } from "@minutewell/ports/fileExporter";
 import { useTranslation } from "react-i18next";
 
-import { showError } from "../components/common/toast";
 import { usePorts } from "../contexts/PortsContext";
 import { useWorkspace } from "../session/WorkspaceContext";
+import { showError } from "../toast/toast";
 
 type WriteFile = (reader: RecordReader) => Promise<ExportedFile>;
 

@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { showError } from "../components/common/toast";
+import { showError } from "../toast/toast";
 import { useDescribeFailure } from "./useDescribeFailure";
 
 /** Tells the user why something was not saved. */

@@ -2,7 +2,7 @@ import type { ItemFilter } from "@minutewell/domain/actionItem/readItemList";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { PanelName } from "../components/live/panel";
+import type { PanelName } from "./panel";
 
 export type TabRoutes = {
   Meetings: { period?: "past" } | undefined;

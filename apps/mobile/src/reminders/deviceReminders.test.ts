@@ -6,7 +6,7 @@ import { setItemDone } from "@minutewell/domain/actionItem/itemCommands";
 import { digestReminder } from "@minutewell/domain/reminder/reminder";
 import { expect, onTestFinished, test } from "vitest";
 
-import { clearReminders } from "./clearReminders";
+import { clearReminders } from "../session/clearReminders";
 import { startDeviceReminders } from "./deviceReminders";
 
 // The day on which Paris changes its clocks.

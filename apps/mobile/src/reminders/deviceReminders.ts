@@ -12,8 +12,8 @@ import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import type { NotificationPermission } from "@minutewell/ports/notifier";
 import { createWorker } from "@minutewell/sync/engine/worker";
 
+import { REMINDERS_LOCK } from "../session/clearReminders";
 import type { Workspace } from "../session/WorkspaceContext";
-import { REMINDERS_LOCK } from "./clearReminders";
 import { createDeviceReporter } from "./deviceReporter";
 import { type ReminderLog, readLog, writeLog } from "./reminderLog";
 import { announce, catchUp, type Moment, replan } from "./reminderSteps";

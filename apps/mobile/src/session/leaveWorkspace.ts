@@ -3,7 +3,7 @@ import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
 import { keepRecordings } from "@minutewell/sync/files/keptRecordings";
 import { eraseStore, releaseStore } from "@minutewell/sync/ledger/closedStores";
 
-import { clearReminders } from "../reminders/clearReminders";
+import { clearReminders } from "./clearReminders";
 import { type Profiles, writeProfiles } from "./profiles";
 import type { Workspace } from "./WorkspaceContext";
 

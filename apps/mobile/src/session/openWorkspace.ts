@@ -9,7 +9,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import type { Profile, Profiles } from "./profiles";
 import { createRecordQueries } from "./recordQueries";
-import type { SessionDialogs } from "./useSessionDialogs";
+import type { SessionDialogs } from "./sessionDialogs";
 import type { Workspace } from "./WorkspaceContext";
 
 /** The signed-in account's workspace, else the local user's if it is in use. Waits for no network. */

@@ -9,7 +9,7 @@ import { eraseDiscarded, leaveWorkspace, type Parting } from "./leaveWorkspace";
 import { createLocalProfile, openWorkspace } from "./openWorkspace";
 import { admitUser, hasLocalMeetings } from "./planSignIn";
 import { type Profiles, readProfiles, writeProfiles } from "./profiles";
-import type { SessionDialogs } from "./useSessionDialogs";
+import type { SessionDialogs } from "./sessionDialogs";
 import type { Workspace } from "./WorkspaceContext";
 
 const NAME = "session";

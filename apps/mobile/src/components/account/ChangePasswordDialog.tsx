@@ -5,10 +5,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useAccount } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { FieldError } from "../common/FieldError";
 import { FormDialog } from "../common/FormDialog";
 import { Text } from "../common/Text";
-import { showNotice } from "../common/toast";
 import { PasswordField } from "./PasswordField";
 import { usePasswordAction } from "./usePasswordAction";
 

@@ -4,13 +4,13 @@ import LogIn from "lucide-react-native/icons/log-in";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import { ListCard } from "../common/Card";
 import { useConfirm } from "../common/ConfirmProvider";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
-import { OwnNameRow } from "../settings/OwnName";
+import { OwnNameRow } from "../people/OwnName";
 
 export function NoAccountSection(): ReactNode {
   const { t } = useTranslation(["sync", "account"]);

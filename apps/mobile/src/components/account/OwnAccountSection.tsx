@@ -15,7 +15,7 @@ import { ListCard } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
 import { SwitchRow } from "../common/SwitchRow";
-import { OwnNameRow } from "../settings/OwnName";
+import { OwnNameRow } from "../people/OwnName";
 import { ChangePasswordDialog } from "./ChangePasswordDialog";
 import { TwoFactorOffDialog } from "./TwoFactorOffDialog";
 

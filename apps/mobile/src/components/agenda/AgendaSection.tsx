@@ -8,12 +8,12 @@ import { type ScrollView, View } from "react-native";
 import type { AnimatedRef } from "react-native-reanimated";
 
 import { useReadOnly } from "../../session/useSyncStatus";
-import { AgendaSources } from "../agendaSources/AgendaSources";
 import { Badge } from "../common/Badge";
 import { Card } from "../common/Card";
 import { Section } from "../common/Section";
 import { AddTopicRow } from "./AddTopicRow";
 import { PlanBar } from "./PlanBar";
+import { AgendaSources } from "./sources/AgendaSources";
 import { TopicList } from "./TopicList";
 
 type Props = {

@@ -8,12 +8,12 @@ import { View } from "react-native";
 import Sortable from "react-native-sortables";
 
 import { Badge } from "../common/Badge";
+import { FoundMark } from "../common/FoundMark";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { FoundMark } from "../search/FoundMark";
 import { topicRepeats, useSeriesView } from "../series/useSeriesView";
 
 type Props = {

@@ -10,12 +10,12 @@ import { Keyboard } from "react-native";
 
 import { usePorts } from "../../contexts/PortsContext";
 import { useReadOnly } from "../../session/useSyncStatus";
+import { showNotice } from "../../toast/toast";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";
 import { Menu } from "../common/Menu";
 import { Text } from "../common/Text";
-import { showNotice } from "../common/toast";
 import { useAttach } from "./useAttach";
 import { useRecordItem } from "./useRecordItem";
 

@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
+import type { Panel } from "../../navigation/panel";
 import { ListCard } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { PanelHint } from "../common/PanelHint";
 import { Section } from "../common/Section";
-import type { Panel } from "../live/panel";
 import { AttachButton } from "./AttachButton";
 import { AttachmentRow } from "./AttachmentRow";
 

@@ -11,7 +11,7 @@ import { useFormats } from "../../contexts/FormatsContext";
 import { usePorts } from "../../contexts/PortsContext";
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { showError, showNotice } from "../common/toast";
+import { showError, showNotice } from "../../toast/toast";
 
 // Handwriting across a whole whiteboard stays legible at this size.
 const PHOTO = { longestSide: 2560, quality: 0.8 };

@@ -8,8 +8,8 @@ import { useStore } from "zustand";
 
 import { usePorts } from "../../contexts/PortsContext";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { showError } from "../../toast/toast";
 import type { MenuItem } from "../common/Menu";
-import { showError } from "../common/toast";
 
 /** The menu item that starts or stops a recording; disabled while the microphone is denied. */
 export function useRecordItem(meeting: Meeting): MenuItem | null {

@@ -9,8 +9,8 @@ import { usePorts } from "../../contexts/PortsContext";
 import { useExportFile } from "../../hooks/useExportFile";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { showError } from "../../toast/toast";
 import type { MenuItem } from "../common/Menu";
-import { showError } from "../common/toast";
 
 /** Hands a photo or file to the user, fetching it first if need be. */
 export function useShareItem(attachment: Attachment): MenuItem {

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useFormats } from "../../contexts/FormatsContext";
 import { usePorts } from "../../contexts/PortsContext";
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { showError } from "../common/toast";
+import { showError } from "../../toast/toast";
 
 export function useExportBackup(
   onLeftBehind: (left: LeftBehind) => void,

@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import { useFormats } from "../../contexts/FormatsContext";
 import { usePorts } from "../../contexts/PortsContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
+import { showError, showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
-import { showError, showNotice } from "../common/toast";
 
 export function useRestoreBackup(): () => Promise<void> {
   const { t } = useTranslation("backup");

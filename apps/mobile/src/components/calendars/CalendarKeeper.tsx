@@ -17,7 +17,7 @@ import { useShowFailure } from "../../hooks/useShowFailure";
 import { readImportOutline } from "../../repositories/calendarRepository";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { showError } from "../common/toast";
+import { showError } from "../../toast/toast";
 import { CALENDAR_QUERIES, useCalendars } from "./useCalendars";
 
 /** Keeps the phone's events among the meetings for as long as it is rendered. */

@@ -1,8 +1,8 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { type ReactNode, useEffect, useState } from "react";
 
+import { divertErrors } from "../../toast/toast";
 import { Banner } from "./Banner";
-import { divertErrors } from "./toast";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** Shows errors inside an overlay, which would cover their toast. */

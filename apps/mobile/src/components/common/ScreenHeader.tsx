@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useGoBack } from "../../hooks/useGoBack";
 import { useIsCramped } from "../../hooks/useIsCramped";
-import { useGoBack } from "../../navigation/useGoBack";
-import { usePageTitle } from "../../navigation/usePageTitle";
+import { usePageTitle } from "../../hooks/usePageTitle";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 

@@ -6,10 +6,10 @@ import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { create } from "zustand";
 
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import type { ToastAction } from "../../toast/toast";
 import { RowBody } from "./RowBody";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import type { ToastAction } from "./toast";
 import { useAnnouncement } from "./useAnnouncement";
 
 // Clears the tab bar together with a screen's buttons.

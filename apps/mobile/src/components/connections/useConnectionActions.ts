@@ -12,8 +12,8 @@ import { useTranslation } from "react-i18next";
 import { usePorts } from "../../contexts/PortsContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useAccount } from "../../session/WorkspaceContext";
+import { showError, showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
-import { showError, showNotice } from "../common/toast";
 
 type Action = () => Promise<unknown>;
 

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { usePorts } from "../../contexts/PortsContext";
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { showError } from "../common/toast";
+import { showError } from "../../toast/toast";
 
 /** Null for a local user, who sends no mail. */
 export const OutboxContext = createContext<MinutesOutbox | null>(null);

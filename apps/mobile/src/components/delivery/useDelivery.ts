@@ -15,7 +15,7 @@ import { useShowFailure } from "../../hooks/useShowFailure";
 import { useTick } from "../../hooks/useTick";
 import { useReadOnly, useSyncStatus } from "../../session/useSyncStatus";
 import { useAccount } from "../../session/WorkspaceContext";
-import { showNotice } from "../common/toast";
+import { showNotice } from "../../toast/toast";
 import { OutboxContext } from "./OutboxProvider";
 import { useSendMinutes } from "./useSendMinutes";
 

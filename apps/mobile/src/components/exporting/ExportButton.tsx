@@ -18,10 +18,10 @@ import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useExportFile } from "../../hooks/useExportFile";
+import { showError, showNotice } from "../../toast/toast";
 import { IconButton } from "../common/IconButton";
 import { Menu } from "../common/Menu";
-import { showError, showNotice } from "../common/toast";
-import { OwnNameDialog, useOwnName } from "../settings/OwnName";
+import { OwnNameDialog, useOwnName } from "../people/OwnName";
 
 type Props = {
   label: string;

@@ -12,8 +12,8 @@ import { View } from "react-native";
 
 import { useCommand } from "../../hooks/useCommand";
 import { ListRow } from "../common/ListRow";
+import { useIsMe } from "../people/useIsMe";
 import { ItemForm } from "./ItemForm";
-import { useIsMe } from "./useIsMe";
 import { useItemActions } from "./useItemActions";
 
 type Props = { item: ActionItem; onClose(): void };

@@ -15,10 +15,10 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 import { Chip } from "../common/Chip";
 import { Dialog } from "../common/Dialog";
 import { Segments } from "../common/Segments";
+import { usePerson } from "../people/usePerson";
 import { formatCount } from "./formatCount";
 import { PersonFilter } from "./PersonFilter";
 import type { ItemsView } from "./useItemsPage";
-import { usePerson } from "./usePerson";
 
 function useOpenCount(side: ItemSide): number | undefined {
   const { personId } = useWorkspace();

@@ -14,11 +14,11 @@ import { Loaded } from "../common/Loaded";
 import { LongList } from "../common/LongList";
 import { ScrollArea } from "../common/ScrollArea";
 import { Section } from "../common/Section";
+import { useIsMe } from "../people/useIsMe";
+import { usePerson } from "../people/usePerson";
 import { PermissionBanner } from "../reminders/PermissionBanner";
 import { NoRecords } from "../sync/NoRecords";
 import { LinkedItemRow } from "./LinkedItemRow";
-import { useIsMe } from "./useIsMe";
-import { usePerson } from "./usePerson";
 
 const PAGE_SIZE = 30;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };

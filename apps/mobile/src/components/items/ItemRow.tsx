@@ -9,20 +9,20 @@ import { View } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import { useTextScale } from "../../hooks/useTextScale";
+import { showNotice } from "../../toast/toast";
 import { Avatar } from "../common/Avatar";
+import { FoundMark } from "../common/FoundMark";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { showNotice } from "../common/toast";
-import { FoundMark } from "../search/FoundMark";
+import { shortName } from "../people/shortName";
+import { useIsMe } from "../people/useIsMe";
+import { usePerson } from "../people/usePerson";
 import { DueButton } from "./DueButton";
 import { EditItemDialog } from "./EditItemDialog";
 import { ReassignDialog } from "./ReassignDialog";
 import { RedateDialog } from "./RedateDialog";
-import { shortName } from "./shortName";
-import { useIsMe } from "./useIsMe";
 import { useItemActions } from "./useItemActions";
-import { usePerson } from "./usePerson";
 
 type Props = {
   item: ActionItem;

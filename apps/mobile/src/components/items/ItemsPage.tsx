@@ -10,7 +10,7 @@ import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
 import { ScrollArea } from "../common/ScrollArea";
-import { SearchButton } from "../search/SearchButton";
+import { SearchButton } from "../common/SearchButton";
 import { ItemFilters } from "./ItemFilters";
 import { ItemList } from "./ItemList";
 import { PersonFilter } from "./PersonFilter";

@@ -6,10 +6,10 @@ import { useRecords } from "../../hooks/useRecords";
 import { readLikelyOwners } from "../../repositories/ownerRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Chip } from "../common/Chip";
+import { shortName } from "../people/shortName";
+import { usePerson } from "../people/usePerson";
 import { ChipRow, type ChipRowProps } from "./ChipRow";
 import { OwnerDialog } from "./OwnerDialog";
-import { shortName } from "./shortName";
-import { usePerson } from "./usePerson";
 
 const MOST_CHIPS = 10;
 

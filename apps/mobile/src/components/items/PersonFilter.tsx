@@ -12,11 +12,11 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 import { Icon } from "../common/Icon";
 import { TextField } from "../common/TextField";
 import { useHiddenGuests } from "../people/useHiddenGuests";
+import { useIsMe } from "../people/useIsMe";
 import { useKnownPeople } from "../people/useKnownPeople";
+import { usePerson } from "../people/usePerson";
 import { ChoiceRow, PersonChoices } from "./PersonChoices";
-import { useIsMe } from "./useIsMe";
 import type { ItemsView } from "./useItemsPage";
-import { usePerson } from "./usePerson";
 
 const FEW_PEOPLE = 8;
 

@@ -2,9 +2,9 @@ import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema"
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { usePerson } from "../people/usePerson";
 import { OwnerDialog } from "./OwnerDialog";
 import { useItemActions } from "./useItemActions";
-import { usePerson } from "./usePerson";
 
 type Props = { item: ActionItem; onClose(): void };
 

@@ -10,8 +10,8 @@ import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useCommand } from "../../hooks/useCommand";
-import { showNotice } from "../common/toast";
-import { useIsMe } from "./useIsMe";
+import { showNotice } from "../../toast/toast";
+import { useIsMe } from "../people/useIsMe";
 
 type ItemActions = {
   toggleDone(): Promise<unknown>;

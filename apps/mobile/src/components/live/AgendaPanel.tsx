@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
+import type { PanelProps } from "../../navigation/panel";
 import { AddTopicRow } from "../agenda/AddTopicRow";
 import { TopicDialog } from "../agenda/TopicDialog";
 import { useTopicMenu } from "../agenda/useTopicMenu";
@@ -13,7 +14,6 @@ import { Menu } from "../common/Menu";
 import { Section } from "../common/Section";
 import { OfferedTopicsSection } from "../series/OfferedTopicsSection";
 import { LiveTopicRow } from "./LiveTopicRow";
-import type { PanelProps } from "./panel";
 
 export function AgendaPanel({ meeting, position }: PanelProps): ReactNode {
   const { t } = useTranslation("live");

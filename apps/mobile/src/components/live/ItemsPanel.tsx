@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
+import type { PanelProps } from "../../navigation/panel";
 import { ListCard } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { PanelHint } from "../common/PanelHint";
 import { Section } from "../common/Section";
 import { ItemRow } from "../items/ItemRow";
 import { CarriedItemsSection } from "../series/CarriedItemsSection";
-import type { PanelProps } from "./panel";
 
 export function ItemsPanel({ meeting }: PanelProps): ReactNode {
   const { t } = useTranslation("live");

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useGoBack } from "../../navigation/useGoBack";
+import { useGoBack } from "../../hooks/useGoBack";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
 import { IconButton } from "../common/IconButton";

@@ -11,12 +11,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCommand } from "../../hooks/useCommand";
+import { FoundMark } from "../common/FoundMark";
 import { Icon } from "../common/Icon";
 import { IconButton } from "../common/IconButton";
 import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { FoundMark } from "../search/FoundMark";
 
 type Props = {
   topic: AgendaTopic;

@@ -3,9 +3,9 @@ import { readNotes } from "@minutewell/domain/note/readNotes";
 import type { ReactNode } from "react";
 
 import { useRecords } from "../../hooks/useRecords";
+import type { PanelProps } from "../../navigation/panel";
 import { Loaded } from "../common/Loaded";
 import { NoteStreamList } from "../notes/NoteStreamList";
-import type { PanelProps } from "./panel";
 
 export function NotesPanel({ meeting, position }: PanelProps): ReactNode {
   const query = useRecords(["meetingEntries", meeting.id], async (reader) => {

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
+import type { Panel } from "../../navigation/panel";
 import { Chip } from "../common/Chip";
 import type { TouchableProps } from "../common/Touchable";
-import type { Panel } from "./panel";
 
 type Props = TouchableProps & {
   meeting: Meeting;

@@ -3,9 +3,9 @@ import { clsx } from "clsx";
 import { type ReactNode, useRef } from "react";
 import { type ScrollView, View } from "react-native";
 
+import type { Panel, PanelName } from "../../navigation/panel";
 import { ScrollArea } from "../common/ScrollArea";
 import { PanelChip } from "./PanelChip";
-import type { Panel, PanelName } from "./panel";
 
 const places = {
   left: { box: "w-[27%] max-w-[380px]", content: "-mt-2 pl-4" },

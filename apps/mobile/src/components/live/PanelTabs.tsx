@@ -3,8 +3,8 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
+import type { Panel, PanelName } from "../../navigation/panel";
 import { PanelChip } from "./PanelChip";
-import type { Panel, PanelName } from "./panel";
 
 type Props = {
   meeting: Meeting;

@@ -10,16 +10,16 @@ import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
 import { useRecords } from "../../hooks/useRecords";
+import type { PanelProps } from "../../navigation/panel";
 import { readParked } from "../../repositories/liveRepository";
+import { BringBackButton } from "../agenda/BringBackButton";
 import { ListCard } from "../common/Card";
+import { FoundMark } from "../common/FoundMark";
 import { ListRow } from "../common/ListRow";
 import { Loaded } from "../common/Loaded";
 import { PanelHint } from "../common/PanelHint";
 import { Section } from "../common/Section";
 import { excerptOf } from "../notes/excerptOf";
-import { FoundMark } from "../search/FoundMark";
-import { BringBackButton } from "./BringBackButton";
-import type { PanelProps } from "./panel";
 
 export function ParkingPanel({ meeting }: PanelProps): ReactNode {
   const { t } = useTranslation("live");

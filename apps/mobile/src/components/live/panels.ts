@@ -1,13 +1,13 @@
 import { readInvitees } from "@minutewell/domain/people/invitees";
 
+import type { Panel } from "../../navigation/panel";
 import { readParked } from "../../repositories/liveRepository";
 import { filesPanel } from "../attachments/FilesSection";
 import { kpiPanel } from "../kpis/logging/KpiPanel";
+import { PeoplePanel } from "../people/PeoplePanel";
 import { AgendaPanel } from "./AgendaPanel";
 import { ItemsPanel } from "./ItemsPanel";
 import { ParkingPanel } from "./ParkingPanel";
-import { PeoplePanel } from "./PeoplePanel";
-import type { Panel } from "./panel";
 
 /** What a live meeting shows beside its notes, in this order. */
 export const panels: Panel[] = [

@@ -8,9 +8,9 @@ import { useIsCramped } from "../../hooks/useIsCramped";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
 import { useTextScale } from "../../hooks/useTextScale";
+import type { Panel, PanelName } from "../../navigation/panel";
 import type { PageProps } from "../../navigation/routes";
 import { useDraft } from "../composer/useDraft";
-import type { Panel, PanelName } from "./panel";
 import { panels } from "./panels";
 
 const THREE_COLUMNS = 1024;

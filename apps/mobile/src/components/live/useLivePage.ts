@@ -4,9 +4,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { usePorts } from "../../contexts/PortsContext";
+import { usePageTitle } from "../../hooks/usePageTitle";
 import { useRecords } from "../../hooks/useRecords";
 import type { PageProps } from "../../navigation/routes";
-import { usePageTitle } from "../../navigation/usePageTitle";
 import { readMeetingPosition } from "../../repositories/liveRepository";
 import { useLastOpened } from "../timer/useFollowedMeeting";
 

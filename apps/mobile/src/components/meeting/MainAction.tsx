@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
-import { useStartMeeting } from "../live/useStartMeeting";
+import { useStartMeeting } from "./useStartMeeting";
 
 export function MainAction({ meeting }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation("meetings");

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useReadOnly } from "../../session/useSyncStatus";
 import { MenuButton, type MenuItem } from "../common/Menu";
-import { useIsMe } from "../items/useIsMe";
+import { useIsMe } from "../people/useIsMe";
 import { useDeleteMeeting } from "./useDeleteMeeting";
 
 type Props = {

@@ -11,8 +11,8 @@ import { useTranslation } from "react-i18next";
 import { useCommand } from "../../hooks/useCommand";
 import { readSeriesView } from "../../repositories/seriesRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
-import { showNotice } from "../common/toast";
 import { blankDraft, useDraft } from "../composer/useDraft";
 import { useAskScope } from "../series/useAskScope";
 

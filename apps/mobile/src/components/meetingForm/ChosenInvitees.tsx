@@ -19,9 +19,9 @@ import { ListCard } from "../common/Card";
 import { FieldError } from "../common/FieldError";
 import { IconButton } from "../common/IconButton";
 import { Text } from "../common/Text";
-import { useIsMe } from "../items/useIsMe";
 import { GuestDialog } from "../people/GuestDialog";
 import { nameOf, PersonRow } from "../people/PersonRow";
+import { useIsMe } from "../people/useIsMe";
 import { useKnownPeople } from "../people/useKnownPeople";
 import type { MeetingControl } from "./useMeetingForm";
 

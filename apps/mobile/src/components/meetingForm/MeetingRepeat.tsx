@@ -5,7 +5,7 @@ import { useController, useWatch } from "react-hook-form";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import type { MeetingDetail } from "../../repositories/meetingRepository";
-import { useIsMe } from "../items/useIsMe";
+import { useIsMe } from "../people/useIsMe";
 import { RepeatFields } from "../series/RepeatFields";
 import type { MeetingControl } from "./useMeetingForm";
 

@@ -12,11 +12,11 @@ import { useState } from "react";
 import { type Control, useForm, useWatch } from "react-hook-form";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useGoBack } from "../../hooks/useGoBack";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { useGoBack } from "../../navigation/useGoBack";
-import { useLeaveGuard } from "../../navigation/useLeaveGuard";
 import type { MeetingDetail } from "../../repositories/meetingRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
+import { useLeaveGuard } from "../common/useLeaveGuard";
 import { type InviteeEntry, useInviteeEntry } from "../people/useInviteeEntry";
 import { useStoreMeeting } from "./useStoreMeeting";
 

@@ -9,9 +9,9 @@ import { useReadOnly } from "../../session/useSyncStatus";
 import { Button } from "../common/Button";
 import { Screen } from "../common/Screen";
 import { TitleHeader } from "../common/ScreenHeader";
+import { SearchButton } from "../common/SearchButton";
 import { Segments } from "../common/Segments";
-import { useStartMeeting } from "../live/useStartMeeting";
-import { SearchButton } from "../search/SearchButton";
+import { useStartMeeting } from "../meeting/useStartMeeting";
 import { MeetingList } from "./MeetingList";
 import { periods, usePeriod } from "./usePeriod";
 

@@ -21,7 +21,7 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { useStartMeeting } from "../live/useStartMeeting";
+import { useStartMeeting } from "../meeting/useStartMeeting";
 import { useWithWhom } from "../people/useWithWhom";
 import { useMeetingSummary } from "./useMeetingSummary";
 

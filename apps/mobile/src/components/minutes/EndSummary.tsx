@@ -10,7 +10,7 @@ import { Badge } from "../common/Badge";
 import { CloseButton } from "../common/CloseButton";
 import { Section } from "../common/Section";
 import { Text } from "../common/Text";
-import { AttendanceSection } from "../live/AttendanceSection";
+import { AttendanceSection } from "../people/AttendanceSection";
 import { PreviewFoot, PreviewHead, PreviewSection } from "./MinutesPreview";
 import { useWordedMinutes } from "./useMinutes";
 

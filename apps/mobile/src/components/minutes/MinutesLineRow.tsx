@@ -10,13 +10,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCommand } from "../../hooks/useCommand";
+import { BringBackButton } from "../agenda/BringBackButton";
 import { Badge } from "../common/Badge";
 import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
 import { RowBody } from "../common/RowBody";
 import { Text } from "../common/Text";
 import { ItemRow } from "../items/ItemRow";
-import { BringBackButton } from "../live/BringBackButton";
 import { NoteRow } from "../notes/NoteRow";
 
 type Props = {

@@ -4,10 +4,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PageProps } from "../../navigation/routes";
+import { showNotice } from "../../toast/toast";
 import { IconButton } from "../common/IconButton";
 import { Screen } from "../common/Screen";
 import { BackHeader } from "../common/ScreenHeader";
-import { showNotice } from "../common/toast";
 import { Composer } from "../composer/Composer";
 import { ComposerDock } from "../composer/ComposerDock";
 import { ExportMinutesButton } from "../exporting/ExportMinutesButton";

@@ -9,11 +9,11 @@ import { View } from "react-native";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { Badge } from "../common/Badge";
+import { FoundMark } from "../common/FoundMark";
 import { IconButton } from "../common/IconButton";
 import { ListRow } from "../common/ListRow";
 import { Text } from "../common/Text";
 import { Touchable } from "../common/Touchable";
-import { FoundMark } from "../search/FoundMark";
 import { CrossedVersion } from "./CrossedVersion";
 import { excerptOf } from "./excerptOf";
 import { useOpenNote } from "./NoteDialogs";

@@ -3,7 +3,7 @@ import { type Ref, useEffect, useEffectEvent, useRef, useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { scrollToFound, useFoundId } from "../search/found";
+import { scrollToFound, useFoundId } from "../common/found";
 import type { Entry, StreamRow } from "./noteStream";
 
 /** Keeps the place where the meeting is in view, unless the user has scrolled back to read. */

@@ -12,8 +12,8 @@ import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
 import { MenuButton } from "../common/Menu";
-import { useIsMe } from "../items/useIsMe";
 import { GuestDialog } from "./GuestDialog";
+import { useIsMe } from "./useIsMe";
 
 type Props = { meeting: Meeting; person: Person };
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { useKeptStore } from "../../hooks/useKeptStore";
-import { showNotice } from "../common/toast";
+import { showNotice } from "../../toast/toast";
 
 const NONE: { ids: string[] } = { ids: [] };
 

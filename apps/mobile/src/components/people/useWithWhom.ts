@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRecords } from "../../hooks/useRecords";
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { shortName } from "../items/shortName";
+import { shortName } from "./shortName";
 
 /** Tells one "1:1" from the next. Null for a larger meeting, or a title that names the other person. */
 export function useWithWhom(

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePorts } from "../../contexts/PortsContext";
-import { showNotice } from "../common/toast";
+import { showNotice } from "../../toast/toast";
 
 /** Offers a new version, and never reloads unasked: a meeting may be running. */
 export function UpdateNotice(): null {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useShowFailure } from "../../hooks/useShowFailure";
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import { ListCard } from "../common/Card";
 import { useConfirm } from "../common/ConfirmProvider";
 import { ListRow } from "../common/ListRow";

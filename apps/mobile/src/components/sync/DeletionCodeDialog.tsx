@@ -7,11 +7,11 @@ import { useTranslation } from "react-i18next";
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
 import { useAccount } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { CodeField } from "../account/CodeField";
 import { Button } from "../common/Button";
 import { FormDialog } from "../common/FormDialog";
 import { Text } from "../common/Text";
-import { showNotice } from "../common/toast";
 import type { PendingDeletion } from "./useLeaveActions";
 
 const resolver = zodResolver(deleteAccountEndpoint.body.pick({ code: true }));

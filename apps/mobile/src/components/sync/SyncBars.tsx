@@ -4,7 +4,7 @@ import KeyRound from "lucide-react-native/icons/key-round";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import { useSyncStatus } from "../../session/useSyncStatus";
 import { Banner } from "../common/Banner";
 import { RefusalsDialog } from "./RefusalsDialog";

@@ -8,14 +8,14 @@ import { useTranslation } from "react-i18next";
 
 import { useRequiredContext } from "../../contexts/useRequiredContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import {
   countUnsent,
   useAccount,
   useWorkspace,
 } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
-import { showNotice } from "../common/toast";
 import { OutboxContext } from "../delivery/OutboxProvider";
 
 const LONGEST_WAIT = 8 * SECOND;

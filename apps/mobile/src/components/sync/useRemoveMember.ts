@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useAccount } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
-import { showNotice } from "../common/toast";
 
 type Member = { id: string; name: string };
 

@@ -10,10 +10,10 @@ import { View } from "react-native";
 
 import { useServerData } from "../../hooks/useServerData";
 import { useShowFailure } from "../../hooks/useShowFailure";
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import { useAccount } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { Section } from "../common/Section";
-import { showNotice } from "../common/toast";
 import { InvitationCard } from "./InvitationCard";
 
 export function ReceivedInvitations(): ReactNode {

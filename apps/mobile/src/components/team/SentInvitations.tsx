@@ -13,9 +13,9 @@ import { useServerData } from "../../hooks/useServerData";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useReadOnly } from "../../session/useSyncStatus";
 import { useAccount } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
 import { ListRow } from "../common/ListRow";
 import { MenuButton } from "../common/Menu";
-import { showNotice } from "../common/toast";
 import { InviteField } from "./InviteField";
 import { ShortListCard } from "./ShortListCard";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { usePorts } from "../../contexts/PortsContext";
 import { useShowFailure } from "../../hooks/useShowFailure";
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import { RestoreLink } from "../backup/RestoreLink";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from "react";
 
 import { useShowFailure } from "../../hooks/useShowFailure";
 import type { PageProps } from "../../navigation/routes";
-import { useSession } from "../../session/SessionProvider";
+import { useSession } from "../../session/SessionContext";
 import { JoinView } from "./JoinView";
 import { SignInView } from "./SignInView";
 import type { Admission } from "./useSignIn";

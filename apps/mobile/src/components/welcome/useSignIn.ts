@@ -14,7 +14,7 @@ import { useTranslation } from "react-i18next";
 import { usePorts } from "../../contexts/PortsContext";
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
 import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { showNotice } from "../common/toast";
+import { showNotice } from "../../toast/toast";
 import {
   type Errand,
   type SignInFields,

@@ -7,9 +7,9 @@ import { type UseFormReturn, useForm } from "react-hook-form";
 
 import { useFormats } from "../../../contexts/FormatsContext";
 import { useCommand } from "../../../hooks/useCommand";
+import { useGoBack } from "../../../hooks/useGoBack";
 import { useSingleFlight } from "../../../hooks/useSingleFlight";
-import { useGoBack } from "../../../navigation/useGoBack";
-import { useLeaveGuard } from "../../../navigation/useLeaveGuard";
+import { useLeaveGuard } from "../../common/useLeaveGuard";
 
 export type KpiFormOptions = {
   initial: Partial<KpiDefinition>;

@@ -6,11 +6,11 @@ import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import type { Panel, PanelProps } from "../../../navigation/panel";
 import { ListCard } from "../../common/Card";
 import { Loaded } from "../../common/Loaded";
 import { PanelHint } from "../../common/PanelHint";
 import { Section } from "../../common/Section";
-import type { Panel, PanelProps } from "../../live/panel";
 import { AddKpiButton } from "../AddKpiButton";
 import { useMeetingKpis } from "../useKpis";
 import { ValueRow } from "./ValueRow";

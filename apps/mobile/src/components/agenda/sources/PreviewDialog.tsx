@@ -2,8 +2,8 @@ import type { AgendaContent } from "@minutewell/domain/agenda/fillAgenda";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Dialog } from "../common/Dialog";
-import { DialogButtons } from "../common/DialogButtons";
+import { Dialog } from "../../common/Dialog";
+import { DialogButtons } from "../../common/DialogButtons";
 import { TopicsPreview } from "./TopicsPreview";
 
 export type SourceActions = {

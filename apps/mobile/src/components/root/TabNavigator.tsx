@@ -7,14 +7,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 
-import { ItemsPage } from "../components/items/ItemsPage";
-import { KpisPage } from "../components/kpis/KpisPage";
-import { MeetingsPage } from "../components/meetings/MeetingsPage";
-import { SettingsPage } from "../components/settings/SettingsPage";
-import { ReturnBar } from "../components/timer/ReturnBar";
-import { useIsWide } from "../hooks/useIsWide";
-import { useKeyboardOpen } from "../hooks/useKeyboardOpen";
-import type { TabName, TabRoutes } from "./routes";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useKeyboardOpen } from "../../hooks/useKeyboardOpen";
+import type { TabName, TabRoutes } from "../../navigation/routes";
+import { ItemsPage } from "../items/ItemsPage";
+import { KpisPage } from "../kpis/KpisPage";
+import { MeetingsPage } from "../meetings/MeetingsPage";
+import { SettingsPage } from "../settings/SettingsPage";
+import { ReturnBar } from "../timer/ReturnBar";
 import { TabList } from "./TabList";
 
 const Tab = createBottomTabNavigator<TabRoutes>();

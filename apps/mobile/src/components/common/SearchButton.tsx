@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOpenDetail } from "../../navigation/ListPaneContext";
-import { IconButton } from "../common/IconButton";
+import { IconButton } from "./IconButton";
 
 export function SearchButton(): ReactNode {
   const { t } = useTranslation("search");

@@ -1,16 +1,11 @@
 import { MINUTE } from "@minutewell/domain/time/duration";
 import { dateAt } from "@minutewell/domain/time/wallClock";
-import { createFormats, type Formats } from "@minutewell/i18n/formats";
-import type { RegionSettings } from "@minutewell/ports/region";
-import { createContext, type ReactNode, useMemo } from "react";
+import { createFormats } from "@minutewell/i18n/formats";
+import { type ReactNode, useMemo } from "react";
 
-import { useTick } from "../hooks/useTick";
-import { usePorts } from "./PortsContext";
-import { useRequiredContext } from "./useRequiredContext";
-
-type DeviceFormats = Formats & RegionSettings & { today: string };
-
-const FormatsContext = createContext<DeviceFormats | null>(null);
+import { FormatsContext } from "../../contexts/FormatsContext";
+import { usePorts } from "../../contexts/PortsContext";
+import { useTick } from "../../hooks/useTick";
 
 /** Looks again each minute, so that midnight and a new time zone reach open screens. */
 export function FormatsProvider({
@@ -30,8 +25,4 @@ export function FormatsProvider({
   }, [locale, timeZone, uses24HourClock, firstWeekday, currency, today]);
 
   return <FormatsContext value={formats}>{children}</FormatsContext>;
-}
-
-export function useFormats(): DeviceFormats {
-  return useRequiredContext(FormatsContext);
 }

@@ -1,20 +1,10 @@
-import type { SavedSignIn } from "@minutewell/ports/credentialStore";
-import type { RecorderVoice } from "@minutewell/sync/files/meetingRecorder";
 import { useTranslation } from "react-i18next";
 
-import { useConfirm } from "../components/common/ConfirmProvider";
-import { showNotice } from "../components/common/toast";
-import { useShowFailure } from "../hooks/useShowFailure";
-import { countUnsent, type Workspace } from "./WorkspaceContext";
-
-/** What the session has to say to the user, or ask them. */
-export type SessionDialogs = RecorderVoice & {
-  localName: string;
-  confirmUpload(signIn: SavedSignIn): Promise<boolean>;
-  /** Asks only if the account that is being replaced has unsent changes. */
-  confirmSwitch(replaced: Workspace): Promise<boolean>;
-  tellMembershipEnded(): void;
-};
+import { useShowFailure } from "../../hooks/useShowFailure";
+import type { SessionDialogs } from "../../session/sessionDialogs";
+import { countUnsent } from "../../session/WorkspaceContext";
+import { showNotice } from "../../toast/toast";
+import { useConfirm } from "../common/ConfirmProvider";
 
 export function useSessionDialogs(): SessionDialogs {
   const { t } = useTranslation(["sync", "attachments", "welcome"]);

@@ -2,8 +2,8 @@ import { type ReactNode, useContext, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { FocusedPartContext } from "../common/KeepInView";
 import { useFoundId } from "./found";
+import { FocusedPartContext } from "./KeepInView";
 
 // How long the parts above it may take to load and push it down.
 const SETTLING = 1_500;

@@ -1,16 +1,16 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
-import { KpiPage } from "../components/kpis/detail/KpiPage";
-import { EditKpiPage } from "../components/kpis/form/EditKpiPage";
-import { NewKpiPage } from "../components/kpis/form/NewKpiPage";
-import { SeriesKpisPage } from "../components/kpis/SeriesKpisPage";
-import { LivePage } from "../components/live/LivePage";
-import { MeetingPage } from "../components/meeting/MeetingPage";
-import { MeetingFormPage } from "../components/meetingForm/MeetingFormPage";
-import { MinutesPage } from "../components/minutes/MinutesPage";
-import { SearchPage } from "../components/search/SearchPage";
-import type { Routes } from "./routes";
+import type { Routes } from "../../navigation/routes";
+import { KpiPage } from "../kpis/detail/KpiPage";
+import { EditKpiPage } from "../kpis/form/EditKpiPage";
+import { NewKpiPage } from "../kpis/form/NewKpiPage";
+import { SeriesKpisPage } from "../kpis/SeriesKpisPage";
+import { LivePage } from "../live/LivePage";
+import { MeetingPage } from "../meeting/MeetingPage";
+import { MeetingFormPage } from "../meetingForm/MeetingFormPage";
+import { MinutesPage } from "../minutes/MinutesPage";
+import { SearchPage } from "../search/SearchPage";
 import { TabNavigator } from "./TabNavigator";
 import { WorkspaceFrame } from "./WorkspaceFrame";
 

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useRecords } from "../../hooks/useRecords";
+import type { PanelProps } from "../../navigation/panel";
 import { Loaded } from "../common/Loaded";
-import { InviteeEditor } from "../people/InviteeEditor";
 import { AttendanceSection } from "./AttendanceSection";
-import type { PanelProps } from "./panel";
+import { InviteeEditor } from "./InviteeEditor";
 
 export function PeoplePanel({
   meeting,

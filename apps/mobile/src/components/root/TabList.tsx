@@ -7,13 +7,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 
-import { Icon } from "../components/common/Icon";
-import { Logo } from "../components/common/Logo";
-import { Touchable } from "../components/common/Touchable";
-import { textClasses } from "../components/common/tones";
-import { useDueBadge } from "../components/items/useDueBadge";
-import { useBottomInset } from "../hooks/useBottomInset";
-import type { TabName } from "./routes";
+import { useBottomInset } from "../../hooks/useBottomInset";
+import type { TabName } from "../../navigation/routes";
+import { Icon } from "../common/Icon";
+import { Logo } from "../common/Logo";
+import { Touchable } from "../common/Touchable";
+import { textClasses } from "../common/tones";
+import { useDueBadge } from "../items/useDueBadge";
 
 const tabs = [
   { name: "Meetings", label: "tabs.meetings", icon: CalendarDays },

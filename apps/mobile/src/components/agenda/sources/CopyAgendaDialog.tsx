@@ -8,15 +8,15 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormats } from "../../contexts/FormatsContext";
-import { useRecords } from "../../hooks/useRecords";
-import { Button } from "../common/Button";
-import { ListCard } from "../common/Card";
-import { Dialog } from "../common/Dialog";
-import { Icon } from "../common/Icon";
-import { ListRow } from "../common/ListRow";
-import { Loaded } from "../common/Loaded";
-import { Text } from "../common/Text";
+import { useFormats } from "../../../contexts/FormatsContext";
+import { useRecords } from "../../../hooks/useRecords";
+import { Button } from "../../common/Button";
+import { ListCard } from "../../common/Card";
+import { Dialog } from "../../common/Dialog";
+import { Icon } from "../../common/Icon";
+import { ListRow } from "../../common/ListRow";
+import { Loaded } from "../../common/Loaded";
+import { Text } from "../../common/Text";
 import { PreviewDialog, type SourceActions } from "./PreviewDialog";
 
 const FIRST_PAGE = 30;

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Text } from "../common/Text";
+import { Text } from "../../common/Text";
 
 export function TopicsPreview({
   topics,

@@ -10,7 +10,7 @@ import { Button } from "../common/Button";
 import { ListCard } from "../common/Card";
 import { CheckRow } from "../common/CheckRow";
 import { Section } from "../common/Section";
-import { InviteeMenu } from "../people/InviteeMenu";
+import { InviteeMenu } from "./InviteeMenu";
 
 type Props = {
   meeting: Meeting;

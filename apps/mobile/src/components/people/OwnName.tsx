@@ -10,7 +10,7 @@ import { Banner } from "../common/Banner";
 import { Icon } from "../common/Icon";
 import { ListRow } from "../common/ListRow";
 import { NameDialog } from "../common/NameDialog";
-import { usePerson } from "../items/usePerson";
+import { usePerson } from "./usePerson";
 
 /** Someone without an account is `unnamed` until they replace the name they started with. */
 export function useOwnName(): { name: string; unnamed: boolean } {

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 
-import { useConfirmDiscard } from "../components/common/ConfirmProvider";
+import { useConfirmDiscard } from "./ConfirmProvider";
 
 /** Asks before a form with unsaved input is left. Call the result once it is saved. */
 export function useLeaveGuard(dirty: boolean): () => void {

@@ -1,29 +1,18 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { createContext, type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { RestoreProgress } from "../components/backup/RestoreProgress";
-import { Loaded } from "../components/common/Loaded";
-import { usePorts } from "../contexts/PortsContext";
-import { useRequiredContext } from "../contexts/useRequiredContext";
+import { usePorts } from "../../contexts/PortsContext";
 import {
-  createSessionController,
-  type SessionActions,
-} from "./sessionController";
+  type Session,
+  SessionContext,
+  type SignInReason,
+} from "../../session/SessionContext";
+import { createSessionController } from "../../session/sessionController";
+import { WorkspaceContext } from "../../session/WorkspaceContext";
+import { RestoreProgress } from "../backup/RestoreProgress";
+import { Loaded } from "../common/Loaded";
 import { useSessionDialogs } from "./useSessionDialogs";
-import { type Workspace, WorkspaceContext } from "./WorkspaceContext";
-
-type SignInReason = "createAccount" | "signIn" | "expired";
-
-type Session = SessionActions & {
-  /** Null on Welcome. */
-  workspace: Workspace | null;
-  /** Set while Welcome stands in front of a workspace that is still open. */
-  signInPrompt: { reason: SignInReason; email?: string; cancel(): void } | null;
-  promptSignIn(reason: SignInReason): void;
-};
-
-const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({
   children,
@@ -75,8 +64,4 @@ export function SessionProvider({
       }
     </Loaded>
   );
-}
-
-export function useSession(): Session {
-  return useRequiredContext(SessionContext);
 }

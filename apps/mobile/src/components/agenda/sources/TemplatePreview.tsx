@@ -5,10 +5,10 @@ import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormats } from "../../contexts/FormatsContext";
-import { ListCard } from "../common/Card";
-import { CheckRow } from "../common/CheckRow";
-import { Text } from "../common/Text";
+import { useFormats } from "../../../contexts/FormatsContext";
+import { ListCard } from "../../common/Card";
+import { CheckRow } from "../../common/CheckRow";
+import { Text } from "../../common/Text";
 import { PreviewDialog, type SourceActions } from "./PreviewDialog";
 import { useTemplateKpis } from "./useTemplateKpis";
 

@@ -11,8 +11,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 
-import { useCommand } from "../../hooks/useCommand";
-import { Chip } from "../common/Chip";
+import { useCommand } from "../../../hooks/useCommand";
+import { Chip } from "../../common/Chip";
 import { CopyAgendaDialog } from "./CopyAgendaDialog";
 import { PasteAgendaDialog } from "./PasteAgendaDialog";
 import { TemplateDialog } from "./TemplateDialog";

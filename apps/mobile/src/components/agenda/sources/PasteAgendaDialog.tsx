@@ -2,9 +2,9 @@ import { parseAgenda } from "@minutewell/domain/agenda/parseAgenda";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useProblemText } from "../agenda/useProblemText";
-import { FormDialog } from "../common/FormDialog";
-import { TextField } from "../common/TextField";
+import { FormDialog } from "../../common/FormDialog";
+import { TextField } from "../../common/TextField";
+import { useProblemText } from "../useProblemText";
 import type { SourceActions } from "./PreviewDialog";
 import { TopicsPreview } from "./TopicsPreview";
 

@@ -6,9 +6,9 @@ import type { KpiDefinition } from "@minutewell/domain/kpi/kpiSchema";
 import { isStandingInvitee } from "@minutewell/domain/series/standing";
 import { useTranslation } from "react-i18next";
 
-import { useFormats } from "../../contexts/FormatsContext";
-import { useRecords } from "../../hooks/useRecords";
-import { useWorkspace } from "../../session/WorkspaceContext";
+import { useFormats } from "../../../contexts/FormatsContext";
+import { useRecords } from "../../../hooks/useRecords";
+import { useWorkspace } from "../../../session/WorkspaceContext";
 
 export function useTemplateKpis(
   template: Template,

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { OutboxProvider } from "../components/delivery/OutboxProvider";
-import { RemindersProvider } from "../components/reminders/RemindersProvider";
-import { WelcomePage } from "../components/welcome/WelcomePage";
-import { useSession } from "../session/SessionProvider";
-import { useTheme } from "../theme/ThemeProvider";
-import { welcomeLinking, workspaceLinking } from "./linking";
-import type { Routes } from "./routes";
+import { welcomeLinking, workspaceLinking } from "../../navigation/linking";
+import type { Routes } from "../../navigation/routes";
+import { useSession } from "../../session/SessionContext";
+import { useTheme } from "../../theme/ThemeProvider";
+import { OutboxProvider } from "../delivery/OutboxProvider";
+import { RemindersProvider } from "../reminders/RemindersProvider";
+import { WelcomePage } from "../welcome/WelcomePage";
 import { WorkspaceNavigator } from "./WorkspaceNavigator";
 
 const Stack = createNativeStackNavigator<Routes>();

@@ -7,10 +7,10 @@ import Users from "lucide-react-native/icons/users";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListCard } from "../common/Card";
-import { Dialog } from "../common/Dialog";
-import { Icon } from "../common/Icon";
-import { ListRow } from "../common/ListRow";
+import { ListCard } from "../../common/Card";
+import { Dialog } from "../../common/Dialog";
+import { Icon } from "../../common/Icon";
+import { ListRow } from "../../common/ListRow";
 import { TemplatePreview } from "./TemplatePreview";
 
 const icons = {
