@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  createAudioPlayer,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from "expo-audio";
@@ -11,14 +12,20 @@ import { createDeviceFiles } from "./deviceFiles";
 
 jest.mock("expo-audio", () => ({
   AudioModule: { AudioRecorder: jest.fn() },
-  RecordingPresets: { HIGH_QUALITY: {} },
+  createAudioPlayer: jest.fn(() => ({ addListener() {} })),
+  RecordingPresets: {
+    HIGH_QUALITY: {
+      ios: { outputFormat: "aac " },
+      android: { outputFormat: "mpeg4" },
+    },
+  },
   requestRecordingPermissionsAsync: jest.fn(),
-  setAudioModeAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
 }));
 
 test("a denied microphone starts no recorder", async () => {
   requestRecordingPermissionsAsync.mockResolvedValue({ granted: false });
-  expect(await createAudio().record("store/a.b.m4a", jest.fn())).toBeNull();
+  expect(await createAudio().record("store/a.b.aac", jest.fn())).toBeNull();
   expect(AudioModule.AudioRecorder).not.toHaveBeenCalled();
 });
 
@@ -43,30 +50,57 @@ function mockRecorder(name) {
 
 test("where the background is refused it records in front, and keeps the file", async () => {
   const folder = mockRecorder("whole");
-  const recording = await createAudio().record("store/a.b.m4a", jest.fn());
+  const recording = await createAudio().record("store/a.b.aac", jest.fn());
   await recording.stop();
 
   const files = createDeviceFiles();
-  expect(await files.list("store")).toEqual(["store/a.b.m4a"]);
-  expect(await files.sizeOf("store/a.b.m4a")).toBe(5);
+  expect(await files.list("store")).toEqual(["store/a.b.aac"]);
+  expect(await files.sizeOf("store/a.b.aac")).toBe(5);
   expect(folder.list()).toEqual([]);
   expect(setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
 });
 
-test("what a killed app had recorded is kept on iOS, and cleared away on Android", async () => {
+test("what a killed app had recorded is kept, in a format that needs no index", async () => {
   const killed = createAudio();
   mockRecorder("killed");
   await killed.record(`killed/a.b.${killed.format}`, jest.fn());
-  const [{ extension }] = AudioModule.AudioRecorder.mock.lastCall;
+  const [{ extension, outputFormat }] = AudioModule.AudioRecorder.mock.lastCall;
 
   const relaunched = createAudio();
   await relaunched.recover();
-  expect([extension, await createDeviceFiles().list("killed")]).toEqual(
-    Platform.OS === "ios" ? [".aac", ["killed/a.b.aac"]] : [".m4a", []],
-  );
+  expect(await createDeviceFiles().list("killed")).toEqual(["killed/a.b.aac"]);
+  expect(extension).toBe(".aac");
+  expect(outputFormat).toBe(Platform.OS === "ios" ? "aac " : "aac_adts");
 
   const folder = mockRecorder("running");
   await relaunched.record("store/c.d.aac", jest.fn());
   await relaunched.recover();
   expect(folder.list().map(({ name }) => name)).toEqual(["running"]);
+});
+
+test("Android plays bare AAC through a playlist of its whole frames, so that it can seek", () => {
+  // 200 bytes for 1,024 samples at 44.1 kHz.
+  const frame = [0xff, 0xf1, 0x50, 0x40, 0x19, 0x1f, 0xfc];
+  const cutShort = new Uint8Array(1000 * 200 + 90);
+  for (let at = 0; at < cutShort.length; at += 200) cutShort.set(frame, at);
+  const file = new File(Paths.document, "cut.aac");
+  file.write(cutShort);
+
+  createAudio().openPlayer(file.uri, jest.fn());
+  const [source] = createAudioPlayer.mock.lastCall;
+  if (Platform.OS === "ios") return expect(source).toBe(file.uri);
+  expect(source).toMatch(/\.m3u8$/);
+  expect(new File(source).textSync().trim().split("\n")).toEqual([
+    "#EXTM3U",
+    "#EXT-X-VERSION:4",
+    "#EXT-X-PLAYLIST-TYPE:VOD",
+    "#EXT-X-TARGETDURATION:16",
+    "#EXTINF:15.209070,",
+    "#EXT-X-BYTERANGE:131000@0",
+    file.uri,
+    "#EXTINF:8.010884,",
+    "#EXT-X-BYTERANGE:69000@131000",
+    file.uri,
+    "#EXT-X-ENDLIST",
+  ]);
 });

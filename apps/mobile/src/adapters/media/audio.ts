@@ -9,13 +9,14 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from "expo-audio";
-import { File, Paths } from "expo-file-system";
+import { File, FileMode, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
+import { adtsPlaylist } from "./adtsPlaylist";
 import { createDeviceFiles } from "./deviceFiles";
 
-// Bare AAC stays playable if the app is killed, but Android's player cannot seek in it.
-const format = Platform.OS === "ios" ? "aac" : "m4a";
+// Bare AAC (ADTS) stays playable if the app is killed. An M4A gets its index only at the stop.
+const format = "aac";
 
 /** Says where the latest recording was begun, and where it belongs. */
 const marker = (): File => new File(Paths.document, "recording.json");
@@ -39,7 +40,7 @@ async function startRecorder(inBackground: boolean): Promise<AudioRecorder> {
     numberOfChannels: 1,
     bitRate: 64_000,
     directory: "document",
-    ...(Platform.OS === "ios" ? ios : android),
+    ...(Platform.OS === "ios" ? ios : { ...android, outputFormat: "aac_adts" }),
   });
   try {
     await recorder.prepareToRecordAsync();
@@ -51,11 +52,22 @@ async function startRecorder(inBackground: boolean): Promise<AudioRecorder> {
   }
 }
 
-// An M4A whose recorder was killed lacks its index, so no player can open it.
-function removeUnfinished(current: File): void {
-  for (const file of current.parentDirectory.list()) {
-    if (file.name !== current.name) file.delete();
+// Android's player cannot seek in bare AAC, but can in a playlist of its parts.
+function seekableSource(uri: string): string {
+  if (Platform.OS === "ios" || !uri.endsWith(`.${format}`)) return uri;
+  const playlist = new File(Paths.cache, "recording.m3u8");
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    playlist.write(
+      adtsPlaylist(uri, (start, length) => {
+        handle.offset = start;
+        return handle.readBytes(length);
+      }),
+    );
+  } finally {
+    handle.close();
   }
+  return playlist.uri;
 }
 
 // By names, because iOS moves the app's folder with every update.
@@ -82,8 +94,7 @@ export function createAudio(): DeviceAudio {
       );
       recording = true;
       const { uri } = recorder;
-      if (uri && format === "aac") markForRecovery(new File(uri), path);
-      else if (uri) removeUnfinished(new File(uri));
+      if (uri) markForRecovery(new File(uri), path);
       const ending = recorder.addListener("recordingStatusUpdate", (status) => {
         if (status.isFinished || status.hasError) onCutOff();
       });
@@ -114,7 +125,7 @@ export function createAudio(): DeviceAudio {
 
     openPlayer(uri, onStatus) {
       if (!recording) setMode(false).catch(console.error);
-      const player = createAudioPlayer(uri, {
+      const player = createAudioPlayer(seekableSource(uri), {
         updateInterval: SECOND / 4,
         keepAudioSessionActive: recording,
       });
