@@ -1,8 +1,11 @@
 import { importWindow } from "@minutewell/domain/calendar/calendarEvent";
+import { listEvents } from "expo-calendar";
 import * as Calendar from "expo-calendar/legacy";
+import { Platform } from "react-native";
 
 import { createDeviceCalendar } from "./deviceCalendar";
 
+jest.mock("expo-calendar", () => ({ listEvents: jest.fn(async () => []) }));
 jest.mock("expo-calendar/legacy", () => ({
   EntityTypes: { EVENT: "event" },
   getAttendeesForEventAsync: jest.fn(),
@@ -163,6 +166,24 @@ test("events as Android reports them", async () => {
   expect(declined).toMatchObject({ status: "declined", seriesId: null });
   const [, , until] = Calendar.getEventsAsync.mock.lastCall;
   expect(until.getTime()).toBeGreaterThan(window.before);
+});
+
+test("Android learns from the root API which events are cancelled, and lists all where that fails", async () => {
+  const events = [event("70", "01T10"), event("71", "02T10")];
+  const statuses = async () =>
+    (await read(events, {})).map(({ status }) => status);
+
+  listEvents.mockResolvedValueOnce([
+    { id: "70", status: "tentative" },
+    { id: "71", status: "canceled" },
+  ]);
+  expect(await statuses()).toEqual([
+    "confirmed",
+    Platform.OS === "android" ? "cancelled" : "confirmed",
+  ]);
+
+  listEvents.mockRejectedValueOnce(new Error("Not available in Expo Go"));
+  expect(await statuses()).toEqual(["confirmed", "confirmed"]);
 });
 
 test("only the user's own calendars count at first, and hidden ones are not offered", async () => {

@@ -3,9 +3,11 @@ import type {
   CalendarInfo,
   DeviceCalendar,
 } from "@minutewell/ports/deviceCalendar";
+import { listEvents } from "expo-calendar";
 // The package's root API is a stub in Expo Go.
 import * as Calendar from "expo-calendar/legacy";
 import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
 
 import { toCalendarEvent } from "./toCalendarEvent";
 
@@ -40,6 +42,15 @@ function readAttendees({
   }).catch(() => null);
 }
 
+// Android gives an event's status only through the root API, which fails in Expo Go.
+async function readCancelledIds(
+  ...range: Parameters<typeof listEvents>
+): Promise<string[]> {
+  if (Platform.OS !== "android") return [];
+  const events = await listEvents(...range).catch(() => []);
+  return events.flatMap(({ id, status }) => (status === "canceled" ? id : []));
+}
+
 export function createDeviceCalendar(): DeviceCalendar | null {
   return {
     async permission() {
@@ -64,11 +75,11 @@ export function createDeviceCalendar(): DeviceCalendar | null {
     },
     async events({ id, ownerEmail }, { from, before }) {
       // Android returns only the events that lie wholly inside the range.
-      const events = await Calendar.getEventsAsync(
-        [id],
-        new Date(from - DAY),
-        new Date(before + DAY),
-      );
+      const [start, end] = [new Date(from - DAY), new Date(before + DAY)];
+      const [events, cancelledIds] = await Promise.all([
+        Calendar.getEventsAsync([id], start, end),
+        readCancelledIds([id], start, end),
+      ]);
       // Occurrences share their attendees until one is edited, and each look-up is slow.
       const known = new Map<string, ReturnType<typeof readAttendees>>();
       return Promise.all(
@@ -76,7 +87,10 @@ export function createDeviceCalendar(): DeviceCalendar | null {
           const key = `${event.id} ${event.isDetached && event.startDate}`;
           const attendees = known.get(key) ?? readAttendees(event);
           known.set(key, attendees);
-          return toCalendarEvent(event, await attendees, ownerEmail);
+          const read = toCalendarEvent(event, await attendees, ownerEmail);
+          return cancelledIds.includes(event.id)
+            ? { ...read, status: "cancelled" }
+            : read;
         }),
       );
     },
