@@ -109,6 +109,13 @@ test("removing a member wipes their device, and deleting the account wipes one's
   await expect(button(ben, "Use without account")).toBeVisible();
   expect(await storedOn(ben)).toEqual([]);
 
+  const cleo = await meeting.join(meeting.cleo);
+  await tab(cleo, "Action item").click();
+  await button(cleo, "More…").click();
+  await field(cleo, "Name or email").fill(meeting.ben.user.email);
+  await cleo.keyboard.press("Enter");
+  await expect(text(cleo, /^That person has left the company/)).toBeVisible();
+
   await button(ana, "Delete account").scrollIntoViewIfNeeded();
   await checkScreen(ana, "settings-account");
   await button(ana, "Delete account").click();

@@ -41,6 +41,7 @@ export const ruleCodes = [
   "kpiTypeLocked",
   "dueDateRequired",
   "ownerRequired",
+  "ownerHasLeft",
   "reassignNotAllowed",
   "attachmentTooLarge",
 ] as const;

@@ -1,5 +1,5 @@
 import type { WorkingSet } from "../change/workingSet";
-import { isFormerMember } from "../people/identity";
+import { hasLeft } from "../people/identity";
 import type { Member } from "./actor";
 import { findItemHeir } from "./heirs";
 
@@ -27,12 +27,8 @@ export async function amend(draft: WorkingSet, author: Member): Promise<void> {
     if (after?.status !== "open") continue;
     if (before?.status === "open" && before.ownerId === after.ownerId) continue;
     const owner = await draft.require("person", after.ownerId);
-    const sameHuman =
-      owner.email && !owner.userId
-        ? await draft.list("peopleWithEmail", { key: owner.email })
-        : [owner];
-    const hasLeft = sameHuman.some(isFormerMember);
-    const ownerId = hasLeft && (await findItemHeir(draft, after));
+    if (!(await hasLeft(draft, owner))) continue;
+    const ownerId = await findItemHeir(draft, after);
     if (ownerId) await draft.put("actionItem", { ...after, ownerId });
   }
 

@@ -8,6 +8,7 @@ import { removalOf } from "../note/noteCommands";
 import { readOwnPersonIds } from "../people/identity";
 import { RuleError } from "../ruleError";
 import { actionItemEntity } from "./actionItemSchema";
+import { mayOwn } from "./mayOwn";
 import { mayReassign } from "./mayReassign";
 
 export const itemInputSchema = actionItemEntity.fields.pick({
@@ -19,12 +20,20 @@ export const itemInputSchema = actionItemEntity.fields.pick({
 export type ItemInput = z.output<typeof itemInputSchema>;
 type NewItem = ItemInput & { meetingId: string; topicId?: string | null };
 
+async function checkOwner(editor: Editor, ownerId: string): Promise<void> {
+  const owner = await editor.get("person", ownerId);
+  if (owner && !(await mayOwn(editor, owner, editor.personId))) {
+    throw new RuleError("ownerHasLeft");
+  }
+}
+
 async function createItem(
   editor: Editor,
   item: NewItem,
   alongWith: Write[],
 ): Promise<string> {
   const meeting = await requireMeeting(editor, item.meetingId);
+  await checkOwner(editor, item.ownerId);
   const id = editor.newId();
   await editor.change([
     create("actionItem", id, {
@@ -78,6 +87,7 @@ export async function editItem(
     if (!mayReassign(item, (id) => ownIds.includes(id))) {
       throw new RuleError("reassignNotAllowed");
     }
+    await checkOwner(editor, fields.ownerId);
   }
   await editor.change([update("actionItem", itemId, fields)]);
 }

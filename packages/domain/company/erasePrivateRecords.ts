@@ -46,8 +46,17 @@ export async function erasePrivateRecords(
   privateRecords: { entity: EntityName; id: string }[],
 ): Promise<void> {
   const { records } = state;
-  for (const person of await records.list("peopleOfUser", { key: userId })) {
-    await records.put("person", { ...person, email: null });
+  const people = await records.list("peopleOfUser", { key: userId });
+  const own = people.find(({ creatorId }) => !creatorId);
+  // Without the address nothing ties a linked guest to them, so each becomes a former member too.
+  for (const person of people) {
+    const { name } = own ?? person;
+    await records.put("person", {
+      ...person,
+      name,
+      email: null,
+      creatorId: null,
+    });
   }
   const idsByEntity = new Map(groupIds(privateRecords));
   for (const entity of [...entityNames].reverse()) {

@@ -12,6 +12,16 @@ export function isFormerMember({ userId, creatorId }: Person): boolean {
   return !userId && !creatorId;
 }
 
+/** Whether this is a former member, or a guest who stands for one. */
+export async function hasLeft(
+  reader: RecordReader,
+  person: Person,
+): Promise<boolean> {
+  if (!person.email || person.userId) return isFormerMember(person);
+  const sameHuman = await reader.list("peopleWithEmail", { key: person.email });
+  return sameHuman.some(isFormerMember);
+}
+
 /** Each human once, where they first appear. */
 export function distinctPeople(people: readonly Person[]): Person[] {
   return [...groupBy(people, identityOf).values()].map(([first]) => first);

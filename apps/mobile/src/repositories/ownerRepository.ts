@@ -1,5 +1,7 @@
+import { mayOwn } from "@minutewell/domain/actionItem/mayOwn";
 import {
   distinctPeople,
+  identityOf,
   isFormerMember,
 } from "@minutewell/domain/people/identity";
 import { readInvitedIds } from "@minutewell/domain/people/invitedIds";
@@ -7,15 +9,10 @@ import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 
-// The server would pass a former member's item on to the meeting's creator.
-function offered(people: Person[], personId: string): Person[] {
-  return distinctPeople(people).filter(
-    (person) => person.id === personId || !isFormerMember(person),
-  );
-}
+const MOST_LIKELY = 10;
 
 /** The user, the meeting's invitees, then whoever else owns one of its items. */
-export async function readLikelyOwners(
+async function readInvolved(
   reader: RecordReader,
   meetingId: string,
   personId: string,
@@ -29,18 +26,34 @@ export async function readLikelyOwners(
     ...invitedIds,
     ...items.flatMap((item) => (item.removed ? [] : item.ownerId)),
   ]);
-  return offered([...people.values()], personId);
+  return distinctPeople([...people.values()]);
 }
 
-/** The likely owners, then the company's members, then guests of other meetings. */
+export async function readLikelyOwners(
+  reader: RecordReader,
+  meetingId: string,
+  personId: string,
+): Promise<Person[]> {
+  const likely: Person[] = [];
+  for (const person of await readInvolved(reader, meetingId, personId)) {
+    if (await mayOwn(reader, person, personId)) likely.push(person);
+    if (likely.length === MOST_LIKELY) break;
+  }
+  return likely;
+}
+
+/** The meeting's people, then the company's members, then guests of other meetings. */
 export async function readPossibleOwners(
   reader: RecordReader,
   meetingId: string,
   personId: string,
 ): Promise<Person[]> {
-  const [likely, everyone] = await Promise.all([
-    readLikelyOwners(reader, meetingId, personId),
+  const [involved, everyone] = await Promise.all([
+    readInvolved(reader, meetingId, personId),
     readKnownPeople(reader),
   ]);
-  return offered([...likely, ...everyone], personId);
+  const left = new Set(everyone.filter(isFormerMember).map(identityOf));
+  return distinctPeople([...involved, ...everyone]).filter(
+    (person) => person.id === personId || !left.has(identityOf(person)),
+  );
 }

@@ -11,8 +11,6 @@ import { usePerson } from "../people/usePerson";
 import { ChipRow, type ChipRowProps } from "./ChipRow";
 import { OwnerDialog } from "./OwnerDialog";
 
-const MOST_CHIPS = 10;
-
 type Props = ChipRowProps & {
   meetingId: string;
   value: string | null;
@@ -33,10 +31,7 @@ export function OwnerChips({
     (reader) => readLikelyOwners(reader, meetingId, personId),
   );
   const owner = usePerson(value);
-  const people = distinctPeople([
-    ...likely.slice(0, MOST_CHIPS),
-    ...(owner ? [owner] : []),
-  ]);
+  const people = distinctPeople([...likely, ...(owner ? [owner] : [])]);
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { mayOwn } from "@minutewell/domain/actionItem/mayOwn";
 import { matchPeople } from "@minutewell/domain/people/knownPeople";
 import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
 import { findOrCreatePerson } from "@minutewell/domain/people/personCommands";
@@ -59,8 +60,12 @@ export function OwnerDialog({
     if (!entry || entries.length + invalid.length > 1) {
       return setError(t("owner.onePerson"));
     }
-    const added = await run((editor) => findOrCreatePerson(editor, entry));
-    if (added) pick(added.result);
+    const added = await run(async (editor) => {
+      const person = await findOrCreatePerson(editor, entry);
+      return (await mayOwn(editor, person, personId)) && person;
+    });
+    if (added?.result) pick(added.result);
+    else if (added) setError("ownerHasLeft");
   }
 
   return (

@@ -1,3 +1,4 @@
+import { isFormerMember } from "@minutewell/domain/people/identity";
 import { matchPeople } from "@minutewell/domain/people/knownPeople";
 import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
 import { recognise } from "@minutewell/domain/people/personChoices";
@@ -7,6 +8,7 @@ import { type RefObject, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
+import { useWorkspace } from "../../session/WorkspaceContext";
 import { useHiddenGuests } from "./useHiddenGuests";
 import { useKnownPeople } from "./useKnownPeople";
 
@@ -31,7 +33,10 @@ export function useInviteeEntry(
   onAdd: (choices: PersonChoice[]) => boolean | Promise<boolean>,
 ): InviteeEntry {
   const { t } = useTranslation("people");
-  const known = useKnownPeople();
+  const { personId } = useWorkspace();
+  const known = useKnownPeople().filter(
+    (person) => person.id === personId || !isFormerMember(person),
+  );
   const hidden = useHiddenGuests();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState("");
