@@ -1,12 +1,15 @@
 import { update } from "@minutewell/domain/change/change";
 import { deleteMeeting } from "@minutewell/domain/meeting/meetingCommands";
+import { removeInvitee } from "@minutewell/domain/people/invitees";
 import { DAY } from "@minutewell/domain/time/duration";
 import { expect } from "@playwright/test";
 
 import { checkScreen } from "./support/checkScreen";
-import { button, dialog, text } from "./support/controls";
+import { button, dialog, field, tab, text } from "./support/controls";
 import { addNote } from "./support/live";
+import { chooseFromMenu } from "./support/meetings";
 import { OFFLINE, test } from "./support/sharedMeeting";
+import { storedOn } from "./support/storedOn";
 
 test("the text of a refused note is offered back", async ({ meeting }) => {
   const permissions = ["clipboard-read", "clipboard-write"];
@@ -27,6 +30,37 @@ test("the text of a refused note is offered back", async ({ meeting }) => {
     .toBe(body);
   await button(ben, "Discard these changes").click();
   await expect(button(ben, "Review")).toBeHidden();
+});
+
+test("a draft is offered back when its meeting is taken away, and goes with one that its writer deletes", async ({
+  meeting,
+}) => {
+  const draftsOn = async (page) =>
+    (await storedOn(page)).filter((key) => key.includes(meeting.id));
+  const ana = await meeting.join(meeting.ana);
+  const ben = await meeting.join(meeting.ben);
+  const cleo = await meeting.join(meeting.cleo);
+  await field(ana, "Write a note").fill("Never mind");
+  await field(ben, "Write a note").fill("Vendor wants 12");
+  await tab(cleo, "Decision").click();
+  await expect.poll(() => draftsOn(cleo)).toHaveLength(1);
+
+  await meeting.run((editor) =>
+    removeInvitee(editor, meeting.id, meeting.ben.user.personId),
+  );
+  await expect(text(ben, "1 draft has lost its meeting")).toBeVisible();
+  await ben.goto("/");
+  await button(ben, "Review").click();
+  await expect(text(dialog(ben, "Not saved"), "Vendor wants 12")).toBeVisible();
+  await checkScreen(ben, "stranded-draft");
+  await button(ben, "Discard draft").click();
+
+  await chooseFromMenu(ana, "Leadership weekly", "Delete meeting");
+  await button(ana.getByRole("dialog"), "Delete meeting").click();
+  for (const page of [ana, ben, cleo]) {
+    await expect.poll(() => draftsOn(page)).toEqual([]);
+    await expect(button(page, "Review")).toBeHidden();
+  }
 });
 
 test("an expired trial is read-only, and its queued note uploads once it is extended", async ({

@@ -1,7 +1,7 @@
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { useWorkspace } from "../session/WorkspaceContext";
+import { useWorkspace, type Workspace } from "../session/WorkspaceContext";
 import { useShowFailure } from "./useShowFailure";
 
 const storesOfReplica = new WeakMap<object, Map<string, unknown>>();
@@ -29,4 +29,20 @@ export function useKeptStore<State extends object>(
     stores.set(name, createStore(persist(() => initial, { name, storage })));
   }
   return stores.get(name) as StoreApi<State>;
+}
+
+export async function readKeptStore<State>(
+  { keyValues }: Workspace,
+  name: string,
+): Promise<State | undefined> {
+  return (await createJSONStorage<State>(() => keyValues)?.getItem(name))
+    ?.state;
+}
+
+export function clearKeptStore(
+  { replica, keyValues }: Workspace,
+  name: string,
+): Promise<void> {
+  storesOfReplica.get(replica)?.delete(name);
+  return keyValues.removeItem(name);
 }

@@ -29,7 +29,10 @@ export type Workspace = Profile & {
   /** The time that all of a team's devices agree on. */
   clock: Clock;
   /** Small values, such as drafts, that are deleted with the records. */
-  keyValues: Pick<KeyValueStore, "getItem" | "setItem" | "removeItem">;
+  keyValues: Pick<
+    KeyValueStore,
+    "getItem" | "setItem" | "removeItem" | "getAllKeys"
+  >;
 };
 
 /** The changes, photos and files that the server lacks. */

@@ -40,6 +40,10 @@ export async function openWorkspace(
         setItem: (key, value) =>
           keyValues.setItem(`${storeName}/${key}`, value),
         removeItem: (key) => keyValues.removeItem(`${storeName}/${key}`),
+        getAllKeys: async () =>
+          (await keyValues.getAllKeys())
+            .filter((key) => key.startsWith(`${storeName}/`))
+            .map((key) => key.slice(storeName.length + 1)),
       },
     };
   }

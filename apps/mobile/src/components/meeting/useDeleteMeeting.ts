@@ -13,8 +13,8 @@ import { readSeriesView } from "../../repositories/seriesRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
-import { blankDraft, useDraft } from "../composer/useDraft";
 import { useAskScope } from "../series/useAskScope";
+import { discardDrafts } from "../sync/strandedDrafts";
 
 const WHAT_GOES = ["topics", "notes", "files", "values"] as const;
 
@@ -26,11 +26,11 @@ export function useDeleteMeeting({
 }: Meeting): () => Promise<void> {
   const { t } = useTranslation(["meetings", "series", "calendars"]);
   const navigation = useNavigation();
-  const { account, personId } = useWorkspace();
+  const workspace = useWorkspace();
+  const { account, personId } = workspace;
   const askScope = useAskScope();
   const confirm = useConfirm();
   const run = useCommand();
-  const draft = useDraft(id);
 
   function describe(contents: MeetingContents): string {
     const lost = WHAT_GOES.filter((kind) => contents[kind] > 0).map(
@@ -68,9 +68,13 @@ export function useDeleteMeeting({
             body: `${body}\n\n${t("series:scope.deleteBody")}`,
           })
         : await confirm({ ...question, confirmLabel: t("delete.action") });
+    if (!scope) return;
     const remove = scope === "following" ? deleteFollowing : deleteMeeting;
-    if (scope && (await run((editor) => remove(editor, id)))) {
-      draft.setState(blankDraft);
+    const deleted = await run(async (editor) => {
+      await remove(editor, id);
+      await discardDrafts(workspace, id);
+    });
+    if (deleted) {
       navigation.navigate("Tabs", undefined, { pop: true });
       showNotice(t("delete.done"));
     }

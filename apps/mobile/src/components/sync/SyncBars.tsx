@@ -9,19 +9,21 @@ import { useSyncStatus } from "../../session/useSyncStatus";
 import { Banner } from "../common/Banner";
 import { RefusalsDialog } from "./RefusalsDialog";
 import { RestoreOffer } from "./RestoreOffer";
+import { StrandedDraftsBar } from "./StrandedDraftsBar";
 import { TransferBar } from "./TransferBar";
 import { TrialBar } from "./TrialBar";
 
 /** The strips above every screen. There are none while all is well. */
 export function SyncBars(): ReactNode {
   const step = useSyncStatus((status) => status.step);
-  if (step === undefined) return null;
+  if (step === undefined) return <StrandedDraftsBar />;
   return (
     <>
       <ProblemBar />
       <TrialBar />
       {step === "offer" ? <RestoreOffer /> : step && <TransferBar />}
       <RefusalsBar />
+      <StrandedDraftsBar />
     </>
   );
 }
