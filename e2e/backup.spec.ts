@@ -4,7 +4,7 @@ import { expect } from "@playwright/test";
 
 import { attach, downloadBy } from "./support/attachments";
 import { checkScreen } from "./support/checkScreen";
-import { button, startWithoutAccount, text } from "./support/controls";
+import { button, heading, startWithoutAccount, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import { addNote, endWithoutSending, startHuddle } from "./support/live";
 
@@ -16,6 +16,21 @@ async function choose(page, name: string, buffer: Buffer) {
     mimeType: "application/zip",
     buffer,
   });
+}
+
+/** Lets the app `fetch` a few parts of a picked file, and the rest once the result is called. */
+async function holdFileReads(page) {
+  const hold = await page.evaluateHandle(() => {
+    const { fetch } = window;
+    const { promise, resolve } = Promise.withResolvers();
+    let reads = 0;
+    window.fetch = async (...request) => {
+      if (++reads > 6) await promise;
+      return fetch(...request);
+    };
+    return { resolve };
+  });
+  return () => hold.evaluate(({ resolve }) => resolve());
 }
 
 test.use({ permissions: ["microphone"] });
@@ -59,7 +74,12 @@ test("a backup moves a local user's work to a fresh install, and a bad file chan
   await expect(
     text(fresh, /holds 1 meeting and 1 photo or file/),
   ).toBeVisible();
+  await checkScreen(fresh, "restore-confirmation");
+  const readOn = await holdFileReads(fresh);
   await button(fresh, "Restore").click();
+  await expect(heading(fresh, /^Restoring/)).toBeVisible();
+  await checkScreen(fresh, "restore-progress");
+  await readOn();
   await expect(text(fresh, "Backup restored")).toBeVisible();
 
   await fresh.goto(minutesUrl);

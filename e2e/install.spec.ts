@@ -4,6 +4,7 @@ import { join } from "node:path";
 
 import { expect } from "@playwright/test";
 
+import { checkScreen } from "./support/checkScreen";
 import { button, heading, startWithoutAccount, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import { startServer } from "./support/server";
@@ -61,10 +62,15 @@ test("a new version is offered on return to the tab, and then opens offline", as
     await rewrite(join(site, "sw.js"), (script) =>
       script.replace(/(url:"index\.html",revision:")\w+/, "$1second"),
     );
-    await page.evaluate(() =>
-      document.dispatchEvent(new Event("visibilitychange")),
-    );
+    await page.evaluate(() => {
+      // The notice must outlast the checks.
+      const { setTimeout } = window;
+      window.setTimeout = (run, delay) =>
+        setTimeout(run, delay > 5_000 ? 120_000 : delay);
+      document.dispatchEvent(new Event("visibilitychange"));
+    });
     await expect(text(page, "A new version is ready")).toBeVisible();
+    await checkScreen(page, "update-notice");
 
     await context.setOffline(true);
     await button(page, "Reload").click();

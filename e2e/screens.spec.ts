@@ -111,3 +111,22 @@ test("empty screens and the account's dialogs are accessible and fit", async ({
   await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
   await checkScreen(page, "meeting-gone");
 });
+
+test("a crash shows a screen that is accessible, fits and leads back", async ({
+  page,
+}) => {
+  await startWithoutAccount(page);
+  await page.evaluate(() => {
+    const { prototype } = Intl.DateTimeFormat;
+    const intact = Object.getOwnPropertyDescriptor(prototype, "format");
+    Object.defineProperty(prototype, "format", { value: null });
+    window.repair = () => Object.defineProperty(prototype, "format", intact);
+  });
+  await button(page, "+ Meeting").click();
+  await expect(button(page, "Try again")).toBeVisible();
+  await page.evaluate(() => void window.repair());
+  await checkScreen(page, "crash");
+  await button(page, "Try again").click();
+  await expect(button(page, "Try again")).toBeHidden();
+  await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+});

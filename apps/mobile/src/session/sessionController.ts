@@ -132,6 +132,8 @@ export function createSessionController(
         profiles.local ?? (await createLocalProfile(ports, dialogs.localName));
       const planned = { ...profiles, local: { ...local, inUse: true } };
       if (backup) {
+        // Welcome gives way to the progress too.
+        current.setState(undefined, true);
         // First, so that a restore which is cut short leaves no store without an owner.
         await writeProfiles(keyValues, planned);
         await restoreBackup(ports, local, backup, (share) =>

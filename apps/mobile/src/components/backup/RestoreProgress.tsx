@@ -14,12 +14,26 @@ export function RestoreProgress({ percentDone }: Props): ReactNode {
   const percent = useStore(percentDone);
   if (percent === null) return null;
   return (
-    <View role="main" className="flex-1 justify-center">
-      <EmptyState
-        icon={ArchiveRestore}
-        title={t("restore.running")}
-        body={t("restore.progress", { percent })}
-      />
-    </View>
+    <EmptyState
+      alone
+      icon={ArchiveRestore}
+      title={t("restore.running")}
+      body={t("restore.progress", { percent })}
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t("restore.running")}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        className="h-1.5 w-[240px] overflow-hidden rounded-full bg-line"
+      >
+        <View
+          className="h-full rounded-full bg-accent"
+          style={{ width: `${percent}%` }}
+        />
+      </View>
+    </EmptyState>
   );
 }

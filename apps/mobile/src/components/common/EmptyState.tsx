@@ -11,17 +11,32 @@ type Props = {
   title: string;
   /** What to do next. */
   body: string;
+  /** It stands in for the whole app, so it is the page's main part and title. */
+  alone?: boolean;
   children?: ReactNode;
 };
 
-export function EmptyState({ icon, title, body, children }: Props): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  body,
+  alone,
+  children,
+}: Props): ReactNode {
   const margins = useIsCramped() ? "px-3 py-4" : "px-6 py-8";
   return (
-    <View className={`grow items-center justify-center gap-2 ${margins}`}>
+    <View
+      role={alone ? "main" : undefined}
+      className={`grow items-center justify-center gap-2 ${margins}`}
+    >
       <View className="mb-2 rounded-full bg-accent-tint p-4">
         <Icon icon={icon} tone="accent" size={28} />
       </View>
-      <Text variant="heading" level={2} className="max-w-full text-center">
+      <Text
+        variant="heading"
+        level={alone ? 1 : 2}
+        className="max-w-full text-center"
+      >
         {title}
       </Text>
       <Text tone="muted" className="w-full max-w-80 text-center">

@@ -20,6 +20,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }, State> {
       <Translation>
         {(t) => (
           <EmptyState
+            alone
             icon={CircleAlert}
             title={t("failure.crashTitle")}
             body={t("failure.crashBody")}
