@@ -48,7 +48,10 @@ export type Importer = CalendarPass & {
   editor: Editor;
   /** The user's address, or their id if they have no account. */
   ownAddress: string;
+  ownIds: string[];
   isMe(personId: string): boolean;
   /** The people found so far, by address. */
   personIds: Map<string, string>;
+  /** The series made so far, which have no standing agenda to hand on. */
+  newSeriesIds: Set<string>;
 };

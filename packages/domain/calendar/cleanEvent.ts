@@ -86,3 +86,12 @@ export function fingerprint(
   const emails = guests.flatMap(({ email }) => email ?? []);
   return [title, ...[ownAddress, ...emails].sort()].join("\n");
 }
+
+/** The id of the event's meeting, unless another has taken it. */
+export function usualMeetingId(importer: Importer, event: CleanEvent): string {
+  return derivedId("event", fingerprint(importer, event), event.startAt);
+}
+
+export function usualSeriesId(importer: Importer, event: CleanEvent): string {
+  return derivedId("eventSeries", fingerprint(importer, event));
+}

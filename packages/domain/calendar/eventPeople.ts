@@ -1,4 +1,5 @@
 import { create, type Write } from "../change/change";
+import { groupBy } from "../groupBy";
 import { findByEmail } from "../people/personCommands";
 import { derivedId } from "../record/derivedId";
 import type { Importer, Seen } from "./calendarPass";
@@ -10,22 +11,22 @@ export async function personIdsOf(
   guests: EventGuest[],
 ): Promise<string[]> {
   const creatorId = editor.personId;
-  const ids: string[] = [];
-  const writes: Write[] = [];
-  for (const guest of guests) {
-    const address = addressOf(guest);
-    let id =
-      personIds.get(address) ??
-      (guest.email && (await findByEmail(editor, guest.email))?.id);
-    if (!id) {
-      id = derivedId("calendarGuest", creatorId, address);
-      writes.push(create("person", id, { ...guest, creatorId }));
-    }
-    personIds.set(address, id);
-    ids.push(id);
-  }
-  await editor.generate(writes);
-  return ids;
+  const unmet = groupBy(
+    guests.filter((guest) => !personIds.has(addressOf(guest))),
+    addressOf,
+  );
+  const writes = await Promise.all(
+    [...unmet].map(async ([address, [guest]]): Promise<Write[]> => {
+      const known = guest.email && (await findByEmail(editor, guest.email));
+      const id = known
+        ? known.id
+        : derivedId("calendarGuest", creatorId, address);
+      personIds.set(address, id);
+      return known ? [] : [create("person", id, { ...guest, creatorId })];
+    }),
+  );
+  await editor.generate(writes.flat());
+  return guests.flatMap((guest) => personIds.get(addressOf(guest)) ?? []);
 }
 
 /** The invitations that stand, other than the user's own, each with its person's address. */

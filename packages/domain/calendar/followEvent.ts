@@ -27,10 +27,11 @@ export async function followEvent(
     meeting.externalEventId !== null &&
     (event.isOrganizer || isMe(meeting.creatorId));
   const times = { startAt: event.startAt, endAt: event.endAt };
-  await editMeeting(editor, id, {
+  const edit = {
     title: leads && event.title !== seen.title ? event.title : undefined,
     times: changedFields(seen, times) ? times : undefined,
-  });
+  };
+  if (edit.title || edit.times) await editMeeting(editor, id, edit);
   if (leads) await followGuests(importer, meeting, seen, event);
 }
 

@@ -1,9 +1,5 @@
-import { create } from "../change/change";
 import type { Editor } from "../change/editor";
-import { groupBy } from "../groupBy";
 import { readOwnPersonIds } from "../people/identity";
-import { createParticipant } from "../people/participantWrites";
-import { addMissingCopies } from "../series/standing";
 import { DAY } from "../time/duration";
 import { startsIn } from "./calendarEvent";
 import type {
@@ -14,9 +10,11 @@ import type {
 } from "./calendarPass";
 import { cancelMeeting, withdrawMeeting } from "./cancelMeeting";
 import { cleanEvent, eventKey, isMeeting } from "./cleanEvent";
-import { personIdsOf, seenOf } from "./eventPeople";
-import { importSeries } from "./importSeries";
+import { createMissing } from "./createMissing";
+import { seenOf } from "./eventPeople";
+import { createMatcher } from "./matchEvent";
 import { type Placement, placeEvents } from "./placeEvents";
+import { readAhead } from "./readAhead";
 import { traceMoves } from "./traceMoves";
 
 // An event that is postponed past the window still finds its agenda on its return.
@@ -36,8 +34,10 @@ export async function importCalendar(
     ...pass,
     editor,
     ownAddress: self.email ?? self.id,
+    ownIds,
     isMe: (personId) => ownIds.includes(personId),
     personIds: new Map(),
+    newSeriesIds: new Set(),
   };
 
   const listed = new Map(pass.events.map((event) => [eventKey(event), event]));
@@ -45,12 +45,10 @@ export async function importCalendar(
     .filter(([, event]) => isMeeting(event))
     .map(([key, event]) => cleanEvent(importer, key, event));
   const pairings = traceMoves(pass, events, new Set(listed.keys()));
-  const paired = await editor.getMany(
-    "meeting",
-    [...pairings.values()].map(({ meetingId }) => meetingId),
-  );
+  const findMatch = await createMatcher(importer);
+  const paired = await readAhead(importer, events, pairings);
 
-  const placements = await placeEvents(importer, events, pairings);
+  const placements = await placeEvents(importer, events, pairings, findMatch);
   const memory: CalendarMemory = {
     readBefore: pass.complete
       ? pass.window.before
@@ -91,65 +89,4 @@ function pairingOf(
     meeting === "hidden" || (meeting !== "new" && !meeting.deviceOnly);
   const seen = seenOf(event, earlier);
   return { ...seen, meetingId, seriesKey, startAt, endAt, shared, gone: false };
-}
-
-async function createMissing(
-  importer: Importer,
-  placements: Placement[],
-): Promise<CalendarMemory["series"]> {
-  const { editor, memory } = importer;
-  const series = { ...memory?.series };
-  const groups = groupBy(placements, ({ event }) => event.seriesKey);
-
-  for (const [key, [first, ...rest]] of groups) {
-    const group = [first, ...rest];
-    const fresh = group.filter(({ meeting }) => meeting === "new");
-    if (!key) {
-      for (const one of fresh) await createMeeting(importer, one, null);
-      continue;
-    }
-    const idsInUse = group.flatMap(
-      ({ meeting }) => (typeof meeting === "object" && meeting.seriesId) || [],
-    );
-    const known = await importSeries(importer, {
-      occurrences: [first.event, ...rest.map(({ event }) => event)],
-      idsInUse,
-      known: series[key],
-      isNeeded: fresh.length > 0,
-    });
-    if (!known) continue;
-    series[key] = known;
-    for (const one of fresh) await createMeeting(importer, one, known.seriesId);
-    const created = await editor.getMany(
-      "meeting",
-      fresh.map(({ meetingId }) => meetingId),
-    );
-    await addMissingCopies(editor, known.seriesId, [...created.values()]);
-  }
-  return series;
-}
-
-async function createMeeting(
-  importer: Importer,
-  { event, meetingId }: Placement,
-  seriesId: string | null,
-): Promise<void> {
-  const { editor, source } = importer;
-  const { key: externalEventId, title, startAt, endAt } = event;
-  const creatorId = editor.personId;
-  const personIds = [creatorId, ...(await personIdsOf(importer, event.guests))];
-  await editor.generate([
-    create("meeting", meetingId, {
-      seriesId,
-      source,
-      externalEventId,
-      creatorId,
-      title,
-      startAt,
-      endAt,
-    }),
-    ...personIds.map((personId, order) =>
-      createParticipant(meetingId, personId, order),
-    ),
-  ]);
 }

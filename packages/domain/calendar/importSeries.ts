@@ -3,10 +3,10 @@ import { groupBy } from "../groupBy";
 import { limits } from "../limits";
 import { derivedId } from "../record/derivedId";
 import { type SeriesInvitee, seriesInviteeId } from "../series/seriesSchema";
-import { isStandingInvitee } from "../series/standing";
+import { hasStandingInvitee } from "../series/standing";
 import { MINUTE } from "../time/duration";
 import type { CalendarMemory, Importer, Seen } from "./calendarPass";
-import { type CleanEvent, fingerprint } from "./cleanEvent";
+import { type CleanEvent, fingerprint, usualSeriesId } from "./cleanEvent";
 import {
   guestChanges,
   personIdsOf,
@@ -44,10 +44,13 @@ function fromCalendar({ appliesFrom }: SeriesInvitee): boolean {
   return appliesFrom === NO_OCCURRENCE;
 }
 
-async function canJoin({ editor }: Importer, id: string): Promise<boolean> {
+async function canJoin(
+  { editor, ownIds }: Importer,
+  id: string,
+): Promise<boolean> {
   return (
     (await editor.get("series", id))?.recurrenceRule === null &&
-    isStandingInvitee(editor, id, editor.personId)
+    hasStandingInvitee(editor, id, ownIds)
   );
 }
 
@@ -67,7 +70,7 @@ async function createSeries(
   usual: CleanEvent,
 ): Promise<string> {
   const { editor, company = editor, source, timeZone } = importer;
-  let id = derivedId("eventSeries", fingerprint(importer, usual));
+  let id = usualSeriesId(importer, usual);
   while (await company.get("series", id)) {
     const isOurs =
       (await canJoin(importer, id)) &&
@@ -86,6 +89,7 @@ async function createSeries(
     }),
     ...invitations(id, [editor.personId, ...guestIds]),
   ]);
+  importer.newSeriesIds.add(id);
   return id;
 }
 

@@ -4,7 +4,7 @@ import type { Meeting } from "../meeting/meetingSchema";
 import { derivedId } from "../record/derivedId";
 import { foldText } from "../text/foldText";
 import type { Importer } from "./calendarPass";
-import { type CleanEvent, fingerprint } from "./cleanEvent";
+import { type CleanEvent, usualMeetingId } from "./cleanEvent";
 import { withAddresses } from "./eventPeople";
 
 /**
@@ -79,7 +79,7 @@ export async function meetingIdFor(
   ofOtherEvents: ReadonlySet<string>,
 ): Promise<string> {
   const { editor } = importer;
-  let id = derivedId("event", fingerprint(importer, event), event.startAt);
+  let id = usualMeetingId(importer, event);
   for (;;) {
     const meeting = await editor.get("meeting", id);
     if (!meeting) return id;

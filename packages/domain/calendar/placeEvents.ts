@@ -4,7 +4,7 @@ import type { Importer, Pairing } from "./calendarPass";
 import { yieldToTwin } from "./cancelMeeting";
 import type { CleanEvent } from "./cleanEvent";
 import { followEvent } from "./followEvent";
-import { createMatcher, meetingIdFor } from "./matchEvent";
+import { type Matcher, meetingIdFor } from "./matchEvent";
 
 export type Placement = {
   event: CleanEvent;
@@ -18,9 +18,9 @@ export async function placeEvents(
   importer: Importer,
   events: CleanEvent[],
   pairings: ReadonlyMap<string, Pairing>,
+  findMatch: Matcher,
 ): Promise<Placement[]> {
   const { editor, company, window } = importer;
-  const findMatch = await createMatcher(importer);
   const pairedIds = new Set(
     events.flatMap(({ key }) => pairings.get(key)?.meetingId ?? []),
   );

@@ -36,9 +36,17 @@ export async function isStandingInvitee(
   personId: string,
 ): Promise<boolean> {
   const ownIds = await readOwnPersonIds(reader, personId);
+  return hasStandingInvitee(reader, seriesId, ownIds);
+}
+
+export async function hasStandingInvitee(
+  reader: RecordReader,
+  seriesId: string,
+  amongIds: string[],
+): Promise<boolean> {
   const invitees = await reader.getMany(
     "seriesInvitee",
-    ownIds.map((id) => seriesInviteeId(seriesId, id)),
+    amongIds.map((id) => seriesInviteeId(seriesId, id)),
   );
   return [...invitees.values()].some(({ removed }) => !removed);
 }

@@ -6,6 +6,7 @@ import {
 } from "@minutewell/domain/calendar/calendarEvent";
 import type { CalendarMemory } from "@minutewell/domain/calendar/calendarPass";
 import { importCalendar } from "@minutewell/domain/calendar/importCalendar";
+import { createWorkingSet } from "@minutewell/domain/change/workingSet";
 import { groupBy } from "@minutewell/domain/groupBy";
 import { HOUR } from "@minutewell/domain/time/duration";
 import { createI18n } from "@minutewell/i18n/i18n";
@@ -13,11 +14,12 @@ import { createI18n } from "@minutewell/i18n/i18n";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { CalendarReading } from "../../port/providerApi";
 import type { CompanyRecords } from "../record/companyRecords";
+import { companySource } from "../record/recordSources";
 import type { ConnectionRun } from "./connectionRun";
 
 type Memory = { calendar: CalendarMemory; digest: string; importedAt: number };
 
-const EVENTS_PER_SLICE = 15;
+const EVENTS_PER_SLICE = 125;
 
 const untitled = createI18n().t("calendars:untitled");
 
@@ -61,7 +63,7 @@ export async function syncCalendar(
           memory: calendar,
           timeZone: account.timeZone,
           untitled,
-          company: records.reader(member.companyId, tx),
+          company: createWorkingSet(companySource(tx, member.companyId)),
         }),
       );
       const importedAt = part === reading ? now : 0;
