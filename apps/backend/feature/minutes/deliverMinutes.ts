@@ -4,6 +4,7 @@ import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
 import { sendMinutesEndpoint } from "@minutewell/protocol/minutes/minutesEndpoints";
 import { z } from "zod";
 
+import { inLanes } from "../../lib/inLanes";
 import type { BackendPorts } from "../../port/backendPorts";
 import { handleJob, type JobHandler } from "../../port/jobs";
 import { isRefusedForGood, type Mail } from "../../port/mailer";
@@ -73,16 +74,10 @@ export function handleDeliverMinutes(
       { ...sender, ...order.style },
       appUrl,
     );
-    // One iterator for all connections. It leaves out whoever was unmarked meanwhile.
-    const queue = minutes.recipients
-      .filter(({ email }) => outcomes.has(email))
-      .values();
-    await Promise.all(
-      Array.from({ length: CONNECTIONS }, async () => {
-        for (const { email } of queue) {
-          outcomes.set(email, await deliver(mailTo(email)));
-        }
-      }),
+    // This leaves out whoever was unmarked meanwhile.
+    const due = minutes.recipients.filter(({ email }) => outcomes.has(email));
+    await inLanes(CONNECTIONS, due, async ({ email }) =>
+      outcomes.set(email, await deliver(mailTo(email))),
     );
     return outcomes;
   }

@@ -6,6 +6,7 @@ import { DAY } from "@minutewell/domain/time/duration";
 import { dateAt, startOfDate } from "@minutewell/domain/time/wallClock";
 import { z } from "zod";
 
+import { inLanes } from "../../lib/inLanes";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import { handleJob, type JobHandler } from "../../port/jobs";
@@ -16,6 +17,8 @@ import { markRemindedJob } from "./markReminded";
 import type { LocalDay } from "./reminderRepository";
 
 const OWNERS_PER_TRANSACTION = 1_000;
+// Few enough to leave most of the pool to requests.
+const TRANSACTIONS_AT_ONCE = 3;
 
 const dailyRemindersJob = {
   name: "sendReminders",
@@ -91,10 +94,13 @@ export function handleDailyReminders({
     const waiting = await database.reminders.listWaiting(days, now);
     for (const { timeZone, userIds } of waiting) {
       const day = localDay(now, timeZone);
+      const slices: string[][] = [];
       while (userIds.length > 0) {
-        const some = userIds.splice(0, OWNERS_PER_TRANSACTION);
-        await database.transaction((tx) => remind(tx, some, day, now));
+        slices.push(userIds.splice(0, OWNERS_PER_TRANSACTION));
       }
+      await inLanes(TRANSACTIONS_AT_ONCE, slices, (some) =>
+        database.transaction((tx) => remind(tx, some, day, now)),
+      );
     }
     // A key is kept until its date has ended in every time zone.
     await database.push.deleteExpired(now - 2 * DAY);
