@@ -1,6 +1,6 @@
 import { update } from "@minutewell/domain/change/change";
+import { removeInvitee } from "@minutewell/domain/meeting/invitees";
 import { deleteMeeting } from "@minutewell/domain/meeting/meetingCommands";
-import { removeInvitee } from "@minutewell/domain/people/invitees";
 import { DAY } from "@minutewell/domain/time/duration";
 import { expect } from "@playwright/test";
 

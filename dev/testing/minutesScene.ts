@@ -1,9 +1,9 @@
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
+import { readInvitees } from "@minutewell/domain/meeting/invitees";
 import { createMeeting } from "@minutewell/domain/meeting/meetingCommands";
 import { recipientStates } from "@minutewell/domain/minutes/mailing";
 import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
 import { addNote } from "@minutewell/domain/note/noteCommands";
-import { readInvitees } from "@minutewell/domain/people/invitees";
 import { HOUR } from "@minutewell/domain/time/duration";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { startMeeting } from "@minutewell/domain/timer/startMeeting";

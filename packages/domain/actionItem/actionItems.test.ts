@@ -2,9 +2,9 @@ import { openTestDevice } from "@minutewell/dev/testing/testDevice";
 import { expect, test } from "vitest";
 
 import { create } from "../change/change";
+import { invitePeople } from "../meeting/invitees";
 import { createMeeting } from "../meeting/meetingCommands";
 import { addNote } from "../note/noteCommands";
-import { invitePeople } from "../people/invitees";
 import { dueGroupOf } from "./dueGroup";
 import {
   addItem,

@@ -1,5 +1,8 @@
 import { expect, test } from "vitest";
 
+import { readEarlierAgendas } from "../agendaSources/earlierAgendas";
+import { fillAgenda, undoFillAgenda } from "../agendaSources/fillAgenda";
+import { suggestedKpis, templates } from "../agendaSources/templates";
 import { planMeeting } from "../meeting/testing/planMeeting";
 import { repeatEvery } from "../series/repeat";
 import { repeatMeeting } from "../series/repeatMeeting";
@@ -12,9 +15,6 @@ import {
   removeTopic,
   restoreTopic,
 } from "./agendaCommands";
-import { readEarlierAgendas } from "./earlierAgendas";
-import { fillAgenda, undoFillAgenda } from "./fillAgenda";
-import { suggestedKpis, templates } from "./templates";
 
 const topicsNamed = (titles) =>
   [...titles].map((title) => ({ title, plannedMinutes: 10 }));

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
+import { templates } from "../agendaSources/templates";
 import { plannedTotal } from "./agenda";
 import { fitTopics } from "./fitTopics";
-import { templates } from "./templates";
 
 test.each(templates)(
   "the $key template fills any usual meeting exactly",

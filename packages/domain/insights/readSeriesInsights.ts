@@ -1,7 +1,7 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
-import { readRaisedItems } from "../actionItem/readRaisedItems";
 import { readTopics } from "../agenda/agenda";
 import type { AgendaTopic } from "../agenda/agendaTopicSchema";
+import { readRaisedItems } from "../meeting/readRaisedItems";
 import type { RecordReader } from "../record/recordReader";
 import { MINUTE } from "../time/duration";
 import { dateAt } from "../time/wallClock";

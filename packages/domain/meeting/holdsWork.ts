@@ -1,7 +1,7 @@
-import { readRaisedItems } from "../actionItem/readRaisedItems";
 import { readTopics } from "../agenda/agenda";
 import type { RecordReader } from "../record/recordReader";
 import { countContents } from "./countContents";
+import { readRaisedItems } from "./readRaisedItems";
 
 /** Whether anything would go missing with this meeting. Topics and items that it only inherited do not count. */
 export async function holdsWork(

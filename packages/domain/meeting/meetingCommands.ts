@@ -1,9 +1,9 @@
 import { create, update } from "../change/change";
 import { changedFields } from "../change/changedFields";
 import type { Editor } from "../change/editor";
-import { invitePeople, removeInvitee } from "../people/invitees";
 import { createParticipant } from "../people/participantWrites";
 import type { PersonChoice } from "../people/personCommands";
+import { invitePeople, removeInvitee } from "./invitees";
 import type { Meeting } from "./meetingSchema";
 import { requireMeeting, requireOwnMeeting } from "./requireMeeting";
 

@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { mailingSchema } from "../minutes/mailingSchema";
 import { defineEntity, type Stored } from "../record/entityDefinition";
 import {
   calendarDateSchema,
@@ -9,6 +8,7 @@ import {
   instantSchema,
   titleSchema,
 } from "../record/fieldSchemas";
+import { mailingSchema } from "./mailingSchema";
 
 export const meetingSources = [
   "device",

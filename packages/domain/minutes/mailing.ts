@@ -1,7 +1,7 @@
+import type { Delivery, Mailing } from "../meeting/mailingSchema";
 import type { Meeting } from "../meeting/meetingSchema";
 import { MINUTE } from "../time/duration";
 import { fingerprintOf } from "./fingerprint";
-import type { Delivery, Mailing } from "./mailingSchema";
 import type { Minutes } from "./readMinutes";
 
 // A server that dies while sending must not block "Resend minutes" for good.

@@ -1,6 +1,6 @@
+import { readInvitees } from "../meeting/invitees";
 import type { Meeting } from "../meeting/meetingSchema";
 import { readOwnPersonIds } from "../people/identity";
-import { readInvitees } from "../people/invitees";
 import type { RecordReader } from "../record/recordReader";
 import { DAY } from "../time/duration";
 import { recipientStates } from "./mailing";

@@ -2,7 +2,7 @@ import { openTestDevice } from "@minutewell/dev/testing/testDevice";
 import { expect, test } from "vitest";
 
 import { setAttendance } from "../attendance/attendance";
-import { readInvitees } from "../people/invitees";
+import { readInvitees } from "../meeting/invitees";
 import { MINUTE } from "../time/duration";
 import { startHuddle, startMeeting } from "./startMeeting";
 import { startTestMeeting } from "./testing/testMeeting";

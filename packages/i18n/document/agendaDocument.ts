@@ -1,5 +1,5 @@
 import { planOf } from "@minutewell/domain/agenda/agenda";
-import type { Agenda } from "@minutewell/domain/agenda/readAgenda";
+import type { Agenda } from "@minutewell/domain/exporting/readAgenda";
 import { MINUTE } from "@minutewell/domain/time/duration";
 import type { TFunction } from "i18next";
 

@@ -3,6 +3,7 @@ import { removeTopic } from "@minutewell/domain/agenda/agendaCommands";
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
 import { create } from "@minutewell/domain/change/change";
 import { addKpis, logKpiValue } from "@minutewell/domain/kpi/kpiCommands";
+import { readInvitees } from "@minutewell/domain/meeting/invitees";
 import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
 import {
   addNote,
@@ -10,7 +11,6 @@ import {
   setNoteParked,
 } from "@minutewell/domain/note/noteCommands";
 import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
-import { readInvitees } from "@minutewell/domain/people/invitees";
 import { openTestSeries } from "@minutewell/domain/series/testing/testSeries";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { nextTopic } from "@minutewell/domain/timer/moveTimer";

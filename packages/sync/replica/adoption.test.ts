@@ -14,8 +14,8 @@ import {
   movedBy,
 } from "@minutewell/domain/calendar/testing/driveCalendar";
 import { addKpis, logKpiValue } from "@minutewell/domain/kpi/kpiCommands";
+import { removeInvitee } from "@minutewell/domain/meeting/invitees";
 import { deleteMeeting } from "@minutewell/domain/meeting/meetingCommands";
-import { removeInvitee } from "@minutewell/domain/people/invitees";
 import { HOUR } from "@minutewell/domain/time/duration";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { startMeeting } from "@minutewell/domain/timer/startMeeting";

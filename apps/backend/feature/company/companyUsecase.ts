@@ -4,9 +4,9 @@ import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
-import { summaryOf } from "../account/profile";
 import type { Caller } from "../session/caller";
 import type { Company } from "./companyRepository";
+import { summaryOf } from "./companySummary";
 import { requireAdmin } from "./requireAdmin";
 import type { Roster } from "./roster";
 

@@ -1,5 +1,5 @@
+import type { Delivery } from "@minutewell/domain/meeting/mailingSchema";
 import { isClaimedBy, withMailing } from "@minutewell/domain/minutes/mailing";
-import type { Delivery } from "@minutewell/domain/minutes/mailingSchema";
 import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
 import { sendMinutesEndpoint } from "@minutewell/protocol/minutes/minutesEndpoints";
 import { z } from "zod";

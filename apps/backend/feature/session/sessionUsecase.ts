@@ -5,9 +5,10 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import { hashSecret } from "../../lib/hashSecret";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
-import { profileOf, summaryOf } from "../account/profile";
+import { profileOf } from "../account/profile";
 import type { User } from "../account/userRepository";
 import { unwrapCompanyKey } from "../company/companyKey";
+import { summaryOf } from "../company/companySummary";
 import type { Caller } from "./caller";
 
 const IDLE_LIFETIME = 90 * DAY;

@@ -5,10 +5,10 @@ import {
 } from "@minutewell/domain/agenda/agenda";
 import type { AgendaTopic } from "@minutewell/domain/agenda/agendaTopicSchema";
 import { readCarriedItems } from "@minutewell/domain/carryOver/readCarriedItems";
+import { readInvitees } from "@minutewell/domain/meeting/invitees";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { findMeeting } from "@minutewell/domain/meeting/requireMeeting";
 import { isUndelivered } from "@minutewell/domain/minutes/undelivered";
-import { readInvitees } from "@minutewell/domain/people/invitees";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 

@@ -3,7 +3,7 @@ import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { createSyncClient } from "@minutewell/dev/testing/testSyncClient";
 import { addItem, editItem } from "@minutewell/domain/actionItem/itemCommands";
 import { create } from "@minutewell/domain/change/change";
-import { invitePeople } from "@minutewell/domain/people/invitees";
+import { invitePeople } from "@minutewell/domain/meeting/invitees";
 import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { expect, onTestFinished, test } from "vitest";
 

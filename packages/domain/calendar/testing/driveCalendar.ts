@@ -1,8 +1,8 @@
 import { addTopics } from "../../agenda/agendaCommands";
 import { readCarriedItems } from "../../carryOver/readCarriedItems";
 import type { Command } from "../../change/editor";
+import { readInvitees } from "../../meeting/invitees";
 import { readUpcoming } from "../../meeting/meetingLists";
-import { readInvitees } from "../../people/invitees";
 import type { RecordReader } from "../../record/recordReader";
 import { type CalendarEvent, importWindow } from "../calendarEvent";
 import type { CalendarMemory, CalendarPass } from "../calendarPass";

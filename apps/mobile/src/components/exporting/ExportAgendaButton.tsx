@@ -1,4 +1,4 @@
-import { readAgenda } from "@minutewell/domain/agenda/readAgenda";
+import { readAgenda } from "@minutewell/domain/exporting/readAgenda";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { agendaDocument } from "@minutewell/i18n/document/agendaDocument";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { readRaisedItems } from "@minutewell/domain/actionItem/readRaisedItems";
+import { readRaisedItems } from "@minutewell/domain/meeting/readRaisedItems";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,4 +1,4 @@
-import { readRaisedItems } from "@minutewell/domain/actionItem/readRaisedItems";
+import { readRaisedItems } from "@minutewell/domain/meeting/readRaisedItems";
 import { readNotes } from "@minutewell/domain/note/readNotes";
 import type { ReactNode } from "react";
 

@@ -1,4 +1,4 @@
-import { readInvitees } from "@minutewell/domain/people/invitees";
+import { readInvitees } from "@minutewell/domain/meeting/invitees";
 
 import type { Panel } from "../../navigation/panel";
 import { readParked } from "../../repositories/liveRepository";

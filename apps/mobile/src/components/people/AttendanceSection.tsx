@@ -1,6 +1,6 @@
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
+import type { Invitee } from "@minutewell/domain/meeting/invitees";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
-import type { Invitee } from "@minutewell/domain/people/invitees";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -1,5 +1,5 @@
 import type { Editor } from "@minutewell/domain/change/editor";
-import { invitePeople } from "@minutewell/domain/people/invitees";
+import { invitePeople } from "@minutewell/domain/meeting/invitees";
 import type { ReactNode } from "react";
 
 import { useCommand } from "../../hooks/useCommand";

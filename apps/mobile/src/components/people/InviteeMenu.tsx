@@ -1,8 +1,8 @@
-import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import {
   invitePeople,
   removeInvitee,
-} from "@minutewell/domain/people/invitees";
+} from "@minutewell/domain/meeting/invitees";
+import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { canCorrect } from "@minutewell/domain/people/personCommands";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import Pencil from "lucide-react-native/icons/pencil";

@@ -1,5 +1,5 @@
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
-import { readInvitees } from "@minutewell/domain/people/invitees";
+import { readInvitees } from "@minutewell/domain/meeting/invitees";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

@@ -2,7 +2,7 @@ import {
   type AgendaContent,
   fillAgenda,
   undoFillAgenda,
-} from "@minutewell/domain/agenda/fillAgenda";
+} from "@minutewell/domain/agendaSources/fillAgenda";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Copy from "lucide-react-native/icons/copy";

@@ -2,7 +2,7 @@ import { plannedTotal } from "@minutewell/domain/agenda/agenda";
 import {
   type EarlierAgenda,
   readEarlierAgendas,
-} from "@minutewell/domain/agenda/earlierAgendas";
+} from "@minutewell/domain/agendaSources/earlierAgendas";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";

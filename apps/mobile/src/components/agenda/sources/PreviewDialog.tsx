@@ -1,4 +1,4 @@
-import type { AgendaContent } from "@minutewell/domain/agenda/fillAgenda";
+import type { AgendaContent } from "@minutewell/domain/agendaSources/fillAgenda";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,4 +1,7 @@
-import { type Template, templates } from "@minutewell/domain/agenda/templates";
+import {
+  type Template,
+  templates,
+} from "@minutewell/domain/agendaSources/templates";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Flag from "lucide-react-native/icons/flag";
 import Funnel from "lucide-react-native/icons/funnel";

@@ -1,5 +1,5 @@
 import { fitTopics } from "@minutewell/domain/agenda/fitTopics";
-import type { Template } from "@minutewell/domain/agenda/templates";
+import type { Template } from "@minutewell/domain/agendaSources/templates";
 import { formatKpiValue } from "@minutewell/domain/kpi/kpiText";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { type ReactNode, useState } from "react";

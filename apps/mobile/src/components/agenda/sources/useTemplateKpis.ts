@@ -1,7 +1,7 @@
 import {
   suggestedKpis,
   type Template,
-} from "@minutewell/domain/agenda/templates";
+} from "@minutewell/domain/agendaSources/templates";
 import type { KpiDefinition } from "@minutewell/domain/kpi/kpiSchema";
 import { isStandingInvitee } from "@minutewell/domain/series/standing";
 import { useTranslation } from "react-i18next";

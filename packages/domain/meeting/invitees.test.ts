@@ -1,12 +1,12 @@
 import { expect, test } from "vitest";
 
-import { planMeeting } from "../meeting/testing/planMeeting";
-import { guestFormSchema } from "./guestForm";
+import { guestFormSchema } from "../people/guestForm";
+import { matchPeople, readKnownPeople } from "../people/knownPeople";
+import { parseAddressList } from "../people/parseAddressList";
+import { recognise } from "../people/personChoices";
+import { correctGuest } from "../people/personCommands";
 import { invitePeople, readInvitees, removeInvitee } from "./invitees";
-import { matchPeople, readKnownPeople } from "./knownPeople";
-import { parseAddressList } from "./parseAddressList";
-import { recognise } from "./personChoices";
-import { correctGuest } from "./personCommands";
+import { planMeeting } from "./testing/planMeeting";
 
 const typed = (text) => parseAddressList(text).entries;
 const namesIn = async (reader, meetingId) =>

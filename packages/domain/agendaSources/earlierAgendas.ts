@@ -1,7 +1,7 @@
+import { type NewTopic, readTopics } from "../agenda/agenda";
 import { readUpTo } from "../meeting/meetingLists";
 import type { Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
-import { type NewTopic, readTopics } from "./agenda";
 
 export type EarlierAgenda = { meeting: Meeting; topics: NewTopic[] };
 

@@ -1,10 +1,10 @@
+import { readTopics } from "../agenda/agenda";
+import type { AgendaTopic } from "../agenda/agendaTopicSchema";
 import { readCarriedItems } from "../carryOver/readCarriedItems";
+import { type Invitee, readInvitees } from "../meeting/invitees";
 import type { Meeting } from "../meeting/meetingSchema";
 import { type Minutes, withOwnerNames } from "../minutes/readMinutes";
-import { type Invitee, readInvitees } from "../people/invitees";
 import type { RecordReader } from "../record/recordReader";
-import { readTopics } from "./agenda";
-import type { AgendaTopic } from "./agendaTopicSchema";
 
 /** What people need to know ahead of a meeting. */
 export type Agenda = {

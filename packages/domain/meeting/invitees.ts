@@ -1,14 +1,17 @@
 import { update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import { limits } from "../limits";
-import { requireMeeting, requireOwnMeeting } from "../meeting/requireMeeting";
+import { identityOf } from "../people/identity";
+import type { Participant } from "../people/participantSchema";
+import { upsertParticipant } from "../people/participantWrites";
+import {
+  findOrCreatePeople,
+  type PersonChoice,
+} from "../people/personCommands";
+import type { Person } from "../people/personSchema";
 import type { RecordReader } from "../record/recordReader";
 import { RuleError } from "../ruleError";
-import { identityOf } from "./identity";
-import type { Participant } from "./participantSchema";
-import { upsertParticipant } from "./participantWrites";
-import { findOrCreatePeople, type PersonChoice } from "./personCommands";
-import type { Person } from "./personSchema";
+import { requireMeeting, requireOwnMeeting } from "./requireMeeting";
 
 export type Invitee = { participant: Participant; person: Person };
 

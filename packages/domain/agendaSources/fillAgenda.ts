@@ -1,11 +1,11 @@
+import type { NewTopic } from "../agenda/agenda";
+import { addTopics, removeTopic } from "../agenda/agendaCommands";
 import type { Editor } from "../change/editor";
 import { addKpis, setKpiArchived } from "../kpi/kpiCommands";
 import type { KpiDefinition } from "../kpi/kpiSchema";
 import { requireMeeting } from "../meeting/requireMeeting";
 import { requireOwnSeries } from "../series/standing";
 import { setTopicRepeats } from "../series/standingAgenda";
-import type { NewTopic } from "./agenda";
-import { addTopics, removeTopic } from "./agendaCommands";
 
 /** What a template, a copy or a paste brings. */
 export type AgendaContent = {
