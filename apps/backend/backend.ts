@@ -60,7 +60,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
   const api = createEmptyApi();
   addHealthRoute(api, ports.database);
   const accounts = addAccountFeatures(api, ports, config, sessions, roster);
-  records.onEdits(adoptNames);
+  records.onEdits("person", adoptNames);
   addDepartureRoutes(api, createDepartureUsecase(ports, records, roster));
   addSyncRoutes(api, {
     push: createPushUsecase(ports, records, relay),
@@ -69,7 +69,7 @@ export function createBackend(ports: BackendPorts, config: Config): Backend {
   });
   addMinutesRoute(api, createMinutesUsecase(ports, records));
   addAttachmentRoutes(api, createAttachmentUsecase(ports, records));
-  records.onEdits(deleteMediaOfDeleted);
+  records.onEdits("attachment", deleteMediaOfDeleted);
   const reminders = addReminderFeatures(api, ports, {
     records,
     streams,

@@ -28,7 +28,7 @@ export function addConnectionFeatures(
     ...createConnectionUsecase(ports, records, sync),
   };
   addConnectionRoutes(api, connections, settingsUrl);
-  records.onEdits(noticeTaskEdits);
+  records.onEdits("actionItem", noticeTaskEdits);
   return {
     jobs: [
       handleJob(syncJob, async ({ id }) => void (await sync(id))),

@@ -21,7 +21,7 @@ export function addReminderFeatures(
   { records, streams, appUrl }: Parts,
 ): { jobs: JobHandler[]; close(): Promise<void> } {
   addDeviceRoutes(api, createDeviceUsecase(ports));
-  records.onEdits(noticeAssignments(ports));
+  records.onEdits("actionItem", noticeAssignments(ports));
   return {
     ...createMessageRelay(ports, streams),
     jobs: [

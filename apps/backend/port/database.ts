@@ -9,10 +9,11 @@ import type { PushRepository } from "../feature/push/pushRepository";
 import type { RateLimitRepository } from "../feature/rateLimit/rateLimitRepository";
 import type { ClockRepository } from "../feature/record/clockRepository";
 import type { FeedRepository } from "../feature/record/feedRepository";
+import type { ReceiptRepository } from "../feature/record/receiptRepository";
 import type { RecordRepository } from "../feature/record/recordRepository";
+import type { StepRepository } from "../feature/record/stepRepository";
 import type { ReminderRepository } from "../feature/reminder/reminderRepository";
 import type { SessionRepository } from "../feature/session/sessionRepository";
-import type { ReceiptRepository } from "../feature/sync/receiptRepository";
 import type { JobQueue } from "./jobs";
 import type { Listen, Signals } from "./signals";
 
@@ -33,6 +34,7 @@ export type Repositories = {
   reminders: ReminderRepository;
   sessions: SessionRepository;
   signals: Signals;
+  steps: StepRepository;
   users: UserRepository;
 };
 

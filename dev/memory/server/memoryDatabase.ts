@@ -23,6 +23,7 @@ import {
   createMemoryProviderSignIns,
   createMemoryRateLimits,
 } from "./memorySignIns";
+import { createMemorySteps } from "./memorySteps";
 import type { MemoryStore, MemoryTables } from "./memoryTables";
 
 export function createMemoryDatabase(tables: MemoryTables): Database {
@@ -49,6 +50,7 @@ export function createMemoryDatabase(tables: MemoryTables): Database {
         send: async (channel, payload) =>
           store.afterCommit(() => channels.emit(channel, payload)),
       },
+      steps: createMemorySteps(store),
       users: createMemoryUsers(store),
     };
   }

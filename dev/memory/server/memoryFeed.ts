@@ -1,8 +1,7 @@
 import type { FeedPage } from "@minutewell/backend/feature/record/feedPage";
-import {
-  type FeedOwner,
-  type FeedRepository,
-  weightOf,
+import type {
+  FeedOwner,
+  FeedRepository,
 } from "@minutewell/backend/feature/record/feedRepository";
 import {
   type EntityName,
@@ -27,11 +26,14 @@ function compare(a: Place, b: Place): number {
   );
 }
 
+type FeedTable = MemoryTable<Named & { users: Record<string, Entry> }>;
+
+export function feedTable(store: MemoryStore, companyId: string): FeedTable {
+  return store.table(`feed of ${companyId}`);
+}
+
 export function createMemoryFeed(store: MemoryStore): FeedRepository {
-  const table = (
-    companyId: string,
-  ): MemoryTable<Named & { users: Record<string, Entry> }> =>
-    store.table(`feed of ${companyId}`);
+  const table = (companyId: string): FeedTable => feedTable(store, companyId);
 
   function entriesOf({ companyId, userId }: FeedOwner): (Named & Entry)[] {
     return table(companyId)
@@ -81,18 +83,6 @@ export function createMemoryFeed(store: MemoryStore): FeedRepository {
   };
 
   return {
-    async deliver(companyId, stamp, sent) {
-      for (const delivery of sent) {
-        const { entity, id, sentTo, takenFrom } = delivery;
-        const key = recordKey(entity, id);
-        const users = { ...table(companyId).get(key)?.users };
-        for (const userId of [...sentTo, ...takenFrom]) {
-          const removed = takenFrom.includes(userId);
-          users[userId] = { stamp, weight: weightOf(delivery), removed };
-        }
-        table(companyId).set(key, { entity, id, users });
-      }
-    },
     holders: async (companyId, entity, ids) =>
       new Map(
         ids.map((id) => [id, new Set(holdersOf(companyId, { entity, id }))]),
@@ -110,11 +100,11 @@ export function createMemoryFeed(store: MemoryStore): FeedRepository {
           (row) => holdersOf(owner.companyId, row).join() === owner.userId,
         )
         .map(({ entity, id }) => ({ entity, id })),
-    page: (...request) => store.snapshot(() => readPage(...request)),
+    page: (...request) => store.statement(() => readPage(...request)),
     count: async (owner) =>
       entriesOf(owner).filter((row) => !row.removed).length,
     changedSince: (companyId, asked, since) =>
-      store.snapshot(async () => {
+      store.statement(async () => {
         const clock = clockTable(store).get(companyId);
         const userIds = asked.filter((userId) =>
           entriesOf({ companyId, userId }).some(({ stamp }) => stamp > since),

@@ -1,12 +1,13 @@
-import type {
-  ClockRepository,
-  Tick,
+import {
+  type ClockRepository,
+  type Tick,
+  tickAfter,
 } from "@minutewell/backend/feature/record/clockRepository";
-import type { RecordRepository } from "@minutewell/backend/feature/record/recordRepository";
 import type {
   Receipt,
   ReceiptRepository,
-} from "@minutewell/backend/feature/sync/receiptRepository";
+} from "@minutewell/backend/feature/record/receiptRepository";
+import type { RecordRepository } from "@minutewell/backend/feature/record/recordRepository";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { selectByIndex } from "@minutewell/domain/record/indexKeys";
@@ -45,13 +46,6 @@ export function createMemoryRecords(store: MemoryStore): RecordRepository {
       const table = recordTable(store, companyId, recordIndexes[index].entity);
       return selectByIndex(index, query, table.where());
     },
-    async save(companyId, edits) {
-      for (const { entity, id, after } of edits) {
-        const table = recordTable(store, companyId, entity);
-        if (after) table.set(id, after);
-        else table.delete(id);
-      }
-    },
   };
 }
 
@@ -60,8 +54,8 @@ export function createMemoryClocks(store: MemoryStore): ClockRepository {
   return {
     async advance(companyId, now) {
       if (!store.table("companies").get(companyId)) return;
-      const { stamp: previous = 0, epoch = v4() } = clocks.get(companyId) ?? {};
-      const tick = { previous, epoch, stamp: Math.max(previous + 1, now) };
+      const last = clocks.get(companyId) ?? { stamp: 0, epoch: v4() };
+      const tick = tickAfter(last, now);
       clocks.set(companyId, { ...tick, companyId });
       return tick;
     },
@@ -73,21 +67,23 @@ export function createMemoryClocks(store: MemoryStore): ClockRepository {
   };
 }
 
+export function receiptTable(
+  store: MemoryStore,
+  companyId: string,
+  userId: string,
+): MemoryTable<Receipt> {
+  return store.table(`receipts of ${userId} in ${companyId}`);
+}
+
 export function createMemoryReceipts(store: MemoryStore): ReceiptRepository {
-  const table = (companyId: string, userId: string): MemoryTable<Receipt> =>
-    store.table(`receipts of ${userId} in ${companyId}`);
   return {
     find: async (companyId, changes) =>
       changes.flatMap(
-        ({ userId, changeId }) => table(companyId, userId).get(changeId) ?? [],
+        ({ userId, changeId }) =>
+          receiptTable(store, companyId, userId).get(changeId) ?? [],
       ),
-    async insert(companyId, receipts) {
-      for (const receipt of receipts) {
-        table(companyId, receipt.userId).set(receipt.changeId, receipt);
-      }
-    },
     async clear({ companyId, userId }) {
-      const receipts = table(companyId, userId);
+      const receipts = receiptTable(store, companyId, userId);
       for (const { changeId } of receipts.where()) receipts.delete(changeId);
     },
   };

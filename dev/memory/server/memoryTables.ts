@@ -13,8 +13,10 @@ export type MemoryTable<Row> = {
 export type MemoryStore = {
   table<Row>(name: string): MemoryTable<Row>;
   afterCommit(effect: () => void): void;
-  /** Reads while no other transaction is half done. */
-  snapshot<Result>(read: () => Promise<Result>): Promise<Result>;
+  /** All or nothing, while no other transaction is half done. */
+  statement<Result>(
+    work: (store: MemoryStore) => Promise<Result>,
+  ): Promise<Result>;
 };
 
 export type MemoryTables = MemoryStore & {
@@ -63,11 +65,12 @@ export function createMemoryTables(): MemoryTables {
   ): Promise<Result> {
     const undo: (() => void)[] = [];
     const effects: (() => void)[] = [];
-    const result = await work({
+    const store: MemoryStore = {
       table: (name) => open(name, undo),
       afterCommit: (effect) => effects.push(effect),
-      snapshot: (read) => read(),
-    }).catch((error: unknown) => {
+      statement: (inner) => inner(store),
+    };
+    const result = await work(store).catch((error: unknown) => {
       for (const step of undo.reverse()) step();
       throw error;
     });
@@ -84,7 +87,7 @@ export function createMemoryTables(): MemoryTables {
   return {
     table: (name) => open(name),
     afterCommit: (effect) => effect(),
-    snapshot: transaction,
+    statement: transaction,
     transaction,
     backUp() {
       const saved = new Map(

@@ -28,8 +28,10 @@ export function roomOf(entity: EntityName, record: AnyRecord): Room | null {
   return partOf ? { entity: partOf, id: String(record[`${partOf}Id`]) } : null;
 }
 
-export function without(audience: Audience, others: Audience): string[] {
-  return [...audience].filter((userId) => !others.has(userId));
+export function without(audience: Audience, others: Audience): Audience {
+  if (others.size === 0) return audience;
+  const rest = [...audience].filter((userId) => !others.has(userId));
+  return rest.length > 0 ? new Set(rest) : NOBODY;
 }
 
 async function usersAmong(
@@ -37,7 +39,9 @@ async function usersAmong(
   personIds: string[],
 ): Promise<string[]> {
   const people = await reader.getMany("person", personIds);
-  return [...people.values()].flatMap(({ userId }) => userId ?? []);
+  return [...people.values()]
+    .map(({ userId }) => userId)
+    .filter((userId) => userId !== null);
 }
 
 /** A state of one company. With `rooms`, each is worked out once, so `reader` must not change. */

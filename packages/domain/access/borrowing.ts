@@ -55,6 +55,13 @@ function changedReasons(
   return changed;
 }
 
+/** False if `findBorrowedShifts` is sure to find none. */
+export function bearsOnBorrowed(shifts: Shift[]): boolean {
+  return (["person", "series"] as const).some(
+    (target) => changedReasons(target, shifts).size > 0,
+  );
+}
+
 async function shiftsOf(
   target: "person" | "series",
   state: CompanyState,
@@ -76,7 +83,7 @@ async function shiftsOf(
   if (changed.length === 0) return [];
 
   const inDoubt = changed.flatMap(({ id, gained, lost }) =>
-    without(lost, gained).length > 0 ? id : [],
+    without(lost, gained).size > 0 ? id : [],
   );
   const [holders, ...stillNamed] = await Promise.all([
     state.holders(

@@ -32,6 +32,6 @@ export type Delivery = {
   id: string;
   /** Missing once erased. */
   record: AnyRecord | undefined;
-  sentTo: string[];
-  takenFrom: string[];
+  sentTo: Audience;
+  takenFrom: Audience;
 };

@@ -22,7 +22,7 @@ export function createGate(state: CompanyState, member: Member): Gate {
     for (const write of change.writes) {
       await checkPermission(state, actor, write);
     }
-    draft.reset();
+    draft.discard();
     const outcome = await applyChange(draft, change, actor.personId);
     await amend(draft, member);
 
@@ -33,7 +33,8 @@ export function createGate(state: CompanyState, member: Member): Gate {
       await checkNaming({ earlier: records, later: draft }, actor, edit);
     }
     await countQuotas(edits);
-    await records.absorb(edits);
+    records.absorb(edits);
+    draft.accept();
     return outcome;
   };
 }

@@ -19,7 +19,7 @@ import type { CompanyState, Delivery } from "./companyState";
 export type Shift = RecordEdit & { was: Audience; is: Audience };
 
 export function differ(was: Audience, is: Audience): boolean {
-  return was.size !== is.size || without(was, is).length > 0;
+  return was.size !== is.size || without(was, is).size > 0;
 }
 
 export function deliveriesOf(shifts: Shift[]): Delivery[] {
@@ -28,10 +28,10 @@ export function deliveriesOf(shifts: Shift[]): Delivery[] {
       entity,
       id,
       record: after,
-      sentTo: before === after ? without(is, was) : [...is],
+      sentTo: before === after ? without(is, was) : is,
       takenFrom: without(was, is),
     }))
-    .filter(({ sentTo, takenFrom }) => sentTo.length + takenFrom.length > 0);
+    .filter(({ sentTo, takenFrom }) => sentTo.size + takenFrom.size > 0);
 }
 
 type Search = {
@@ -89,7 +89,7 @@ async function includeChangedRooms(
     [...(await state.stored.getMany(entity, ids))].map(async ([id, room]) => {
       const was = await audienceOfRoom(earlier, { entity, id });
       const is = await audienceOfRoom(later, { entity, id });
-      if (differ(new Set(without(was, leavers)), is)) changed.push(room);
+      if (differ(without(was, leavers), is)) changed.push(room);
     }),
   );
   include(search, entity, changed);

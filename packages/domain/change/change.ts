@@ -48,3 +48,9 @@ export function update<E extends EntityName>(
 ): Write {
   return { action: "update", entity, id, fields, ...revision };
 }
+
+export function writesIn(changes: readonly Pick<Change, "writes">[]): Write[] {
+  const all: Write[] = [];
+  for (const { writes } of changes) for (const write of writes) all.push(write);
+  return all;
+}

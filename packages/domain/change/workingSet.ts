@@ -24,12 +24,13 @@ export type WorkingSet = RecordReader & {
   erase(entity: EntityName, id: string): Promise<void>;
   /** For laying another working set over this one. */
   source: RecordSource;
-  /** Takes over the edits of such a set. */
-  absorb(edits: readonly RecordEdit[]): Promise<void>;
+  /** Takes over edits of records that were read through this set. */
+  absorb(edits: Iterable<Omit<RecordEdit, "before">>): void;
   edits(): RecordEdit[];
   editsOf<E extends EntityName>(entity: E): RecordEdit<RecordOf<E>>[];
-  /** Forgets the edits, and all that was read. */
-  reset(): void;
+  /** Counts the edits as stored from now on. */
+  accept(): void;
+  discard(): void;
 };
 
 type Shelf = {
@@ -63,19 +64,49 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
     for (const [place, id] of ids.entries()) stored.set(id, records[place]);
   }
 
-  async function set(
+  function replace(
     entity: EntityName,
     id: string,
     after: AnyRecord | undefined,
-  ): Promise<void> {
+  ): void {
     const { stored, edits } = shelfOf(entity);
-    if (!stored.has(id)) await load(entity, [id]);
     const before = stored.get(id);
     if (before === after) edits.delete(id);
     else edits.set(id, { entity, id, before, after });
   }
 
+  async function set(
+    entity: EntityName,
+    id: string,
+    after: AnyRecord | undefined,
+  ): Promise<void> {
+    if (!shelfOf(entity).stored.has(id)) await load(entity, [id]);
+    replace(entity, id, after);
+  }
+
+  async function get(
+    entity: EntityName,
+    id: string,
+  ): Promise<AnyRecord | undefined> {
+    const shelf = shelfOf(entity);
+    if (!shelf.stored.has(id)) await load(entity, [id]);
+    return latest(shelf, id);
+  }
+
+  function edits(): RecordEdit[] {
+    const all: RecordEdit[] = [];
+    for (const shelf of shelves.values()) {
+      for (const edit of shelf.edits.values()) all.push(edit);
+    }
+    return all;
+  }
+
+  function discard(): void {
+    for (const { entity, id } of edits()) shelfOf(entity).edits.delete(id);
+  }
+
   const withEdits: RecordSource = {
+    get,
     async getMany(entity, ids) {
       const shelf = shelfOf(entity);
       const missing = ids.filter((id) => !shelf.stored.has(id));
@@ -97,18 +128,25 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
   };
 
   return {
-    ...createRecordReader(withEdits),
     source: withEdits,
     put: (entity, record) => set(entity, record.id, record),
     putAny: (entity, record) => set(entity, record.id, record),
     erase: (entity, id) => set(entity, id, undefined),
-    async absorb(edits) {
-      for (const { entity, id, after } of edits) await set(entity, id, after);
+    absorb(others) {
+      for (const { entity, id, after } of others) replace(entity, id, after);
     },
-    edits: () =>
-      [...shelves.values()].flatMap(({ edits }) => [...edits.values()]),
+    edits,
     editsOf: <E extends EntityName>(entity: E) =>
-      [...shelfOf(entity).edits.values()] as RecordEdit<RecordOf<E>>[],
-    reset: () => shelves.clear(),
+      [...(shelves.get(entity)?.edits.values() ?? [])] as RecordEdit<
+        RecordOf<E>
+      >[],
+    accept() {
+      for (const { entity, id, after } of edits()) {
+        shelfOf(entity).stored.set(id, after);
+      }
+      discard();
+    },
+    discard,
+    ...createRecordReader(withEdits),
   };
 }

@@ -24,20 +24,23 @@ export function writableShape(
   );
 }
 
-const schemas = new Map<string, z.ZodType<AnyFields>>();
+const schemas = {
+  create: new Map<EntityName, z.ZodType<AnyFields>>(),
+  update: new Map<EntityName, z.ZodType<AnyFields>>(),
+};
 
 /** The write with its text cleaned; a RuleError if a field breaks its rule. */
 export function parseWrite(write: Write): Write {
-  const key = `${write.action} ${write.entity}`;
+  const { action, entity, fields } = write;
   const schema =
-    schemas.get(key) ??
-    z.strictObject(writableShape(write.entity, write.action));
-  schemas.set(key, schema);
+    schemas[action].get(entity) ??
+    z.strictObject(writableShape(entity, action));
+  schemas[action].set(entity, schema);
 
-  const given = Object.entries(write.fields).filter(
-    ([, value]) => value !== undefined,
-  );
-  const result = schema.safeParse(Object.fromEntries(given));
+  const given = { ...fields };
+  for (const field in given)
+    if (given[field] === undefined) delete given[field];
+  const result = schema.safeParse(given);
   if (result.success) return { ...write, fields: result.data };
   const message = result.error.issues[0]?.message;
   throw new RuleError(isRuleCode(message) ? message : "invalidValue");

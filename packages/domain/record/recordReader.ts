@@ -17,6 +17,8 @@ export type IndexQuery = {
 
 /** What a store provides. A missing id gives `undefined` in its place. */
 export type RecordSource = {
+  /** For a source that can find one record faster than `getMany` does. */
+  get?(entity: EntityName, id: string): Promise<AnyRecord | undefined>;
   getMany(
     entity: EntityName,
     ids: readonly string[],
@@ -44,13 +46,10 @@ export type RecordReader = {
 };
 
 export function createRecordReader(source: RecordSource): RecordReader {
-  async function get<E extends EntityName>(
-    entity: E,
-    id: string,
-  ): Promise<RecordOf<E> | undefined> {
-    const [record] = await source.getMany(entity, [id]);
-    return record as RecordOf<E> | undefined;
-  }
+  const {
+    get: find = async (entity, id) => (await source.getMany(entity, [id]))[0],
+  } = source;
+  const get = find as RecordReader["get"];
 
   return {
     get,

@@ -4,8 +4,9 @@ import type {
   AnyRecord,
 } from "@minutewell/domain/record/entityRegistry";
 
-function withCiphertext(version: AnyFields): AnyFields {
-  return { ...version, body: undefined, bodyCiphertext: version.body };
+function withCiphertext({ body, ...version }: AnyFields): AnyFields {
+  version.bodyCiphertext = body;
+  return version;
 }
 
 /** A record as it is sent and stored. A note's `body` must be sealed already. */

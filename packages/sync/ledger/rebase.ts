@@ -40,7 +40,7 @@ export async function rebase(
   for (const entity of entityNames) await catchUp(records, entity, plan);
 
   const replayed = await replay(records, plan);
-  await records.absorb(replayed);
+  records.absorb(replayed);
   const pending = replayed.filter(awaitsServer);
   const stillKept = new Set(pending.map(keptKey));
   return {

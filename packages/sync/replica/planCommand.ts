@@ -88,7 +88,7 @@ export const planMirror: Planner = async (store, author, command) => {
   }
 
   const rebuilt = await plan(records.source, author, command, MIRRORED);
-  await records.absorb(rebuilt.edits);
+  records.absorb(rebuilt.edits);
   const edits = records
     .edits()
     .filter(

@@ -1,4 +1,4 @@
-import type { Reaction } from "../record/saveState";
+import type { Reaction } from "../record/reaction";
 
 /** Users rename themselves like any other edit, offline too; their account follows. */
 export const adoptNames: Reaction = async ({ tx, records }) => {

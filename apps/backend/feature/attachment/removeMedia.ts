@@ -5,7 +5,7 @@ import { z } from "zod";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import { handleJob, type JobHandler } from "../../port/jobs";
-import type { Reaction } from "../record/saveState";
+import type { Reaction } from "../record/reaction";
 
 /** A younger file may belong to an upload under way. */
 const ORPHAN_AGE = DAY;

@@ -54,10 +54,11 @@ export function createRoster(
     tx: Repositories,
     companyId: string,
   ): Promise<WholeCompany> {
-    await tx.clocks.advance(companyId, clock.now());
+    const tick = await tx.clocks.advance(companyId, clock.now());
+    if (!tick) throw new ApiError("conflict");
     const state = openCompanyState(tx, companyId, createRecordCache());
     const whole = await eraseWholeCompany(state);
-    await tx.records.save(companyId, state.records.edits());
+    await tx.steps.save({ companyId, tick, edits: state.records.edits() });
     return whole;
   }
 

@@ -5,7 +5,7 @@ import { z } from "zod";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import { handleJob, type JobHandler } from "../../port/jobs";
-import type { Reaction } from "../record/saveState";
+import type { Reaction } from "../record/reaction";
 
 const POLL_MINUTES = 5;
 const TASK_FIELDS = [

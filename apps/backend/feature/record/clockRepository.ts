@@ -5,6 +5,11 @@ export type ClockReading = { stamp: number; epoch: string };
 /** One step of a company's clock, and so one transaction. */
 export type Tick = ClockReading & { previous: number };
 
+/** The tick that `advance` would give. */
+export function tickAfter({ stamp, epoch }: ClockReading, now: number): Tick {
+  return { previous: stamp, stamp: Math.max(stamp + 1, now), epoch };
+}
+
 export type ClockRepository = {
   /** Makes the company's other writers wait for this transaction. Nothing if it is gone. */
   advance(companyId: string, now: number): Promise<Tick | undefined>;

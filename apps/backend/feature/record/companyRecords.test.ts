@@ -13,7 +13,8 @@ describe.each(testBackends)("on $name", ({ open }) => {
   let meeting;
   beforeAll(async () => {
     backend = await open();
-    backend.records.onEdits(reaction);
+    backend.records.onEdits("actionItem", reaction);
+    backend.records.onEdits("participant", reaction);
     return backend.close;
   });
   beforeEach(async () => {

@@ -3,6 +3,7 @@ import type { CompanyState } from "@minutewell/domain/access/companyState";
 import { createGate } from "@minutewell/domain/access/gate";
 import { type Command, performCommand } from "@minutewell/domain/change/editor";
 import { createWorkingSet } from "@minutewell/domain/change/workingSet";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import { groupIds } from "@minutewell/domain/record/groupIds";
 import {
   createRecordReader,
@@ -14,13 +15,14 @@ import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
 import type { FeedOwner } from "./feedRepository";
 import { FEED_MOVED, formatFeedMoves } from "./feedSignal";
+import { planStep, saveStep } from "./plannedStep";
+import type { Reaction } from "./reaction";
 import { createRecordCache } from "./recordCache";
 import {
   companySource,
   openCompanyState,
   visibleSource,
 } from "./recordSources";
-import { type Reaction, saveState } from "./saveState";
 
 /**
  * How every feature reads and writes synced records. A write takes the
@@ -44,8 +46,9 @@ export type CompanyRecords = {
     user: FeedOwner & Member,
     command: Command<Result>,
   ): Promise<Result>;
-  onEdits(reaction: Reaction): void;
-  /** Runs all that `onEdits` was given. */
+  onEdits(entity: EntityName, reaction: Reaction): void;
+  isFollowed(entity: EntityName): boolean;
+  /** Runs the reactions that follow an edited entity. */
   react: Reaction;
 };
 
@@ -54,10 +57,12 @@ export function createCompanyRecords({
   database,
   ids,
 }: Pick<BackendPorts, "clock" | "database" | "ids">): CompanyRecords {
-  const reactions: Reaction[] = [];
+  const reactions: { entity: EntityName; reaction: Reaction }[] = [];
 
   const react: Reaction = async (saved) => {
-    for (const reaction of reactions) await reaction(saved);
+    for (const { entity, reaction } of reactions) {
+      if (saved.records.editsOf(entity).length > 0) await reaction(saved);
+    }
   };
 
   const edit: CompanyRecords["edit"] = async (tx, companyId, work) => {
@@ -65,7 +70,7 @@ export function createCompanyRecords({
     if (!tick) throw new RuleError("recordGone");
     const state = openCompanyState(tx, companyId, createRecordCache());
     const result = await work(state);
-    await saveState(tx, state, tick.stamp);
+    await saveStep(tx, state, await planStep(state, tick));
     await react({ ...state, tx, editorOf: () => undefined });
     await tx.signals.send(
       FEED_MOVED,
@@ -94,7 +99,8 @@ export function createCompanyRecords({
         for (const change of changes) await admit(change);
         return result;
       }),
-    onEdits: (reaction) => void reactions.push(reaction),
+    onEdits: (entity, reaction) => void reactions.push({ entity, reaction }),
+    isFollowed: (edited) => reactions.some(({ entity }) => entity === edited),
     react,
   };
 }

@@ -1,6 +1,4 @@
 import type { Audience } from "@minutewell/domain/access/audience";
-import type { Delivery } from "@minutewell/domain/access/companyState";
-import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { Reference } from "@minutewell/domain/record/references";
 import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
@@ -15,7 +13,6 @@ export type FeedOwner = { companyId: string; userId: string };
 
 /** Which records each user has, and when each last changed for them. */
 export type FeedRepository = {
-  deliver(companyId: string, stamp: number, sent: Delivery[]): Promise<void>;
   holders(
     companyId: string,
     entity: EntityName,
@@ -43,12 +40,6 @@ export type FeedRepository = {
   clear(owner: FeedOwner): Promise<void>;
 };
 
-export function weightOf({ entity, record }: Delivery): number {
-  if (entity !== "noteBlock" || !record) return 0;
-  const { body, replaced } = record as NoteBlock;
-  return replaced.reduce((sum, old) => sum + old.body.length, body.length);
-}
-
 export function createFeedRepository(run: RunStatement): FeedRepository {
   async function usersById(
     usersOfWanted: string,
@@ -63,25 +54,6 @@ export function createFeedRepository(run: RunStatement): FeedRepository {
   }
 
   return {
-    async deliver(companyId, stamp, sent) {
-      if (sent.length === 0) return;
-      const rows = sent.map((delivery) => ({
-        ...delivery,
-        record: undefined,
-        weight: weightOf(delivery),
-      }));
-      await run(
-        `insert into feed (company_id, user_id, record_id, stamp, entity, weight, removed)
-        select $1, user_id, id, $2, entity, weight, place > cardinality("sentTo")
-        from json_to_recordset($3::text::json)
-          as d(entity entity, id uuid, weight int, "sentTo" uuid[], "takenFrom" uuid[]),
-          unnest("sentTo" || "takenFrom") with ordinality as u(user_id, place)
-        on conflict (record_id, entity, user_id, company_id) do update
-        set stamp = excluded.stamp, weight = excluded.weight, removed = excluded.removed`,
-        [companyId, stamp, JSON.stringify(rows)],
-      );
-    },
-
     holders: (companyId, entity, ids) =>
       usersById(
         `select user_id from feed

@@ -19,6 +19,8 @@ import type { RecordSource } from "@minutewell/domain/record/recordReader";
 export type RecordCache = {
   over(source: RecordSource): RecordSource;
   remember(entity: EntityName, records: AnyRecord[]): void;
+  /** Until the next `absorb`, which forgets all notes. */
+  assumeNewNote(id: string): void;
   /** Takes in what a transaction committed. */
   absorb(edits: RecordEdit[]): void;
   size(): number;
@@ -79,6 +81,7 @@ export function createRecordCache(): RecordCache {
     }),
 
     remember,
+    assumeNewNote: (id) => void knownOf("noteBlock").set(id, undefined),
 
     absorb(edits) {
       for (const { entity, id, before, after } of edits) {

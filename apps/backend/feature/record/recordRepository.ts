@@ -1,8 +1,4 @@
-import type { RecordEdit } from "@minutewell/domain/change/workingSet";
-import {
-  type EntityName,
-  entityNames,
-} from "@minutewell/domain/record/entityDefinition";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import {
   type IndexName,
@@ -10,19 +6,11 @@ import {
 } from "@minutewell/domain/record/recordIndexes";
 import type { IndexQuery } from "@minutewell/domain/record/recordReader";
 import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
-import {
-  fromWireRecord,
-  toWireJson,
-} from "@minutewell/protocol/sync/wireRecords";
+import { fromWireRecord } from "@minutewell/protocol/sync/wireRecords";
 
-import {
-  deleteStatement,
-  indexStatement,
-  matchStatement,
-  upsertStatement,
-} from "./recordStatements";
+import { indexStatement, matchStatement } from "./recordStatements";
 
-/** Every entity's table. Features write through `CompanyRecords`, which keeps the feed. */
+/** Reads every entity's table. Features write through `CompanyRecords`. */
 export type RecordRepository = {
   /** The records whose `field` holds one of the ids, each once, in no order. */
   matching(
@@ -36,7 +24,6 @@ export type RecordRepository = {
     index: IndexName,
     query: IndexQuery,
   ): Promise<AnyRecord[]>;
-  save(companyId: string, edits: RecordEdit[]): Promise<void>;
 };
 
 export function createRecordRepository(run: RunStatement): RecordRepository {
@@ -65,30 +52,6 @@ export function createRecordRepository(run: RunStatement): RecordRepository {
       const parameters: unknown[] = [companyId];
       const statement = indexStatement(index, query, parameters);
       return select(index.entity, statement, parameters);
-    },
-
-    async save(companyId, edits) {
-      const upserts: [string, unknown][] = [];
-      const deletes: [string, unknown][] = [];
-      for (const entity of entityNames) {
-        const own = edits.filter((edit) => edit.entity === entity);
-        if (own.length === 0) continue;
-        const kept = own.flatMap(({ after }) =>
-          after ? toWireJson(entity, after) : [],
-        );
-        const erased = own.flatMap(({ id, after }) => (after ? [] : id));
-        if (kept.length > 0) {
-          upserts.push([upsertStatement(entity), `[${kept}]`]);
-        }
-        if (erased.length > 0)
-          deletes.unshift([deleteStatement(entity), erased]);
-      }
-      // Parents are written before their children, and deleted after them.
-      await Promise.all(
-        [...upserts, ...deletes].map(([text, rows]) =>
-          run(text, [companyId, rows]),
-        ),
-      );
     },
   };
 }

@@ -60,20 +60,3 @@ export function indexStatement(
   return `select ${fields} from ${table} t where ${conditions.join(" and ")}
     order by ${place} ${direction}, t.id ${direction} limit ${bind(limit)}`;
 }
-
-/** $2 is the records as JSON. */
-export function upsertStatement(entity: EntityName): string {
-  const { table, columns } = tableLayouts[entity];
-  const names = columns.map(({ name }) => name);
-  const shape = columns.map(({ field, type }) => `"${field}" ${type}`);
-  return `insert into ${table} (company_id, ${names})
-    select $1, r.* from json_to_recordset($2::text::json) as r(${shape})
-    on conflict (id, company_id)
-    do update set ${names.map((name) => `${name} = excluded.${name}`)}`;
-}
-
-/** $2 is the ids. */
-export function deleteStatement(entity: EntityName): string {
-  return `delete from ${tableLayouts[entity].table}
-    where company_id = $1 and id = any($2::uuid[])`;
-}

@@ -6,7 +6,7 @@ import { DAY, MINUTE } from "@minutewell/domain/time/duration";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import { holdMessages } from "../push/holdMessages";
-import type { Reaction, SavedEdits } from "../record/saveState";
+import type { Reaction, SavedEdits } from "../record/reaction";
 import { assignmentMailJob } from "./assignmentMail";
 
 // Time for a device to connect, and for a slip to be undone.

@@ -19,9 +19,20 @@ function addRecord(parcel: Parcel, entity: EntityName, json: string): void {
   parcel.records[entity].push(json);
 }
 
+/** Writes each record once, however often it is asked for. */
+export function rememberJson(): typeof toWireJson {
+  const written = new Map<object, string>();
+  return (entity, record) => {
+    const json = written.get(record) ?? toWireJson(entity, record);
+    written.set(record, json);
+    return json;
+  };
+}
+
 export function parcelsByUser(
   deliveries: Delivery[],
   stamp: number,
+  jsonOf: typeof toWireJson,
 ): Map<string, Parcel> {
   const parcels = new Map<string, Parcel>();
 
@@ -35,8 +46,11 @@ export function parcelsByUser(
     for (const userId of takenFrom) {
       parcelOf(userId).removals.push({ entity, id, updatedAt: stamp });
     }
-    if (!record || sentTo.length === 0) continue;
-    const json = toWireJson(entity, { ...record, updatedAt: stamp });
+    if (!record || sentTo.size === 0) continue;
+    const json = jsonOf(
+      entity,
+      record.updatedAt === stamp ? record : { ...record, updatedAt: stamp },
+    );
     for (const userId of sentTo) addRecord(parcelOf(userId), entity, json);
   }
   return parcels;
@@ -47,8 +61,10 @@ export function batchJson<Message extends RecordBatch>(
   records: Parcel["records"] | FeedPage["recordsJson"],
   rest: Omit<Message, "records">,
 ): string {
-  const lists = Object.entries(records).flatMap(([entity, json]) =>
-    json ? `"${entity}":[${json}]` : [],
-  );
+  let lists = "";
+  for (const entity of Object.keys(records) as EntityName[]) {
+    const json = records[entity];
+    if (json) lists += `${lists && ","}"${entity}":[${json}]`;
+  }
   return `{"records":{${lists}},${JSON.stringify(rest).slice(1)}`;
 }

@@ -1,39 +1,23 @@
 import { setImmediate } from "node:timers/promises";
 
-import { limits } from "@minutewell/domain/limits";
-import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import { ApiError } from "@minutewell/protocol/apiError";
-import type {
-  ChangeResult,
-  PushReply,
-} from "@minutewell/protocol/sync/syncMessages";
 import { LRUCache } from "lru-cache";
 
 import { createBatcher } from "../../lib/batcher";
 import type { BackendPorts } from "../../port/backendPorts";
-import type { Repositories } from "../../port/database";
-import type { ClockReading, Tick } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
-import { createRecordCache, type RecordCache } from "../record/recordCache";
-import { openCompanyState } from "../record/recordSources";
-import { saveState } from "../record/saveState";
 import type { Caller } from "../session/caller";
-import {
-  applyPush,
-  type Push,
-  type PushRound,
-  preload,
-  receiptKey,
-} from "./applyPush";
-import { batchJson, type Parcel, parcelsByUser } from "./batchJson";
+import type { Push } from "./applyPush";
 import type { FeedRelay } from "./feedRelay";
-import { replyParcel } from "./pushReply";
+import { createLockedRound } from "./lockedRound";
+import { type Answer, replyJson } from "./pushReply";
+import { createQuickRound, isLikelyQuick } from "./quickRound";
 import { readChanges, type SentChanges } from "./readChanges";
-import { createSharedTransactions } from "./sharedTransactions";
+import type { Known, StoredRound } from "./round";
 
 const MOST_CACHED_RECORDS = 50_000;
-// A larger one would keep other companies waiting.
-const LARGEST_SHARED_ROUND = 50;
+// A long queue goes in parts, so that its readers start early and colleagues' notes get in between.
+const CHANGES_PER_ROUND = 250;
 
 /** Answers with a `PushReply` as JSON. */
 export type PushUsecase = (
@@ -41,132 +25,54 @@ export type PushUsecase = (
   sent: SentChanges,
 ) => Promise<string>;
 
-type Round = PushRound & { tick: Tick; cache: RecordCache };
-type Answer = (Parcel & { results: ChangeResult[] }) | ApiError;
-type Played = Round & { parcels: Map<string, Parcel>; answers: Answer[] };
-
-function sizeOf({ changes }: Push): number {
-  return changes.reduce((sum, { writes }) => sum + writes.length, 1);
-}
-
 export function createPushUsecase(
-  { clock, database }: BackendPorts,
+  ports: BackendPorts,
   records: CompanyRecords,
   relay: FeedRelay,
 ): PushUsecase {
-  const caches = new LRUCache<string, ClockReading & { cache: RecordCache }>({
+  const companies = new LRUCache<string, Known>({
     maxSize: MOST_CACHED_RECORDS,
     sizeCalculation: ({ cache }) => cache.size() + 1,
   });
+  const quickRound = createQuickRound(ports, records);
+  const lockedRound = createLockedRound(ports, records);
 
-  async function openRound(
-    tx: Repositories,
+  async function store(
     companyId: string,
     pushes: Push[],
-  ): Promise<Round> {
-    const kept = caches.get(companyId);
-    caches.delete(companyId);
-    let cache = kept?.cache ?? createRecordCache();
-    let state = openCompanyState(tx, companyId, cache);
-    const now = clock.now();
-    const changeKeys = pushes.flatMap(({ caller, changes }) =>
-      changes.map(({ id }) => ({ userId: caller.userId, changeId: id })),
-    );
-    // One round trip. The reads run after the clock is taken, so they miss no commit.
-    const [tick, receipts] = await Promise.all([
-      tx.clocks.advance(companyId, now),
-      tx.receipts.find(companyId, changeKeys),
-      preload(state.stored, pushes),
-    ]);
-    if (!tick) throw new ApiError("conflict");
-
-    if (kept && (kept.stamp !== tick.previous || kept.epoch !== tick.epoch)) {
-      cache = createRecordCache();
-      state = openCompanyState(tx, companyId, cache);
-      await preload(state.stored, pushes);
+  ): Promise<StoredRound> {
+    const known = companies.get(companyId);
+    companies.delete(companyId);
+    if (!known || !pushes.every(isLikelyQuick)) {
+      return lockedRound(companyId, pushes, known);
     }
-    return {
-      state,
-      cache,
-      now,
-      tick,
-      stamp: tick.stamp,
-      receipts: new Map(receipts.map((found) => [receiptKey(found), found])),
-      newReceipts: [],
-      editors: new Map(),
-    };
+    const round = await quickRound(companyId, pushes, known);
+    return round ?? lockedRound(companyId, pushes);
   }
 
-  async function playRound(
-    tx: Repositories,
-    companyId: string,
-    pushes: Push[],
-  ): Promise<Played> {
-    const round = await openRound(tx, companyId, pushes);
-    const { state, stamp, editors } = round;
-    const applied: [Push, ChangeResult[] | ApiError][] = [];
-    for (const push of pushes)
-      applied.push([push, await applyPush(round, push)]);
-
-    const [, deliveries] = await Promise.all([
-      tx.receipts.insert(companyId, round.newReceipts),
-      saveState(tx, state, stamp),
-    ]);
-    await records.react({
-      ...state,
-      tx,
-      editorOf: (entity, id) => editors.get(recordKey(entity, id)),
-    });
-
-    const parcels = parcelsByUser(deliveries, stamp);
-    const answers = await Promise.all(
-      applied.map(async ([push, results]) => {
-        if (results instanceof ApiError) return results;
-        const parcel = parcels.get(push.caller.userId);
-        return { ...(await replyParcel(state, push, stamp, parcel)), results };
-      }),
-    );
-    return { ...round, parcels, answers };
-  }
-
-  const share = createSharedTransactions<Played>(database);
-
-  function storeRound(companyId: string, pushes: Push[]): Promise<Played> {
-    const play = (tx: Repositories): Promise<Played> =>
-      playRound(tx, companyId, pushes);
-    const size = pushes.reduce((sum, push) => sum + sizeOf(push), 0);
-    return size > LARGEST_SHARED_ROUND
-      ? database.transaction(play)
-      : share(companyId, play);
-  }
-
-  const submit = createBatcher<Push, string | ApiError>({
-    sizeOf,
-    fullSize: limits.changesPerPush,
+  const submit = createBatcher<Push, Answer | ApiError>({
+    sizeOf: ({ changes }) => changes.length + 1,
+    fullSize: CHANGES_PER_ROUND,
     async run(companyId, pushes) {
-      const { state, cache, tick, parcels, answers } = await storeRound(
-        companyId,
-        pushes,
-      );
-      relay.publish(companyId, tick, parcels);
-      cache.absorb(state.records.edits());
-      caches.set(companyId, { ...tick, cache });
-
-      const stamps = { serverTime: clock.now(), epoch: tick.epoch };
-      return answers.map((answer) => {
-        if (answer instanceof ApiError) return answer;
-        const { records: json, ...rest } = answer;
-        return batchJson<PushReply>(json, { ...rest, ...stamps });
-      });
+      const { step, cache, parcels, answers } = await store(companyId, pushes);
+      relay.publish(companyId, step.tick, parcels);
+      cache.absorb(step.edits);
+      companies.set(companyId, { tick: step.tick, cache });
+      return answers;
     },
   });
 
   return async (caller, sent) => {
-    const changes = readChanges(sent);
-    const reply = await submit(caller.companyId, { caller, changes });
-    if (reply instanceof ApiError) throw reply;
-    // The streams go first: unlike their readers, the writer has these records already.
-    await setImmediate();
-    return reply;
+    const waiting = sent.toSorted((a, b) => a.sequence - b.sequence);
+    const answers: Answer[] = [];
+    do {
+      const changes = readChanges(waiting.splice(0, CHANGES_PER_ROUND));
+      const answer = await submit(caller.companyId, { caller, changes });
+      if (answer instanceof ApiError) throw answer;
+      answers.push(answer);
+      // The streams go first: unlike their readers, the writer has these records already.
+      await setImmediate();
+    } while (waiting.length > 0);
+    return replyJson(answers, ports.clock.now());
   };
 }

@@ -38,8 +38,10 @@ function readNoteWrite(write: Write): Write {
     }
   }
   // The body's own schema is for plain text.
-  const parsed = parseWrite({ ...write, fields: { ...fields, body: "" } });
-  return { ...parsed, fields: { ...parsed.fields, body } };
+  fields.body = "";
+  const parsed = parseWrite({ ...write, fields });
+  parsed.fields.body = body;
+  return parsed;
 }
 
 function readWrite(sent: unknown): Write {
@@ -50,17 +52,14 @@ function readWrite(sent: unknown): Write {
     : parseWrite(write);
 }
 
-/** Validated, and in the order in which the device made them. */
 export function readChanges(sent: SentChanges): IncomingChange[] {
-  return sent
-    .toSorted((a, b) => a.sequence - b.sequence)
-    .map(({ id, writes, ...change }) => {
-      const editedAt = Math.max(0, Math.round(change.editedAt));
-      try {
-        return { id, editedAt, writes: writes.map(readWrite) };
-      } catch (error) {
-        if (!(error instanceof RuleError)) throw error;
-        return { id, editedAt, writes: [], fault: error.code };
-      }
-    });
+  return sent.map(({ id, writes, editedAt: claimed }) => {
+    const editedAt = Math.max(0, Math.round(claimed));
+    try {
+      return { id, editedAt, writes: writes.map(readWrite) };
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      return { id, editedAt, writes: [], fault: error.code };
+    }
+  });
 }

@@ -13,10 +13,11 @@ import { createPushRepository } from "../../feature/push/pushRepository";
 import { createRateLimitRepository } from "../../feature/rateLimit/rateLimitRepository";
 import { createClockRepository } from "../../feature/record/clockRepository";
 import { createFeedRepository } from "../../feature/record/feedRepository";
+import { createReceiptRepository } from "../../feature/record/receiptRepository";
 import { createRecordRepository } from "../../feature/record/recordRepository";
+import { createStepRepository } from "../../feature/record/stepRepository";
 import { createReminderRepository } from "../../feature/reminder/reminderRepository";
 import { createSessionRepository } from "../../feature/session/sessionRepository";
-import { createReceiptRepository } from "../../feature/sync/receiptRepository";
 import type { Database, Repositories } from "../../port/database";
 import { createJobQueue } from "./jobQueue";
 
@@ -43,6 +44,7 @@ function createRepositories(db: Queries): Repositories {
         await run("select pg_notify($1, $2)", [channel, payload]);
       },
     },
+    steps: createStepRepository(run),
     users: createUserRepository(db),
   };
 }

@@ -1,0 +1,89 @@
+import { bearsOnBorrowed } from "@minutewell/domain/access/borrowing";
+import { type Write, writesIn } from "@minutewell/domain/change/change";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+
+import { createBatcher } from "../../lib/batcher";
+import type { BackendPorts } from "../../port/backendPorts";
+import { tickAfter } from "../record/clockRepository";
+import type { CompanyRecords } from "../record/companyRecords";
+import { openCompanyState } from "../record/recordSources";
+import type { Step } from "../record/step";
+import { type Push, preload } from "./applyPush";
+import {
+  type Known,
+  type PlayedRound,
+  playRound,
+  reportRound,
+  type StoredRound,
+} from "./round";
+
+const LIVE_WRITES: Record<Write["action"], EntityName[]> = {
+  create: ["noteBlock", "agendaTopic", "kpiValue"],
+  update: ["noteBlock", "agendaTopic", "kpiValue", "meeting", "participant"],
+};
+
+/** Whether a quick round is worth trying: it is for what live meetings write. */
+export function isLikelyQuick({ changes }: Push): boolean {
+  return changes.every(({ writes }) =>
+    writes.every(({ action, entity }) => LIVE_WRITES[action].includes(entity)),
+  );
+}
+
+/**
+ * Decides a round from what is known, without the clock, and stores it in one
+ * statement that also checks what was assumed: that the clock has not moved,
+ * and that its changes and new notes are new. Gives nothing if that cannot be done.
+ */
+export function createQuickRound(
+  { clock, database, logger }: BackendPorts,
+  records: CompanyRecords,
+): (
+  companyId: string,
+  pushes: Push[],
+  known: Known,
+) => Promise<StoredRound | undefined> {
+  // Under load, many companies share the statement and its wait for the disk.
+  const commit = createBatcher<Step, boolean>({
+    lanes: 2,
+    sizeOf: ({ edits = [] }) => edits.length + 1,
+    fullSize: 200,
+    run: (_, steps) => database.steps.commitIfNext(steps),
+  });
+
+  function isOneStatement({ step, results }: PlayedRound): boolean {
+    const changes = [...results.keys()].reduce(
+      (sum, push) => sum + push.changes.length,
+      0,
+    );
+    return (
+      // A refusal leaves no receipt, so nothing would show that it was a retry.
+      step.receipts.length === changes &&
+      !step.edits.some(({ entity }) => records.isFollowed(entity)) &&
+      !bearsOnBorrowed(step.shifts)
+    );
+  }
+
+  return async (companyId, pushes, { tick: last, cache }) => {
+    for (const { changes } of pushes) {
+      for (const { action, entity, id } of writesIn(changes)) {
+        if (action === "create" && entity === "noteBlock")
+          cache.assumeNewNote(id);
+      }
+    }
+    const now = clock.now();
+    const tick = tickAfter(last, now);
+    const state = openCompanyState(database, companyId, cache);
+    try {
+      await preload(state.records, pushes);
+      const round = await playRound(state, pushes, { now, tick, receipts: [] });
+      if (!isOneStatement(round)) return;
+      const [stored, report] = await Promise.all([
+        commit("", round.step),
+        reportRound(round, round.step.deliveries, cache),
+      ]);
+      return stored ? report : undefined;
+    } catch (err) {
+      logger.debug({ err }, "quick round given up");
+    }
+  };
+}
