@@ -25,26 +25,29 @@ function valuesIn(rows: SortedRows, range: StoreRange): unknown[] {
 }
 
 function createMemoryRecordStore(): RecordStore {
+  const rows = new Map<string, StoreRow>();
   const byKey: SortedRows = new OrderedMap();
   const byIndexKey: SortedRows = new OrderedMap();
 
-  function remove(key: string): void {
-    const row = byKey.getElementByKey(key);
-    if (!row) return;
-    byKey.eraseElementByKey(key);
-    for (const indexKey of row.indexKeys) {
+  function unindex(key: string): void {
+    for (const indexKey of rows.get(key)?.indexKeys ?? []) {
       byIndexKey.eraseElementByKey(indexKey);
     }
   }
 
   return {
-    get: async (keys) => keys.map((key) => byKey.getElementByKey(key)?.value),
+    get: async (keys) => keys.map((key) => rows.get(key)?.value),
     range: async (range) => valuesIn(byIndexKey, range),
     scan: async (range) => valuesIn(byKey, range),
     async write(puts, deletes = []) {
-      for (const key of deletes) remove(key);
+      for (const key of deletes) {
+        unindex(key);
+        rows.delete(key);
+        byKey.eraseElementByKey(key);
+      }
       for (const row of puts) {
-        remove(row.key);
+        unindex(row.key);
+        rows.set(row.key, row);
         byKey.setElement(row.key, row);
         for (const key of row.indexKeys) byIndexKey.setElement(key, row);
       }

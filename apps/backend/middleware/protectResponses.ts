@@ -1,3 +1,4 @@
+import { pushEndpoint } from "@minutewell/protocol/sync/syncEndpoints";
 import type { MiddlewareHandler } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
@@ -25,6 +26,9 @@ export function protectResponses(): MiddlewareHandler {
     xFrameOptions: "DENY",
   });
   return (c, next) => {
+    // On every note, these would take a tenth of the server's time. Sync sets those that JSON needs.
+    if (c.req.method === "POST" && c.req.path === pushEndpoint.path)
+      return next();
     c.header("Cache-Control", "no-store");
     return addSecurityHeaders(c, next);
   };

@@ -16,6 +16,7 @@ import { createWorker } from "./worker";
 
 const POLL_INTERVAL = 3 * SECOND;
 const HEALTHY_STREAM = 10 * SECOND;
+const LONG_QUEUE = 100;
 
 /** What the one syncing tab runs. */
 export type SyncLoop = {
@@ -35,6 +36,7 @@ export function startSyncLoop(
   const { ledger, server, clock, ids } = parts;
   let streaming = false;
   let heardSincePoll = false;
+  let longPush: Promise<void> | undefined;
 
   function nextWork(exchange: Exchange): Promise<void> | null {
     const state = ledger.state.getState();
@@ -45,8 +47,11 @@ export function startSyncLoop(
     if (step === "resend") return resendLostEdits(exchange);
     if (step === "review") return reviewMissingWork(ledger);
     if (step === "sweep") return sweepMissingWork(ledger);
-    const due = state.queued > state.answered && maySend(state);
-    return due ? pushQueued(exchange) : null;
+    const unanswered = state.queued - state.answered;
+    if (unanswered === 0 || !maySend(state)) return null;
+    const pushing = pushQueued(exchange);
+    if (unanswered >= LONG_QUEUE) longPush = pushing.catch(() => {});
+    return pushing;
   }
 
   async function send(signal: AbortSignal): Promise<void> {
@@ -72,6 +77,8 @@ export function startSyncLoop(
     };
     await server
       .stream(signal, onOpen, async (event) => {
+        // Until it is answered, each event would replay the whole queue.
+        await longPush;
         heardSincePoll = true;
         if (await takeEvent(ledger, event)) report({ syncedAt: clock.now() });
         else receiver.wake();

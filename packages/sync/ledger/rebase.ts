@@ -6,10 +6,7 @@ import {
   type RecordEdit,
   type WorkingSet,
 } from "@minutewell/domain/change/workingSet";
-import {
-  type EntityName,
-  entityNames,
-} from "@minutewell/domain/record/entityDefinition";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { RuleError } from "@minutewell/domain/ruleError";
 import type { RecordBatch } from "@minutewell/protocol/sync/syncMessages";
@@ -37,7 +34,13 @@ export async function rebase(
   plan: Rebase,
 ): Promise<Required<StoreUpdate>> {
   const records = createWorkingSet(store.source);
-  for (const entity of entityNames) await catchUp(records, entity, plan);
+  const entities = new Set([
+    ...(Object.keys(plan.incoming.records) as EntityName[]),
+    ...[...plan.kept, ...plan.incoming.removals].map(({ entity }) => entity),
+  ]);
+  await Promise.all(
+    [...entities].map((entity) => catchUp(records, entity, plan)),
+  );
 
   const replayed = await replay(records, plan);
   records.absorb(replayed);
@@ -74,9 +77,13 @@ async function catchUp(
   for (const { id, updatedAt } of removals) {
     if ((held.get(id)?.updatedAt ?? 0) < updatedAt) held.set(id, null);
   }
-  for (const [id, record] of held) {
-    await (record ? records.putAny(entity, record) : records.erase(entity, id));
-  }
+  records.absorb(
+    Array.from(held, ([id, record]) => ({
+      entity,
+      id,
+      after: record ?? undefined,
+    })),
+  );
 }
 
 async function replay(
@@ -84,13 +91,7 @@ async function replay(
   { unanswered, personId }: Rebase,
 ): Promise<RecordEdit[]> {
   if (unanswered.length === 0) return [];
-  const records = createWorkingSet({
-    async getMany(entity, ids) {
-      const found = await base.getMany(entity, ids);
-      return ids.map((id) => found.get(id));
-    },
-    list: base.list,
-  });
+  const records = createWorkingSet(base.source);
   const echoed = await findEchoes(base, unanswered);
   for (const change of unanswered) {
     if (echoed.has(change)) continue;

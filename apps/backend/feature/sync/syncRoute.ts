@@ -31,6 +31,7 @@ function jsonResponse(json: string): Response {
     headers: {
       "Content-Type": "application/json",
       "Cache-Control": "no-store",
+      "X-Content-Type-Options": "nosniff",
     },
   });
 }
