@@ -1,8 +1,14 @@
 import type { EntityName } from "../record/entityDefinition";
 import { type AnyRecord, recordKey } from "../record/entityRegistry";
-import { audienceOf, audienceOfRoom, type Room, roomOf } from "./audience";
+import {
+  audienceOf,
+  audienceOfRoom,
+  type Room,
+  roomOf,
+  type View,
+} from "./audience";
 import { canBeBorrowed } from "./borrowing";
-import type { CompanyState } from "./companyState";
+import { type CompanyState, unchangedRooms } from "./companyState";
 
 export type Member = { userId: string; personId: string };
 
@@ -15,10 +21,15 @@ export type Actor = Member & {
 };
 
 export function createActor(
-  { companyId, records, holders }: CompanyState,
+  state: CompanyState,
   { userId, personId }: Member,
 ): Actor {
-  const view = { companyId, reader: records };
+  const { companyId, records, holders } = state;
+  const view = (): View => ({
+    companyId,
+    reader: records,
+    rooms: unchangedRooms(state),
+  });
   // Being in a meeting is settled once for all of the actor's changes.
   const entered = new Set<string>();
 
@@ -32,7 +43,7 @@ export function createActor(
     if (entered.has(key)) return true;
     const found =
       (await is((await records.get(room.entity, room.id))?.creatorId)) ||
-      (await audienceOfRoom(view, room)).has(userId);
+      (await audienceOfRoom(view(), room)).has(userId);
     if (found && room.entity === "meeting") entered.add(key);
     return found;
   }
@@ -42,7 +53,7 @@ export function createActor(
     const room = roomOf(entity, record);
     const inOwnRight = room
       ? await isIn(room)
-      : (await audienceOf(view, entity, record)).has(userId);
+      : (await audienceOf(view(), entity, record)).has(userId);
     if (inOwnRight || !canBeBorrowed(entity, record)) return inOwnRight;
     const found = await holders(entity, [record.id]);
     return found.get(record.id)?.has(userId) ?? false;

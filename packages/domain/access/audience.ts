@@ -51,6 +51,15 @@ export type View = {
   rooms?: Map<string, Promise<Audience>>;
 };
 
+/** The entities that decide who is in a room. */
+export const roomEntities: readonly EntityName[] = [
+  "meeting",
+  "participant",
+  "series",
+  "seriesInvitee",
+  "person",
+];
+
 async function readRoom(
   reader: RecordReader,
   { entity, id }: Room,

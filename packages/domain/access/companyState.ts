@@ -3,7 +3,7 @@ import type { EntityName } from "../record/entityDefinition";
 import type { AnyRecord } from "../record/entityRegistry";
 import type { RecordReader } from "../record/recordReader";
 import type { Reference } from "../record/references";
-import type { Audience } from "./audience";
+import { type Audience, roomEntities, type View } from "./audience";
 
 /** One company's records in the middle of a server's transaction. */
 export type CompanyState = {
@@ -12,6 +12,7 @@ export type CompanyState = {
   records: WorkingSet;
   /** As they were before it. */
   stored: RecordReader;
+  storedRooms: View["rooms"];
   /** The stored records that name one of these ids. */
   referrers(
     reference: Omit<Reference, "target">,
@@ -25,6 +26,15 @@ export type CompanyState = {
     ids: string[],
   ): Promise<Map<string, Audience>>;
 };
+
+/** The stored rooms, for as long as no edit may have changed one. */
+export function unchangedRooms({
+  records,
+  storedRooms,
+}: CompanyState): View["rooms"] {
+  const changed = roomEntities.some((entity) => records.isEdited(entity));
+  return changed ? undefined : storedRooms;
+}
 
 /** What a transaction does to the feeds about one record. */
 export type Delivery = {

@@ -13,7 +13,11 @@ import {
   type View,
   without,
 } from "./audience";
-import type { CompanyState, Delivery } from "./companyState";
+import {
+  type CompanyState,
+  type Delivery,
+  unchangedRooms,
+} from "./companyState";
 
 /** A record with its audience before and after a transaction. Unedited, `before` is `after`. */
 export type Shift = RecordEdit & { was: Audience; is: Audience };
@@ -98,9 +102,10 @@ async function includeChangedRooms(
 
 /** The edited records, and all others whose audience the edits may have changed. */
 export async function findShifts(state: CompanyState): Promise<Shift[]> {
-  const { companyId, records, stored } = state;
-  const earlier: View = { companyId, reader: stored, rooms: new Map() };
-  const later: View = { companyId, reader: records, rooms: new Map() };
+  const { companyId, records, stored, storedRooms } = state;
+  const earlier: View = { companyId, reader: stored, rooms: storedRooms };
+  const rooms = unchangedRooms(state);
+  const later: View = { companyId, reader: records, rooms: rooms ?? new Map() };
   const affected = new Map(
     records.edits().map((edit) => [recordKey(edit.entity, edit.id), edit]),
   );
@@ -114,15 +119,17 @@ export async function findShifts(state: CompanyState): Promise<Shift[]> {
   );
   const search = { state, earlier, later, affected, leavers };
 
-  if (records.editsOf("company").length > 0) {
+  if (records.isEdited("company")) {
     const people = await stored.list("people");
     const members = people.filter(({ creatorId }) => !creatorId);
     include(search, "person", members);
   }
-  const linked = relinked.filter(({ after }) => after?.userId);
-  await includeReferrers(search, "person", linked);
-  await includeChangedRooms(search, "meeting");
-  await includeChangedRooms(search, "series");
+  if (!rooms) {
+    const linked = relinked.filter(({ after }) => after?.userId);
+    await includeReferrers(search, "person", linked);
+    await includeChangedRooms(search, "meeting");
+    await includeChangedRooms(search, "series");
+  }
 
   return Promise.all(
     [...affected.values()].map(async ({ entity, id, before, after }) => {

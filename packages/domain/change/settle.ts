@@ -1,16 +1,26 @@
 import { carryOver } from "../carryOver/carryOver";
 import { alignKpiValues } from "../kpi/alignKpiValues";
 import { clearDeletedMeetings } from "../meeting/clearDeletedMeetings";
+import type { EntityName } from "../record/entityDefinition";
 import { alignGenerated } from "../series/alignOccurrences";
 import type { WorkingSet } from "./workingSet";
+
+const consequences: {
+  of: EntityName[];
+  add(records: WorkingSet): Promise<void>;
+}[] = [
+  { of: ["meeting", "participant", "agendaTopic"], add: alignGenerated },
+  { of: ["meeting"], add: clearDeletedMeetings },
+  { of: ["meeting", "actionItem"], add: carryOver },
+  { of: ["meeting", "kpi", "kpiValue"], add: alignKpiValues },
+];
 
 /**
  * Adds what follows from the edits so far. It is never sent: a device runs it
  * after each action, the server after each push, and the server's result stands.
  */
 export async function settle(records: WorkingSet): Promise<void> {
-  await alignGenerated(records);
-  await clearDeletedMeetings(records);
-  await carryOver(records);
-  await alignKpiValues(records);
+  for (const { of, add } of consequences) {
+    if (of.some((entity) => records.isEdited(entity))) await add(records);
+  }
 }

@@ -27,6 +27,8 @@ export type WorkingSet = RecordReader & {
   /** Takes over edits of records that were read through this set. */
   absorb(edits: Iterable<Omit<RecordEdit, "before">>): void;
   edits(): RecordEdit[];
+  /** Without an id, whether any record of the entity is. */
+  isEdited(entity: EntityName, id?: string): boolean;
   editsOf<E extends EntityName>(entity: E): RecordEdit<RecordOf<E>>[];
   /** Counts the edits as stored from now on. */
   accept(): void;
@@ -136,6 +138,10 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
       for (const { entity, id, after } of others) replace(entity, id, after);
     },
     edits,
+    isEdited(entity, id) {
+      const edited = shelves.get(entity)?.edits;
+      return Boolean(id ? edited?.has(id) : edited?.size);
+    },
     editsOf: <E extends EntityName>(entity: E) =>
       [...(shelves.get(entity)?.edits.values() ?? [])] as RecordEdit<
         RecordOf<E>

@@ -1,6 +1,7 @@
 import { PUSH_EVENT } from "@minutewell/protocol/push/pushEndpoints";
 
 import type { BackendPorts } from "../../port/backendPorts";
+import { encodeEvent } from "../stream/eventStream";
 import { listenOnDemand } from "../stream/listenOnDemand";
 import type { LiveStream, LiveStreams } from "../stream/liveStreams";
 import { MESSAGES_WAITING } from "./holdMessages";
@@ -24,7 +25,7 @@ export function createMessageRelay(
       for (const stream of streams.ofUser(userId)) {
         const device = bySession.get(stream.caller.sessionId);
         if (device?.enabled && !takenBy.includes(device.token)) {
-          stream.send(PUSH_EVENT, JSON.stringify(reminder));
+          stream.send(encodeEvent(PUSH_EVENT, JSON.stringify(reminder)));
         }
       }
     }

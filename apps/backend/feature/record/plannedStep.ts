@@ -32,7 +32,7 @@ export async function planStep(
   tick: Tick,
 ): Promise<PlannedStep> {
   const { companyId, records } = state;
-  await linkGuests(records);
+  if (records.isEdited("person")) await linkGuests(records);
   await settle(records);
   records.absorb(
     records.edits().map(({ entity, id, after }) => ({

@@ -1,3 +1,4 @@
+import { roomEntities, type View } from "@minutewell/domain/access/audience";
 import type { RecordEdit } from "@minutewell/domain/change/workingSet";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import {
@@ -17,6 +18,7 @@ import type { RecordSource } from "@minutewell/domain/record/recordReader";
 
 /** What has been read of one company. It holds until anyone else moves the company's clock. */
 export type RecordCache = {
+  rooms: View["rooms"];
   over(source: RecordSource): RecordSource;
   remember(entity: EntityName, records: AnyRecord[]): void;
   /** Until the next `absorb`, which forgets all notes. */
@@ -31,6 +33,7 @@ type Known = Map<string, AnyRecord | undefined>;
 export function createRecordCache(): RecordCache {
   const entities = new Map<EntityName, Known>();
   const groups = new Map<string, AnyRecord[]>();
+  const rooms: View["rooms"] = new Map();
 
   function knownOf(entity: EntityName): Known {
     const known = entities.get(entity) ?? new Map();
@@ -51,6 +54,7 @@ export function createRecordCache(): RecordCache {
   }
 
   return {
+    rooms,
     over: (source) => ({
       async getMany(entity, ids) {
         const known = knownOf(entity);
@@ -86,6 +90,8 @@ export function createRecordCache(): RecordCache {
     absorb(edits) {
       for (const { entity, id, before, after } of edits) {
         knownOf(entity).set(id, after);
+        if (roomEntities.includes(entity)) rooms.clear();
+        if (entity === "noteBlock") continue;
         for (const record of [before, after]) {
           for (const key of record ? indexKeysOf(entity, record) : []) {
             groups.delete(groupPrefixOf(key));

@@ -69,6 +69,7 @@ export function openCompanyState(
     companyId,
     records: createWorkingSet(source),
     stored: createRecordReader(source),
+    storedRooms: cache.rooms,
     async referrers({ entity, field }, ids) {
       const found = await tx.records.matching(companyId, entity, field, ids);
       cache.remember(entity, found);

@@ -1,13 +1,13 @@
 import { expect, test, vi } from "vitest";
 
-import { createEventStream } from "./eventStream";
+import { createEventStream, encodeEvent } from "./eventStream";
 
 test("cuts off a reader that falls far behind", () => {
   const stream = createEventStream(60_000);
   const closed = vi.fn();
   stream.onClose(closed);
   for (let sent = 0; sent < 10; sent++)
-    stream.send("large", "x".repeat(1_000_000));
+    stream.send(encodeEvent("large", "x".repeat(1_000_000)));
   expect(closed).toHaveBeenCalledOnce();
 });
 
@@ -18,7 +18,7 @@ test("beats while idle, until the reader leaves", async () => {
   const reader = stream.body.getReader();
   expect(String((await reader.read()).value)).toBe(":\n\n");
   await reader.cancel();
-  stream.send("late", "ignored");
+  stream.send(encodeEvent("late", "ignored"));
   expect(closed).toHaveBeenCalledOnce();
 });
 

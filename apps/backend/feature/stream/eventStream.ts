@@ -1,9 +1,15 @@
 // A device that falls this far behind is cut off, and catches up by pulling.
 const MOST_UNREAD_BYTES = 2 * 1024 * 1024;
+const COMMENT = Buffer.from(":\n\n");
+
+/** `data` is one line. */
+export function encodeEvent(type: string, data: string): Uint8Array {
+  return Buffer.from(`event: ${type}\ndata: ${data}\n\n`);
+}
 
 type EventStream = {
   body: ReadableStream<Uint8Array>;
-  send(event: string, data: string): void;
+  send(event: Uint8Array): void;
   close(): void;
   onClose(listener: () => void): void;
 };
@@ -30,8 +36,7 @@ export function createEventStream(heartbeat: number): EventStream {
     return MOST_UNREAD_BYTES - (queue?.desiredSize ?? 0);
   }
 
-  function write(text: string): void {
-    const bytes = Buffer.from(text);
+  function send(bytes: Uint8Array): void {
     writtenSinceBeat += bytes.length;
     if (unread() < MOST_UNREAD_BYTES) queue?.enqueue(bytes);
     else close();
@@ -40,7 +45,7 @@ export function createEventStream(heartbeat: number): EventStream {
   // A device that left before its response began is noticed only by not reading.
   function beat(): void {
     if (unread() > writtenSinceBeat) close();
-    else write(":\n\n");
+    else send(COMMENT);
     writtenSinceBeat = 0;
   }
 
@@ -54,7 +59,7 @@ export function createEventStream(heartbeat: number): EventStream {
       },
       new ByteLengthQueuingStrategy({ highWaterMark: MOST_UNREAD_BYTES }),
     ),
-    send: (event, data) => write(`event: ${event}\ndata: ${data}\n\n`),
+    send,
     close,
     onClose(listener) {
       if (queue) closeListeners.push(listener);

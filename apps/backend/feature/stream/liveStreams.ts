@@ -12,8 +12,8 @@ const HEARTBEAT = 20 * SECOND;
 /** One device's open connection to this process. */
 export type LiveStream = {
   caller: Caller;
-  /** `data` is one line. */
-  send(event: string, data: string): void;
+  /** Takes what `encodeEvent` made. */
+  send(event: Uint8Array): void;
   close(): void;
   /** Runs at once if the stream has closed already. */
   onClose(listener: () => void): void;

@@ -4,16 +4,12 @@ import type { StreamEvent } from "@minutewell/protocol/sync/syncMessages";
 import type { BackendPorts } from "../../port/backendPorts";
 import type { ClockReading, Tick } from "../record/clockRepository";
 import type { PageSize } from "../record/feedPage";
+import { encodeEvent } from "../stream/eventStream";
 import type { LiveStream } from "../stream/liveStreams";
 import { batchJson, type Parcel } from "./batchJson";
 
 // A larger step is only announced, and the device pulls it in pages.
 const LARGEST_EVENT: PageSize = { rows: 2_000, weight: 1_500_000 };
-
-type Contents = {
-  records: Parameters<typeof batchJson>[0];
-  removals: Parcel["removals"];
-};
 
 /** A user's streams, and the stamp up to which they have been sent their feed. */
 type Follower = { streams: Set<LiveStream>; told: number };
@@ -50,27 +46,35 @@ export function createCompanyChannel(
     return lastStep;
   }
 
-  function eventJson(previous: number, stamp: number, sent?: Contents): string {
-    return batchJson<StreamEvent>(sent?.records ?? {}, {
+  function eventOf(previous: number, stamp: number, sent?: Parcel): Uint8Array {
+    const json = batchJson<StreamEvent>(sent?.records ?? {}, {
       removals: sent?.removals ?? [],
-      previous,
+      previous: sent ? previous : stamp,
       stamp,
       serverTime: clock.now(),
       epoch: head.epoch,
     });
+    if (json.length > LARGEST_EVENT.weight) return eventOf(stamp, stamp);
+    return encodeEvent(RECORDS_EVENT, json);
   }
 
-  function tell(
-    follower: Follower,
-    stamp: number,
-    sent: Contents | null,
-  ): void {
+  function tell(follower: Follower, stamp: number, event: Uint8Array): void {
     if (stamp <= follower.told) return;
-    const whole = sent && eventJson(follower.told, stamp, sent);
-    const fits = whole && whole.length <= LARGEST_EVENT.weight;
-    const data = fits ? whole : eventJson(stamp, stamp);
     follower.told = stamp;
-    for (const stream of follower.streams) stream.send(RECORDS_EVENT, data);
+    for (const stream of follower.streams) stream.send(event);
+  }
+
+  function tellAll(stamp: number, parcels: Map<string, Parcel>): void {
+    let last: { parcel: Parcel; told: number; event: Uint8Array } | undefined;
+    for (const [userId, parcel] of parcels) {
+      const follower = followers.get(userId);
+      if (!follower) continue;
+      const { told } = follower;
+      if (last?.parcel !== parcel || last.told !== told) {
+        last = { parcel, told, event: eventOf(told, stamp, parcel) };
+      }
+      tell(follower, stamp, last.event);
+    }
   }
 
   async function sendFromFeed(userId: string): Promise<void> {
@@ -83,7 +87,8 @@ export function createCompanyChannel(
     );
     if (!page) return;
     const { recordsJson: records, removals } = page;
-    tell(follower, page.stamp, page.next ? null : { records, removals });
+    const sent = page.next ? undefined : { records, removals };
+    tell(follower, page.stamp, eventOf(follower.told, page.stamp, sent));
   }
 
   async function readFeeds(): Promise<void> {
@@ -111,7 +116,7 @@ export function createCompanyChannel(
       follower.streams.delete(stream);
       if (follower.streams.size === 0) followers.delete(userId);
     });
-    stream.send(RECORDS_EVENT, eventJson(follower.told, follower.told));
+    stream.send(eventOf(follower.told, follower.told));
   }
 
   return {
@@ -134,10 +139,7 @@ export function createCompanyChannel(
           return readFeeds();
         }
         head = tick;
-        for (const [userId, parcel] of parcels) {
-          const follower = followers.get(userId);
-          if (follower) tell(follower, tick.stamp, parcel);
-        }
+        tellAll(tick.stamp, parcels);
       });
     },
 

@@ -1,6 +1,5 @@
 import type { CompanyState } from "@minutewell/domain/access/companyState";
 import { writesIn } from "@minutewell/domain/change/change";
-import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import { groupIds } from "@minutewell/domain/record/groupIds";
 import type {
   ChangeResult,
@@ -9,65 +8,47 @@ import type {
 import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
 
 import type { Push } from "./applyPush";
-import { batchJson, type Parcel } from "./batchJson";
+import { batchJson, joinParcels, type Parcel } from "./batchJson";
 
 /** What one round has to say to a push, or to a part of it. */
-export type Answer = Parcel & { results: ChangeResult[]; epoch: string };
+export type Answer = {
+  parcels: Parcel[];
+  results: ChangeResult[];
+  epoch: string;
+};
 
-async function unchangedJson(
+/** The records that a caller's changes named but left as they were, if they may see them. */
+export async function unchangedParcels(
   { records, holders }: CompanyState,
-  userId: string,
-  stamp: number,
-  [entity, ids]: [EntityName, string[]],
-): Promise<string[]> {
-  const written = await records.getMany(entity, ids);
-  const unchanged = [...written.values()].filter(
-    ({ updatedAt }) => updatedAt !== stamp,
-  );
-  if (unchanged.length === 0) return [];
-  const audiences = await holders(
-    entity,
-    unchanged.map(({ id }) => id),
-  );
-  return unchanged
-    .filter(({ id }) => audiences.get(id)?.has(userId))
-    .map((record) => toWireJson(entity, record));
-}
-
-/** The caller's parcel, and the records that their changes named but left as they were. */
-export async function replyParcel(
-  state: CompanyState,
   { caller, changes }: Push,
-  stamp: number,
-  parcel: Parcel = { records: {}, removals: [] },
-): Promise<Parcel> {
-  const records = { ...parcel.records };
-  for (const group of groupIds(writesIn(changes))) {
-    const [entity] = group;
-    const more = await unchangedJson(state, caller.userId, stamp, group);
-    if (more.length > 0)
-      records[entity] = [...more, ...(records[entity] ?? [])];
+): Promise<Parcel[]> {
+  const unchanged = writesIn(changes).filter(
+    ({ entity, id }) => !records.isEdited(entity, id),
+  );
+  const parcels: Parcel[] = [];
+  for (const [entity, ids] of groupIds(unchanged)) {
+    const found = await records.getMany(entity, ids);
+    if (found.size === 0) continue;
+    const audiences = await holders(entity, [...found.keys()]);
+    const json = [...found.values()]
+      .filter(({ id }) => audiences.get(id)?.has(caller.userId))
+      .map((record) => toWireJson(entity, record));
+    parcels.push({ records: { [entity]: json.join() }, removals: [] });
   }
-  return { ...parcel, records };
-}
-
-function join(earlier: Answer, later: Answer): Answer {
-  const records = { ...earlier.records };
-  for (const entity of Object.keys(later.records) as EntityName[]) {
-    records[entity] = [
-      ...(records[entity] ?? []),
-      ...(later.records[entity] ?? []),
-    ];
-  }
-  return {
-    records,
-    removals: [...earlier.removals, ...later.removals],
-    results: [...earlier.results, ...later.results],
-    epoch: later.epoch,
-  };
+  return parcels;
 }
 
 export function replyJson(answers: Answer[], serverTime: number): string {
-  const { records, ...rest } = answers.reduce(join);
-  return batchJson<PushReply>(records, { serverTime, ...rest });
+  const { parcels, results, epoch } = answers.reduce((earlier, later) => ({
+    parcels: [...earlier.parcels, ...later.parcels],
+    results: [...earlier.results, ...later.results],
+    epoch: later.epoch,
+  }));
+  const { records, removals } = joinParcels(parcels);
+  return batchJson<PushReply>(records, {
+    removals,
+    results,
+    serverTime,
+    epoch,
+  });
 }

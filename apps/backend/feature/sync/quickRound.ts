@@ -17,6 +17,12 @@ import {
   type StoredRound,
 } from "./round";
 
+type QuickRound = (
+  companyId: string,
+  pushes: Push[],
+  known: Known,
+) => Promise<StoredRound | undefined>;
+
 const LIVE_WRITES: Record<Write["action"], EntityName[]> = {
   create: ["noteBlock", "agendaTopic", "kpiValue"],
   update: ["noteBlock", "agendaTopic", "kpiValue", "meeting", "participant"],
@@ -37,11 +43,7 @@ export function isLikelyQuick({ changes }: Push): boolean {
 export function createQuickRound(
   { clock, database, logger }: BackendPorts,
   records: CompanyRecords,
-): (
-  companyId: string,
-  pushes: Push[],
-  known: Known,
-) => Promise<StoredRound | undefined> {
+): QuickRound {
   // Under load, many companies share the statement and its wait for the disk.
   const commit = createBatcher<Step, boolean>({
     lanes: 2,
@@ -63,25 +65,31 @@ export function createQuickRound(
     );
   }
 
-  return async (companyId, pushes, { tick: last, cache }) => {
+  const decide: QuickRound = async (
+    companyId,
+    pushes,
+    { tick: last, cache },
+  ) => {
     for (const { changes } of pushes) {
       for (const { action, entity, id } of writesIn(changes)) {
-        if (action === "create" && entity === "noteBlock")
+        if (action === "create" && entity === "noteBlock") {
           cache.assumeNewNote(id);
+        }
       }
     }
     const now = clock.now();
     const tick = tickAfter(last, now);
     const state = openCompanyState(database, companyId, cache);
+    await preload(state.records, pushes);
+    const round = await playRound(state, pushes, { now, tick, receipts: [] });
+    if (!isOneStatement(round)) return;
+    return reportRound(round, round.step.deliveries, cache);
+  };
+
+  return async (companyId, pushes, known) => {
     try {
-      await preload(state.records, pushes);
-      const round = await playRound(state, pushes, { now, tick, receipts: [] });
-      if (!isOneStatement(round)) return;
-      const [stored, report] = await Promise.all([
-        commit("", round.step),
-        reportRound(round, round.step.deliveries, cache),
-      ]);
-      return stored ? report : undefined;
+      const round = await decide(companyId, pushes, known);
+      return round && (await commit("", round.step)) ? round : undefined;
     } catch (err) {
       logger.debug({ err }, "quick round given up");
     }

@@ -11,7 +11,7 @@ import type { Receipt } from "../record/receiptRepository";
 import type { RecordCache } from "../record/recordCache";
 import { applyPush, type Push, type PushRound } from "./applyPush";
 import { type Parcel, parcelsByUser, rememberJson } from "./batchJson";
-import { type Answer, replyParcel } from "./pushReply";
+import { type Answer, unchangedParcels } from "./pushReply";
 
 // A round is the pushes of one company that are stored together.
 
@@ -70,19 +70,23 @@ export async function reportRound(
   const parcels = parcelsByUser(deliveries, stamp, step.jsonOf);
   const answers: StoredRound["answers"] = [];
   for (const [push, own] of results) {
+    if (own instanceof ApiError) {
+      answers.push(own);
+      continue;
+    }
+    const answer = {
+      parcels: await unchangedParcels(state, push),
+      results: own,
+      epoch,
+    };
+    answers.push(answer);
     const { userId } = push.caller;
     const parcel = parcels.get(userId);
+    if (!parcel) continue;
+    answer.parcels.push(parcel);
     // Streams are served in this order, and the writer has least need.
-    if (parcel && parcels.delete(userId)) parcels.set(userId, parcel);
-    answers.push(
-      own instanceof ApiError
-        ? own
-        : {
-            results: own,
-            epoch,
-            ...(await replyParcel(state, push, stamp, parcel)),
-          },
-    );
+    parcels.delete(userId);
+    parcels.set(userId, parcel);
   }
   return { step, cache, parcels, answers };
 }
