@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers/promises";
+
 import { otherCodeThan } from "@minutewell/dev/testing/codeIn";
 import {
   keyOf,
@@ -14,6 +16,7 @@ import {
 } from "@minutewell/protocol/account/departureEndpoints";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
+import { holdMessages } from "../push/holdMessages";
 import { readStored } from "../sync/testing/expectedSight";
 
 const remove = (by, member) =>
@@ -33,6 +36,19 @@ describe.each(testBackends)("on $name", ({ open }) => {
   });
 
   const stored = () => readStored(backend.ports.database, ana.companyId);
+
+  test("a removal waits for a write that is about to notify the member", async () => {
+    let removal;
+    await backend.ports.database.transaction(async (tx) => {
+      await tx.clocks.advance(ana.companyId, 0);
+      removal = remove(ana, ben);
+      await setTimeout(200);
+      const reminder = { key: "assigned", kind: "assigned", count: 1 };
+      await holdMessages(tx, [{ userId: ben.userId, reminder, expiresAt: 1 }]);
+    });
+    await removal;
+    await expect(ben.pull()).rejects.toThrow("membershipEnded");
+  });
 
   test.each([
     ["removal", () => remove(ana, ben)],
