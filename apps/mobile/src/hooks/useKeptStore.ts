@@ -26,7 +26,13 @@ export function useKeptStore<State extends object>(
           : keyValues.setItem(key, value)
         ).catch(showFailure),
     }));
-    stores.set(name, createStore(persist(() => initial, { name, storage })));
+    // The default makes a new state, and so a render, also where nothing was stored.
+    const merge = (stored: unknown, state: State): State =>
+      stored ? { ...state, ...stored } : state;
+    stores.set(
+      name,
+      createStore(persist(() => initial, { name, storage, merge })),
+    );
   }
   return stores.get(name) as StoreApi<State>;
 }

@@ -1,10 +1,10 @@
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
-notifyManager.setNotifyFunction(act);
+// The library's own clean-up waits a turn first, in which the app's timers would still fire.
+afterEach(cleanupAsync);
 
 jest.mock(
   "react-native-safe-area-context",

@@ -41,5 +41,6 @@ test("a phone shows each connection's state, and sends the user to the web to ch
   ).toBeNull();
   await press("link", "Manage connections on the web");
   expect(openUrl).toHaveBeenCalledWith("http://localhost:3000/settings");
+  screen.unmount();
   await backend.close();
 });

@@ -46,5 +46,6 @@ test("an edit made offline waits, holds up signing out, and then reaches the ser
   await press("Sign out");
   expect(await screen.findByText("Use without account")).toBeVisible();
   expect(await ports.credentials.read()).toBeNull();
+  screen.unmount();
   await backend.close();
 });
