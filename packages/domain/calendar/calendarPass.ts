@@ -1,3 +1,4 @@
+import type { Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import type { RecordReader } from "../record/recordReader";
 import type {
@@ -52,6 +53,6 @@ export type Importer = CalendarPass & {
   isMe(personId: string): boolean;
   /** The people found so far, by address. */
   personIds: Map<string, string>;
-  /** The series made so far, which have no standing agenda to hand on. */
-  newSeriesIds: Set<string>;
+  /** What creates each series that is new, by its id. It is written with the meetings. */
+  newSeries: Map<string, Write[]>;
 };

@@ -14,15 +14,15 @@ export async function createMissing(
   importer: Importer,
   placements: Placement[],
 ): Promise<CalendarMemory["series"]> {
-  const { editor, newSeriesIds } = importer;
+  const { editor, newSeries } = importer;
   const fresh = placements.filter(isNew);
-  // All guests in one change, and all meetings in another, since each change reads the store.
+  // All guests in one change, and all else in another, since each change reads the store.
   await personIdsOf(
     importer,
     fresh.flatMap(({ event }) => event.guests),
   );
   const series = await importAllSeries(importer, placements);
-  const writes: Write[] = [];
+  const writes = [...newSeries.values()].flat();
   for (const placement of fresh) {
     const seriesId = series[placement.event.seriesKey ?? ""]?.seriesId ?? null;
     writes.push(...(await meetingWrites(importer, placement, seriesId)));
@@ -35,7 +35,7 @@ export async function createMissing(
   );
   const bySeries = groupBy([...created.values()], ({ seriesId }) => seriesId);
   for (const [id, meetings] of bySeries) {
-    if (id && !newSeriesIds.has(id)) {
+    if (id && !newSeries.has(id)) {
       await addMissingCopies(editor, id, meetings);
     }
   }

@@ -1,6 +1,7 @@
 import {
   sampleEvent,
   sampleInvitees,
+  weekly,
 } from "@minutewell/dev/app/sampleCalendars";
 import { expect, test, vi } from "vitest";
 
@@ -160,3 +161,19 @@ test("untouched events leave nothing behind", async () => {
   expect(await reader.list("series")).toEqual([]);
   expect(await reader.list("people")).toHaveLength(1);
 });
+
+test.each(["phone", "cloud"])(
+  "recurring events from the %s with one title, and different guests who have no address, are separate series",
+  async (source) => {
+    const device = await openCalendarDevice();
+    const oneToOne = (name, start) => {
+      const invitees = [{ name, email: null, isSelf: false }];
+      return weekly(sampleEvent("1:1", start, { id: name, invitees }), 2);
+    };
+    await device[source]([
+      ...oneToOne("Ben", "2027-02-01T10:00Z"),
+      ...oneToOne("Cleo", "2027-02-02T10:00Z"),
+    ]);
+    expect(await device.reader.list("series")).toHaveLength(2);
+  },
+);

@@ -37,7 +37,7 @@ export async function importCalendar(
     ownIds,
     isMe: (personId) => ownIds.includes(personId),
     personIds: new Map(),
-    newSeriesIds: new Set(),
+    newSeries: new Map(),
   };
 
   const listed = new Map(pass.events.map((event) => [eventKey(event), event]));

@@ -69,9 +69,10 @@ async function createSeries(
   importer: Importer,
   usual: CleanEvent,
 ): Promise<string> {
-  const { editor, company = editor, source, timeZone } = importer;
+  const { editor, company = editor, newSeries, source, timeZone } = importer;
   let id = usualSeriesId(importer, usual);
-  while (await company.get("series", id)) {
+  while (newSeries.has(id) || (await company.get("series", id))) {
+    await editor.generate(newSeries.get(id) ?? []);
     const isOurs =
       (await canJoin(importer, id)) &&
       !(await hasOutsiders(importer, id, usual));
@@ -79,7 +80,7 @@ async function createSeries(
     id = derivedId("eventSeries", id);
   }
   const guestIds = await personIdsOf(importer, usual.guests);
-  await editor.generate([
+  newSeries.set(id, [
     create("series", id, {
       title: usual.title,
       creatorId: editor.personId,
@@ -89,7 +90,6 @@ async function createSeries(
     }),
     ...invitations(id, [editor.personId, ...guestIds]),
   ]);
-  importer.newSeriesIds.add(id);
   return id;
 }
 
