@@ -49,13 +49,16 @@ test("a draft is offered back when its meeting is taken away, and goes with one 
     removeInvitee(editor, meeting.id, meeting.ben.user.personId),
   );
   await expect(text(ben, "1 draft has lost its meeting")).toBeVisible();
-  await ben.goto("/");
+  await ben.goto("/settings");
+  await button(ben, "Sign out").click();
+  await button(dialog(ben, /^1 draft has not been added/), "Cancel").click();
   await button(ben, "Review").click();
   await expect(text(dialog(ben, "Not saved"), "Vendor wants 12")).toBeVisible();
   await checkScreen(ben, "stranded-draft");
   await button(ben, "Discard draft").click();
 
   await chooseFromMenu(ana, "Leadership weekly", "Delete meeting");
+  await expect(text(ana, /Your draft/)).toBeVisible();
   await button(ana.getByRole("dialog"), "Delete meeting").click();
   for (const page of [ana, ben, cleo]) {
     await expect.poll(() => draftsOn(page)).toEqual([]);

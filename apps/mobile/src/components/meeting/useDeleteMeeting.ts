@@ -14,9 +14,9 @@ import { useWorkspace } from "../../session/WorkspaceContext";
 import { showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
 import { useAskScope } from "../series/useAskScope";
-import { discardDrafts } from "../sync/strandedDrafts";
+import { countDrafts, discardDrafts } from "../sync/keptDrafts";
 
-const WHAT_GOES = ["topics", "notes", "files", "values"] as const;
+const WHAT_GOES = ["topics", "notes", "files", "values", "drafts"] as const;
 
 export function useDeleteMeeting({
   id,
@@ -32,7 +32,7 @@ export function useDeleteMeeting({
   const confirm = useConfirm();
   const run = useCommand();
 
-  function describe(contents: MeetingContents): string {
+  function describe(contents: MeetingContents & { drafts: number }): string {
     const lost = WHAT_GOES.filter((kind) => contents[kind] > 0).map(
       (kind) => `•  ${t(`delete.${kind}`, { count: contents[kind] })}`,
     );
@@ -51,11 +51,12 @@ export function useDeleteMeeting({
       Promise.all([
         countContents(editor, id),
         readSeriesView(editor, id, personId),
+        countDrafts(workspace, id),
       ]),
     );
     if (!read) return;
-    const [contents, view] = read.result;
-    const body = describe(contents);
+    const [contents, view, drafts] = read.result;
+    const body = describe({ ...contents, drafts });
     const question = {
       title: t("delete.question", { title }),
       body,

@@ -17,6 +17,7 @@ import {
 import { showNotice } from "../../toast/toast";
 import { useConfirm } from "../common/ConfirmProvider";
 import { OutboxContext } from "../delivery/OutboxProvider";
+import { countDrafts } from "./keptDrafts";
 
 const LONGEST_WAIT = 8 * SECOND;
 
@@ -71,9 +72,13 @@ export function useLeaveActions(): LeaveActions {
       });
     }
     const count = await sendQueued();
-    if (count === 0) return true;
+    const drafts = await countDrafts(workspace);
+    if (count + drafts === 0) return true;
     return confirm({
-      title: t("signOut.unsentTitle", { count }),
+      title:
+        count > 0
+          ? t("signOut.unsentTitle", { count })
+          : t("signOut.draftsTitle", { count: drafts }),
       body: t("signOut.unsentBody"),
       confirmLabel: t("signOut.anyway"),
       destructive: true,

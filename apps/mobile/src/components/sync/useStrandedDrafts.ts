@@ -5,12 +5,12 @@ import { useEffect } from "react";
 import { clearKeptStore } from "../../hooks/useKeptStore";
 import { useSyncStatus } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
-import { findStrandedDrafts, type StrandedDraft } from "./strandedDrafts";
+import { findStrandedDrafts, type KeptDraft } from "./keptDrafts";
 
 const ANY_MEETING = recordKey("meeting", "");
 
 export function useStrandedDrafts(): {
-  drafts: StrandedDraft[];
+  drafts: KeptDraft[];
   discard(): Promise<void>;
 } {
   const workspace = useWorkspace();

@@ -18,7 +18,40 @@ const textOf = {
 type DraftKind = keyof typeof textOf;
 const kinds = Object.keys(textOf) as DraftKind[];
 
-export type StrandedDraft = { name: string; kind: DraftKind; text: string };
+export type KeptDraft = {
+  name: string;
+  kind: DraftKind;
+  meetingId: string;
+  text: string;
+};
+
+async function readDrafts(workspace: Workspace): Promise<KeptDraft[]> {
+  const drafts: KeptDraft[] = [];
+  for (const name of await workspace.keyValues.getAllKeys()) {
+    const [prefix, meetingId = ""] = name.split("/");
+    const kind = kinds.find((each) => each === prefix);
+    if (!kind) continue;
+    const kept = await readKeptStore<Kept>(workspace, name);
+    drafts.push({
+      name,
+      kind,
+      meetingId,
+      text: textOf[kind](kept ?? {}).trim(),
+    });
+  }
+  return drafts;
+}
+
+/** Those with text, of one meeting or else of all. */
+export async function countDrafts(
+  workspace: Workspace,
+  id?: string,
+): Promise<number> {
+  const drafts = await readDrafts(workspace);
+  return drafts.filter(
+    ({ meetingId, text }) => text && (!id || meetingId === id),
+  ).length;
+}
 
 async function canOpen(reader: RecordReader, id: string): Promise<boolean> {
   const meeting = await findMeeting(reader, id);
@@ -28,16 +61,12 @@ async function canOpen(reader: RecordReader, id: string): Promise<boolean> {
 /** The drafts whose meeting is gone. Those without text are cleared away instead. */
 export async function findStrandedDrafts(
   workspace: Workspace,
-): Promise<StrandedDraft[]> {
-  const stranded: StrandedDraft[] = [];
-  for (const name of await workspace.keyValues.getAllKeys()) {
-    const [prefix, meetingId = ""] = name.split("/");
-    const kind = kinds.find((each) => each === prefix);
-    if (!kind || (await canOpen(workspace.replica.reader, meetingId))) continue;
-    const kept = await readKeptStore<Kept>(workspace, name);
-    const text = textOf[kind](kept ?? {}).trim();
-    if (text) stranded.push({ name, kind, text });
-    else await clearKeptStore(workspace, name);
+): Promise<KeptDraft[]> {
+  const stranded: KeptDraft[] = [];
+  for (const draft of await readDrafts(workspace)) {
+    if (await canOpen(workspace.replica.reader, draft.meetingId)) continue;
+    if (draft.text) stranded.push(draft);
+    else await clearKeptStore(workspace, draft.name);
   }
   return stranded;
 }
