@@ -3,7 +3,7 @@ import type { Clock } from "@minutewell/ports/clock";
 import type { Ids } from "@minutewell/ports/ids";
 
 import type { Ledger } from "../ledger/ledger";
-import { mayReceive, maySend } from "../ledger/syncState";
+import { mayReceive, maySend, type SyncState } from "../ledger/syncState";
 import type { SyncServer } from "../server/syncServer";
 import { reviewMissingWork, sweepMissingWork } from "../upload/missingWork";
 import { type Exchange, pushQueued } from "../upload/pushChanges";
@@ -113,10 +113,20 @@ export function startSyncLoop(
     heardSincePoll = false;
   }
 
+  function onQueued({ answered, queued }: SyncState, upTo: number): void {
+    sender.wake();
+    if (queued === answered) return;
+    // These wait behind others, so there is time now. Their push meets any failure again.
+    ledger.queue
+      .read(queued, upTo)
+      .then(server.prepare)
+      .catch(() => {});
+  }
+
   const polling = setInterval(poll, POLL_INTERVAL);
   const unsubscribe = ledger.state.subscribe((state, previous) => {
     if (state.trialEndsAt !== previous.trialEndsAt) void sender.retry();
-    if (state.queued > previous.queued) sender.wake();
+    if (state.queued > previous.queued) onQueued(previous, state.queued);
     if (state.steps[0] !== previous.steps[0]) {
       sender.wake();
       receiver.wake();

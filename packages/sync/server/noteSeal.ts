@@ -1,4 +1,4 @@
-import type { Write } from "@minutewell/domain/change/change";
+import { type Write, writesIn } from "@minutewell/domain/change/change";
 import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import type {
   AnyFields,
@@ -17,6 +17,8 @@ import type {
 /** The boundary between a device's plain notes and the server's ciphertext. */
 export type NoteSeal = {
   seal(changes: WireChange[]): Promise<WireChange[]>;
+  /** Seals ahead what is still waiting in the queue. */
+  prepare(changes: WireChange[]): Promise<unknown>;
   open<Batch extends RecordBatch>(batch: Batch): Promise<Batch>;
 };
 
@@ -80,9 +82,7 @@ export function createNoteSeal(
 
   return {
     seal(changes) {
-      const ids = new Set(
-        changes.flatMap(({ writes }) => writes.map(({ id }) => id)),
-      );
+      const ids = new Set(writesIn(changes).map(({ id }) => id));
       for (const id of lastSent.keys()) if (!ids.has(id)) lastSent.delete(id);
       return Promise.all(
         changes.map(async (change) => ({
@@ -91,6 +91,7 @@ export function createNoteSeal(
         })),
       );
     },
+    prepare: (changes) => Promise.all(writesIn(changes).map(sealWrite)),
     async open(batch) {
       if (!batch.records.noteBlock) return batch;
       const noteBlock = await Promise.all(

@@ -25,7 +25,7 @@ const QUICK_TIMEOUT = 15 * SECOND;
 const BULK_TIMEOUT = 2 * MINUTE;
 
 /** The sync API in a device's terms: notes go in and come out as plain text. */
-export type SyncServer = {
+export type SyncServer = Pick<NoteSeal, "prepare"> & {
   push(changes: WireChange[], signal: AbortSignal): Promise<PushReply>;
   /** Hands over each page from the cursor on, for as long as `onPage` says true. */
   pull(
@@ -63,6 +63,7 @@ export function createSyncServer(
   });
 
   return {
+    prepare: notes.prepare,
     async push(changes, signal) {
       const body = { changes: await notes.seal(changes) };
       const timeout =

@@ -15,6 +15,7 @@ import type { SyncServer } from "../server/syncServer";
 
 // A character is at most three bytes, and four once those are sealed.
 const CHARACTERS_PER_PUSH = limits.bytesPerPush / 4;
+const NAMES_AND_IDS = 300;
 
 export type Exchange = {
   ledger: Ledger;
@@ -23,6 +24,15 @@ export type Exchange = {
   signal: AbortSignal;
 };
 
+function roughLength({ writes }: WireChange): number {
+  let length = 0;
+  for (const { fields } of writes) {
+    length += NAMES_AND_IDS;
+    for (const value of Object.values(fields)) length += String(value).length;
+  }
+  return length;
+}
+
 /** Sends as many of the first changes as one request takes. */
 export async function pushSome(
   exchange: Exchange,
@@ -30,7 +40,7 @@ export async function pushSome(
 ): Promise<{ sent: WireChange[]; reply: PushReply }> {
   let characters = 0;
   const sent = changes.filter((change, place) => {
-    characters += JSON.stringify(change).length;
+    characters += roughLength(change);
     return place === 0 || characters <= CHARACTERS_PER_PUSH;
   });
   try {

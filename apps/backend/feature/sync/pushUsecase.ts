@@ -12,7 +12,11 @@ import type { FeedRelay } from "./feedRelay";
 import { createLockedRound } from "./lockedRound";
 import { type Answer, replyJson } from "./pushReply";
 import { createQuickRound, isLikelyQuick } from "./quickRound";
-import { readChanges, type SentChanges } from "./readChanges";
+import {
+  type IncomingChange,
+  readChanges,
+  type SentChanges,
+} from "./readChanges";
 import type { Known, StoredRound } from "./round";
 
 const MOST_CACHED_RECORDS = 50_000;
@@ -64,15 +68,22 @@ export function createPushUsecase(
 
   return async (caller, sent) => {
     const waiting = sent.toSorted((a, b) => a.sequence - b.sequence);
+    const readPart = (): IncomingChange[] =>
+      readChanges(waiting.splice(0, CHANGES_PER_ROUND));
     const answers: Answer[] = [];
+    let changes = readPart();
     do {
-      const changes = readChanges(waiting.splice(0, CHANGES_PER_ROUND));
-      const answer = await submit(caller.companyId, { caller, changes });
+      // The next part is validated while the database stores this one.
+      const [answer, next] = await Promise.all([
+        submit(caller.companyId, { caller, changes }),
+        waiting.length > 0 ? setImmediate().then(readPart) : [],
+      ]);
       if (answer instanceof ApiError) throw answer;
       answers.push(answer);
+      changes = next;
       // The streams go first: unlike their readers, the writer has these records already.
       await setImmediate();
-    } while (waiting.length > 0);
+    } while (changes.length > 0);
     return replyJson(answers, ports.clock.now());
   };
 }

@@ -8,10 +8,13 @@ import {
   type pushEndpoint,
   writeSchema,
 } from "@minutewell/protocol/sync/syncEndpoints";
+import { z } from "zod";
 
 const NONCE_AND_TAG_BYTES = 28;
 const LONGEST_SEALED_NOTE =
   4 * Math.ceil((4 * limits.noteLength + NONCE_AND_TAG_BYTES) / 3);
+
+const compiledWriteSchema = z.compile(writeSchema);
 
 export type SentChanges = EndpointRequest<
   typeof pushEndpoint
@@ -45,7 +48,7 @@ function readNoteWrite(write: Write): Write {
 }
 
 function readWrite(sent: unknown): Write {
-  const write = writeSchema.safeParse(sent).data;
+  const write = compiledWriteSchema.safeParse(sent).data;
   if (!write) throw new RuleError("invalidValue");
   return write.entity === "noteBlock"
     ? readNoteWrite(write)
