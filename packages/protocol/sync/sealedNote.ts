@@ -17,6 +17,6 @@ export function parseSealedNote(text: string): SealedNote | null {
 }
 
 /** The additional data, so that a ciphertext opens in no other note. */
-export function sealContext(companyId: string, noteId: string): Uint8Array {
-  return new TextEncoder().encode(`${companyId}/${noteId}`);
+export function sealContext(companyId: string, noteId: string): string {
+  return `${companyId}/${noteId}`;
 }

@@ -7,11 +7,11 @@ const TAG_BYTES = 16;
 export function encryptText(
   key: Uint8Array,
   text: string,
-  additionalData: Uint8Array,
+  context: string,
 ): string {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv("aes-256-gcm", key, nonce);
-  cipher.setAAD(additionalData);
+  cipher.setAAD(Buffer.from(context));
   return Buffer.concat([
     nonce,
     cipher.update(text, "utf8"),
@@ -20,20 +20,20 @@ export function encryptText(
   ]).toString("base64");
 }
 
-/** Throws unless key, additional data and ciphertext are all as they were. */
+/** Throws unless key, context and ciphertext are all as they were. */
 export function decryptText(
   key: Uint8Array,
   base64: string,
-  additionalData: Uint8Array,
+  context: string,
 ): string {
   const sealed = Buffer.from(base64, "base64");
   const nonce = sealed.subarray(0, NONCE_BYTES);
   const decipher = createDecipheriv("aes-256-gcm", key, nonce, {
     authTagLength: TAG_BYTES,
   });
-  decipher.setAAD(additionalData).setAuthTag(sealed.subarray(-TAG_BYTES));
-  return Buffer.concat([
-    decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES)),
-    decipher.final(),
-  ]).toString("utf8");
+  decipher.setAAD(Buffer.from(context)).setAuthTag(sealed.subarray(-TAG_BYTES));
+  const text = decipher.update(sealed.subarray(NONCE_BYTES, -TAG_BYTES));
+  // Checks the tag. GCM holds no text back.
+  decipher.final();
+  return text.toString("utf8");
 }

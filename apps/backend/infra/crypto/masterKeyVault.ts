@@ -7,10 +7,10 @@ export function createMasterKeyVault(
 ): Vault {
   const key = Buffer.from(masterKey, "base64");
   return {
-    wrap: (secret, owner) => encryptText(key, secret, Buffer.from(owner)),
+    wrap: (secret, owner) => encryptText(key, secret, owner),
     unwrap(wrapped, owner) {
       try {
-        return decryptText(key, wrapped, Buffer.from(owner));
+        return decryptText(key, wrapped, owner);
       } catch (error) {
         if (!secondKey) throw error;
         return createMasterKeyVault(secondKey).unwrap(wrapped, owner);

@@ -15,15 +15,17 @@ export function createCipher(): Cipher {
     async withKey(base64) {
       const key = await AESEncryptionKey.import(base64, "base64");
       return {
-        async seal(text, additionalData) {
+        async seal(text, context) {
           const sealed = await aesEncryptAsync(encoder.encode(text), key, {
-            additionalData,
+            additionalData: encoder.encode(context),
           });
           return sealed.combined("base64");
         },
-        async open(combined, additionalData) {
+        async open(combined, context) {
           const sealed = AESSealedData.fromCombined(toByteArray(combined));
-          const bytes = await aesDecryptAsync(sealed, key, { additionalData });
+          const bytes = await aesDecryptAsync(sealed, key, {
+            additionalData: encoder.encode(context),
+          });
           // Android returns its whole buffer, which on older versions has room for the tag too.
           const size = sealed.combinedSize - sealed.ivSize - sealed.tagSize;
           return decoder.decode(bytes.subarray(0, size));
