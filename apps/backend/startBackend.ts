@@ -1,12 +1,12 @@
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 
-import { getRequestListener } from "@hono/node-server";
 import { HOUR, SECOND } from "@minutewell/domain/time/duration";
 
 import { type Backend, createBackend } from "./backend";
 import type { Config } from "./config";
 import { checkMasterKey } from "./feature/company/checkMasterKey";
+import { createRequestListener } from "./http/requestListener";
 import { migrateDatabase } from "./infra/postgres/migrateDatabase";
 import { superviseJobs } from "./infra/postgres/superviseJobs";
 import type { BackendPorts } from "./port/backendPorts";
@@ -47,7 +47,7 @@ export async function startBackend(
   server.keepAliveTimeout = 125 * SECOND;
   // The default of five minutes would cut off a large upload on a slow connection.
   server.requestTimeout = HOUR;
-  server.on("request", getRequestListener(backend.app.fetch));
+  server.on("request", createRequestListener(backend.app));
   if (!server.listening) {
     await once(server.listen(config.PORT, config.HOST, BACKLOG), "listening");
   }

@@ -16,6 +16,7 @@ import {
   type TeamOptions,
 } from "../server/createTeam";
 import { devEnvironment } from "../server/devEnvironment";
+import { fetchInProcess } from "./fetchInProcess";
 import { runPostgresJobs } from "./runPostgresJobs";
 import { createTestDatabase } from "./testDatabase";
 import { createTestClock } from "./testDevice";
@@ -32,8 +33,7 @@ function assemble(standIns: Partial<BackendPorts>, environment = {}) {
     ...standIns,
   };
   const backend = createBackend(ports, config);
-  const fetch: typeof globalThis.fetch = async (input, init) =>
-    backend.app.request(input, init);
+  const fetch = fetchInProcess(backend.app);
   const connection = {
     serverUrl: config.PUBLIC_URL,
     transport: { adapter: "fetch", env: { fetch } },

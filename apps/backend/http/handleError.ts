@@ -20,9 +20,10 @@ function toApiError(error: Error): ApiError {
       error.status === 415 ? "unsupportedMediaType" : "invalidRequest",
     );
   }
+  const { cause = error } = error;
   const isConflict =
-    error.cause instanceof postgres.PostgresError &&
-    CONFLICT_STATES.includes(error.cause.code);
+    cause instanceof postgres.PostgresError &&
+    CONFLICT_STATES.includes(cause.code);
   return new ApiError(isConflict ? "conflict" : "internal", { cause: error });
 }
 

@@ -16,7 +16,7 @@ test.each([
     const response = await app.request(
       "/",
       { headers: { "X-Forwarded-For": "invented, client" } },
-      { incoming: { socket: { remoteAddress: "peer" } } },
+      { peerAddress: "peer" },
     );
     expect(await response.text()).toBe(expected);
   },

@@ -7,7 +7,7 @@ export function identifyClient(
   trustedProxies: number,
 ): MiddlewareHandler<PublicContext> {
   return (c, next) => {
-    const peer = c.env?.incoming?.socket.remoteAddress ?? "";
+    const peer = c.env.peerAddress ?? "";
     const hops = [...(c.req.header("X-Forwarded-For")?.split(",") ?? []), peer];
     c.set("clientAddress", hops.at(-1 - trustedProxies)?.trim() ?? peer);
     return next();

@@ -2,6 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+import { fetchInProcess } from "@minutewell/dev/testing/fetchInProcess";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { afterAll, expect, test } from "vitest";
 
@@ -17,6 +18,7 @@ for (const name of ["index.html", "sw.js", "_expo/static/app-1f2e.js"]) {
 await precompress(root);
 const { ports, config } = openMemoryBackend();
 const { app } = createBackend(ports, { ...config, WEB_ROOT: root });
+const fetch = fetchInProcess(app);
 
 test.each([
   ["/", 200, "index.html", "no-cache"],
@@ -32,7 +34,7 @@ test.each([
   ["/health", 200, "minutewell", "no-store"],
   ["/company", 401, "signedOut", "no-store"],
 ])("GET %s answers %d with %s", async (path, status, content, caching) => {
-  const response = await app.request(path);
+  const response = await fetch(path);
   expect(response.status).toBe(status);
   expect(await response.text()).toContain(content);
   expect(response.headers.get("Cache-Control")).toBe(caching);
@@ -44,7 +46,7 @@ test.each([
 test.each(["br", "gzip"])(
   "a browser that takes %s gets it",
   async (encoding) => {
-    const { headers } = await app.request("/sw.js", {
+    const { headers } = await fetch("/sw.js", {
       method: "HEAD",
       headers: { "Accept-Encoding": encoding },
     });

@@ -1,34 +1,29 @@
+import type { Writable } from "node:stream";
+
 import { SECOND } from "@minutewell/domain/time/duration";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Caller } from "../session/caller";
 import { SESSIONS_ENDED } from "../session/endSessions";
 import type { SessionUsecase } from "../session/sessionUsecase";
-import { createEventStream } from "./eventStream";
+import { createEventStream, type EventStream } from "./eventStream";
 import { listenOnDemand } from "./listenOnDemand";
 
 const HEARTBEAT = 20 * SECOND;
 
 /** One device's open connection to this process. */
-export type LiveStream = {
-  caller: Caller;
-  /** Takes what `encodeEvent` made. */
-  send(event: Uint8Array): void;
-  close(): void;
-  /** Runs at once if the stream has closed already. */
-  onClose(listener: () => void): void;
-};
+export type LiveStream = EventStream & { caller: Caller };
 
 export type LiveStreams = {
-  open(caller: Caller, token: string): Promise<ReadableStream<Uint8Array>>;
+  open(caller: Caller, token: string, connection: Writable): Promise<void>;
   ofUser(userId: string): LiveStream[];
-  /** A listener that fails refuses the stream. */
+  /** A listener that fails closes the stream. */
   onOpen(listener: (stream: LiveStream) => Promise<void>): void;
   close(): Promise<void>;
 };
 
 export function createLiveStreams(
-  { database }: BackendPorts,
+  { database, logger }: BackendPorts,
   sessions: SessionUsecase,
 ): LiveStreams {
   const tokensByUser = new Map<string, Map<LiveStream, string>>();
@@ -50,10 +45,8 @@ export function createLiveStreams(
   }
 
   return {
-    async open(caller, token) {
-      await revocations.start();
-      const { body, ...events } = createEventStream(HEARTBEAT);
-      const stream = { caller, ...events };
+    async open(caller, token, connection) {
+      const stream = { caller, ...createEventStream(connection, HEARTBEAT) };
       const tokens = tokensByUser.get(caller.userId) ?? new Map();
       tokensByUser.set(caller.userId, tokens.set(stream, token));
       stream.onClose(() => {
@@ -62,14 +55,14 @@ export function createLiveStreams(
       });
 
       try {
+        await revocations.start();
         // A revocation since the request's own check found no stream to close.
         await sessions.authenticate(token);
         for (const listener of openListeners) await listener(stream);
-      } catch (error) {
+      } catch (err) {
+        logger.warn({ err }, "stream not opened");
         stream.close();
-        throw error;
       }
-      return body;
     },
     ofUser,
     onOpen: (listener) => void openListeners.push(listener),

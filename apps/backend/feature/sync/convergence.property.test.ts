@@ -1,3 +1,4 @@
+import { fetchInProcess } from "@minutewell/dev/testing/fetchInProcess";
 import { sample } from "@minutewell/dev/testing/sampleWrites";
 import { openPostgresBackend } from "@minutewell/dev/testing/testBackend";
 import { openTestEngine } from "@minutewell/dev/testing/testEngine";
@@ -30,7 +31,7 @@ function connect(world, { credentials }, place) {
   async function fetch(request) {
     const sent = request.method === "POST" && (await request.clone().json());
     const receivedAt = backend.clock.now();
-    const response = await app.request(request);
+    const response = await fetchInProcess(app)(request);
     if (response.status >= 500) world.failures.push(request.url);
     if (!sent || !response.ok) return response;
     for (const { id, outcome } of (await response.clone().json()).results) {

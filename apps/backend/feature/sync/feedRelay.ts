@@ -14,7 +14,7 @@ import { type CompanyChannel, createCompanyChannel } from "./companyChannel";
 
 // A signal holds 8,000 bytes.
 const MOVES_PER_SIGNAL = 100;
-const SIGNAL_DELAY = 5;
+const SIGNAL_DELAY = 20;
 // Finds a commit whose process died before it could signal.
 const SWEEP_INTERVAL = 30 * SECOND;
 

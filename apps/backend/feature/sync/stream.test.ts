@@ -1,3 +1,4 @@
+import { fetchInProcess } from "@minutewell/dev/testing/fetchInProcess";
 import { keyOf, sample } from "@minutewell/dev/testing/sampleWrites";
 import { testBackends } from "@minutewell/dev/testing/testBackend";
 import {
@@ -46,7 +47,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
       backend.config,
     );
     onTestFinished(close);
-    const fetch = async (input, init) => app.request(input, init);
+    const fetch = fetchInProcess(app);
     const transport = { adapter: "fetch", env: { fetch } };
     const client = (token) =>
       createApiClient({ ...backend.connection, transport, token });

@@ -46,11 +46,14 @@ export function addSyncRoutes(
   api.serve(pullEndpoint, ({ caller, query }) =>
     sync.pull(caller, query).then(jsonResponse),
   );
-  api.signedInRoutes.openapi(streamRoute, async (c) =>
-    c.body(await sync.streams.open(c.var.caller, c.var.token), 200, {
+  api.signedInRoutes.openapi(streamRoute, (c) => {
+    const { caller, token } = c.var;
+    c.env.writeBody = (connection) =>
+      sync.streams.open(caller, token, connection);
+    return c.body(null, 200, {
       "Content-Type": "text/event-stream",
       "Cache-Control": "no-store, no-transform",
       "X-Accel-Buffering": "no",
-    }),
-  );
+    });
+  });
 }

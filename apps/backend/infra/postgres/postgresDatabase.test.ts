@@ -71,7 +71,7 @@ describe.each(testBackends)("$name", ({ open }) => {
   });
 
   test("the health check answers without a token", async () => {
-    const response = await backend.app.request("/health");
+    const response = await backend.fetch("/health");
     expect(await response.json()).toEqual({ service: "minutewell" });
   });
 });
