@@ -8,6 +8,11 @@ import { OrderedMap } from "js-sdsl";
 
 type SortedRows = OrderedMap<string, StoreRow>;
 
+// Ids grow with time, so the first test settles most.
+function compare(held: string, key: string): number {
+  return held < key ? -1 : Number(held > key);
+}
+
 function valuesIn(rows: SortedRows, range: StoreRange): unknown[] {
   const { above, below, descending, limit = Infinity } = range;
   const values: unknown[] = [];
@@ -26,8 +31,8 @@ function valuesIn(rows: SortedRows, range: StoreRange): unknown[] {
 
 function createMemoryRecordStore(): RecordStore {
   const rows = new Map<string, StoreRow>();
-  const byKey: SortedRows = new OrderedMap();
-  const byIndexKey: SortedRows = new OrderedMap();
+  const byKey: SortedRows = new OrderedMap([], compare);
+  const byIndexKey: SortedRows = new OrderedMap([], compare);
 
   function unindex(key: string): void {
     for (const indexKey of rows.get(key)?.indexKeys ?? []) {

@@ -1,9 +1,6 @@
 import { type Write, writesIn } from "@minutewell/domain/change/change";
 import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
-import type {
-  AnyFields,
-  AnyRecord,
-} from "@minutewell/domain/record/entityRegistry";
+import type { AnyFields } from "@minutewell/domain/record/entityRegistry";
 import type { KeyedCipher } from "@minutewell/ports/cipher";
 import {
   formatSealedNote,
@@ -41,17 +38,14 @@ export function createNoteSeal(
     return sealed;
   }
 
-  async function openText(sealed: string, noteId: string): Promise<string> {
+  function openText(sealed: string, noteId: string): Promise<string> | string {
     if (sealed === "") return "";
     const sent = lastSent.get(noteId);
     if (sent?.sealed === sealed) return sent.text;
     if (!sealed.startsWith(header)) return UNREADABLE_BODY;
-    try {
-      const base64 = sealed.slice(header.length);
-      return await cipher.open(base64, sealContext(companyId, noteId));
-    } catch {
-      return UNREADABLE_BODY;
-    }
+    return cipher
+      .open(sealed.slice(header.length), sealContext(companyId, noteId))
+      .catch(() => UNREADABLE_BODY);
   }
 
   async function sealWrite(write: Write): Promise<Write> {
@@ -66,18 +60,13 @@ export function createNoteSeal(
     noteId: string,
   ): Promise<AnyFields> {
     version.body = await openText(String(bodyCiphertext), noteId);
-    return version;
-  }
-
-  async function openNote(sealed: AnyRecord): Promise<AnyRecord> {
-    const note = await openVersion(sealed, sealed.id);
-    const replaced = sealed.replaced as AnyFields[];
-    if (replaced.length > 0) {
-      note.replaced = await Promise.all(
-        replaced.map((version) => openVersion(version, sealed.id)),
+    const replaced = version.replaced as AnyFields[] | undefined;
+    if (replaced?.length) {
+      version.replaced = await Promise.all(
+        replaced.map((earlier) => openVersion(earlier, noteId)),
       );
     }
-    return note as AnyRecord;
+    return version;
   }
 
   return {
@@ -95,7 +84,7 @@ export function createNoteSeal(
     async open(batch) {
       if (!batch.records.noteBlock) return batch;
       const noteBlock = await Promise.all(
-        batch.records.noteBlock.map(openNote),
+        batch.records.noteBlock.map((note) => openVersion(note, note.id)),
       );
       return { ...batch, records: { ...batch.records, noteBlock } };
     },
