@@ -151,3 +151,20 @@ it("finds an edit made to a filled entry while others still wait", async () => {
   await store(device, sample.note(meetings[0], device, { body: "Oslo" }));
   expect(await find(device, "oslo")).toEqual(["Oslo"]);
 });
+
+it("keeps finding the meetings that share a shelf with an edited or deleted one", async () => {
+  const device = await openTestDevice();
+  const [renamed, deleted, kept] = ["Oslo 1", "Oslo 2", "Oslo 3"].map(
+    (title, place) => ({
+      ...sample.meeting(device, { title }),
+      id: `00000000-0000-7000-8000-000000000${place}ab`,
+    }),
+  );
+  await store(device, renamed, deleted, kept);
+  expect(await find(device, "oslo")).toHaveLength(3);
+
+  await store(device, update("meeting", renamed.id, { title: "Bergen" }));
+  await store(device, update("meeting", deleted.id, { deleted: true }));
+  expect(await find(device, "oslo")).toEqual(["Oslo 3"]);
+  expect(await find(device, "bergen")).toEqual(["Bergen"]);
+});

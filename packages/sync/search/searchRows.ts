@@ -14,29 +14,36 @@ import type { StoreRow } from "@minutewell/ports/recordStore";
 
 import { signatureOf } from "./signature";
 
-export const ENTRY_PREFIX = "search/";
-/** The index group of the blank entries, and so the subject of every edit that search must see. */
-export const BLANK_ENTRIES = "search blank ";
+export const SHELF_PREFIX = "searchShelf/";
+/** The index group of the blank texts, and so the subject of every edit that search must see. */
+export const BLANK_TEXTS = "search blank ";
+/** Stored while any may be blank. Chromium is slow to find an index group empty that was once large. */
+export const HAS_BLANKS_KEY = "meta/searchBlanks";
 
-/** What a search checks of every meeting. It is blank from an edit until it is filled again. */
+/** What a search checks of every meeting. Many share a row, their shelf, since a read costs by the row. */
 export type SearchEntry = { meetingId: string; at: number; signature: string };
 
-/** A meeting's passages, a line each. Only read where the signature may match. */
-export type SearchTexts = [PassageKind, string][];
+/** A meeting's passages, a line each. Blank from an edit until filled again, and only read where the signature may match. */
+export type SearchTexts = { meetingId: string; texts: [PassageKind, string][] };
+
+// Every kind of id ends at random, which spreads meetings over 256 shelves.
+export function shelfKey(meetingId: string): string {
+  return SHELF_PREFIX + meetingId.slice(-2);
+}
 
 export function textsKey(meetingId: string): string {
   return `searchTexts/${meetingId}`;
 }
 
-function rowsOf(
-  entry: SearchEntry,
-  texts: SearchTexts,
-  indexKeys: string[] = [],
-): StoreRow[] {
-  return [
-    { key: ENTRY_PREFIX + entry.meetingId, value: entry, indexKeys },
-    { key: textsKey(entry.meetingId), value: texts, indexKeys: [] },
-  ];
+/** By shelf, so that filling a few rewrites few shelves. */
+export function blankKey(meetingId: string): string {
+  return BLANK_TEXTS + shelfKey(meetingId) + meetingId;
+}
+
+export function textsRow(value: SearchTexts): StoreRow {
+  const { meetingId, texts } = value;
+  const indexKeys = texts.length > 0 ? [] : [blankKey(meetingId)];
+  return { key: textsKey(meetingId), value, indexKeys };
 }
 
 /** Stored along with the edits, these wipe the old text and leave the work for later. */
@@ -49,30 +56,31 @@ export function blankEntryRows(edits: readonly RecordEdit[]): StoreRow[] {
     if (before) meetingIds.add(before.meetingId);
     if (after) meetingIds.add(after.meetingId);
   }
-  return [...meetingIds].flatMap((meetingId) =>
-    rowsOf(
-      { meetingId, at: 0, signature: "" },
-      [],
-      [BLANK_ENTRIES + meetingId],
-    ),
-  );
+  if (meetingIds.size === 0) return [];
+  return [
+    { key: HAS_BLANKS_KEY, value: true, indexKeys: [] },
+    ...[...meetingIds].map((meetingId) => textsRow({ meetingId, texts: [] })),
+  ];
 }
 
-export function entryRows({
+export function indexed({
   meetingId,
   passages,
-}: MeetingPassages): StoreRow[] {
-  const texts: SearchTexts = [...groupBy(passages, ({ kind }) => kind)].map(
-    ([kind, ofKind]) => [
+}: MeetingPassages): SearchEntry & SearchTexts {
+  const texts = [...groupBy(passages, ({ kind }) => kind)].map(
+    ([kind, ofKind]): [PassageKind, string] => [
       kind,
       ofKind.map(({ text }) => searchable(text)).join("\n"),
     ],
   );
   const signature = signatureOf(texts.map(([, text]) => text));
-  return rowsOf({ meetingId, at: passages[0]?.at ?? 0, signature }, texts);
+  return { meetingId, at: passages[0]?.at ?? 0, signature, texts };
 }
 
-export function textsMatch(texts: SearchTexts, query: SearchQuery): boolean {
+export function textsMatch(
+  { texts }: SearchTexts,
+  query: SearchQuery,
+): boolean {
   const { terms } = query;
   return texts.some(
     ([kind, text]) =>

@@ -1,5 +1,5 @@
 import { SECOND } from "@minutewell/domain/time/duration";
-import { BLANK_ENTRIES } from "@minutewell/sync/search/searchRows";
+import { BLANK_TEXTS } from "@minutewell/sync/search/searchRows";
 import { useEffect } from "react";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
@@ -26,7 +26,7 @@ export function SearchKeeper(): null {
 
     fillAfter(LULL);
     const unsubscribe = replica.subscribe((subjects) => {
-      if (subjects.has(BLANK_ENTRIES)) fillAfter(LULL);
+      if (subjects.has(BLANK_TEXTS)) fillAfter(LULL);
     });
     return () => {
       unsubscribe();
