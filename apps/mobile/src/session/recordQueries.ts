@@ -1,11 +1,17 @@
-import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import {
+  createRecordReader,
+  type RecordReader,
+} from "@minutewell/domain/record/recordReader";
 import type { Replica } from "@minutewell/sync/replica/replica";
+import { noteSubjects } from "@minutewell/sync/replica/subjects";
 import {
   hashKey,
   type Query,
   type QueryClient,
   type UseQueryOptions,
 } from "@tanstack/react-query";
+
+import { createReadCache } from "./readCache";
 
 /** Whatever it reads past the reader, it notes in `subjects` itself. */
 export type Read<Data> = (
@@ -19,6 +25,8 @@ export type RecordQueries = {
     key: readonly unknown[],
     read: Read<Data>,
   ): UseQueryOptions<Data>;
+  /** Waits for the reads that are under way now. */
+  settled(): Promise<unknown>;
   close(): void;
 };
 
@@ -28,6 +36,7 @@ export function createRecordQueries(
   scope: string,
 ): RecordQueries {
   const cache = client.getQueryCache();
+  const reads = createReadCache(replica.reader);
   const subjectsRead = new WeakMap<object, Set<string>>();
 
   async function refresh(query: Query): Promise<void> {
@@ -43,6 +52,7 @@ export function createRecordQueries(
   }
 
   const unsubscribe = replica.subscribe((changed) => {
+    reads.forget(changed);
     for (const query of cache.getAll()) {
       const subjects = [...(subjectsRead.get(query) ?? [])];
       if (subjects.some((subject) => changed.has(subject))) void refresh(query);
@@ -56,10 +66,17 @@ export function createRecordQueries(
         const subjects = new Set<string>();
         const query = cache.get(hashKey(queryKey));
         if (query) subjectsRead.set(query, subjects);
-        return read(replica.track(subjects), subjects);
+        return read(
+          createRecordReader(noteSubjects(reads, subjects)),
+          subjects,
+        );
       },
       staleTime: Infinity,
     }),
+    settled: () =>
+      Promise.allSettled(
+        cache.findAll({ queryKey: [scope] }).map(({ promise }) => promise),
+      ),
     close() {
       unsubscribe();
       client.removeQueries({ queryKey: [scope] });
