@@ -9,6 +9,8 @@ module.exports = {
   presets: [require("nativewind/preset")],
   darkMode: "class",
   future: { hoverOnlyWhenSupported: true },
+  // Otherwise a browser works out fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     // Only the tokens exist, and ThemeScope gives them their light or dark value.
     colors: {

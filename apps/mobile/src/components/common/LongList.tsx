@@ -1,4 +1,34 @@
-import { FlashList } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import { type ReactNode, type Ref, useState } from "react";
 
-/** Draws only the rows in and near view. */
-export const LongList = FlashList;
+import { useWorkspace } from "../../session/WorkspaceContext";
+import { RestWhileCovered } from "./RestWhileCovered";
+
+// Long enough for the rows in view to be painted, and over before a thumb can scroll.
+const HEAD_START = 100;
+
+type Props<Row> = FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> };
+
+/** Draws only the rows in view, and those near it once the first have read their facts. */
+export function LongList<Row>({ onLoad, ...props }: Props<Row>): ReactNode {
+  const { queries } = useWorkspace();
+  const [drawsAhead, setDrawsAhead] = useState(false);
+
+  return (
+    <RestWhileCovered>
+      <FlashList
+        {...props}
+        drawDistance={drawsAhead ? 250 : 0}
+        onLoad={async (info) => {
+          onLoad?.(info);
+          await queries.settled();
+          setTimeout(() => setDrawsAhead(true), HEAD_START);
+        }}
+      />
+    </RestWhileCovered>
+  );
+}

@@ -69,8 +69,6 @@ export function MeetingList({ period }: { period: Period }): ReactNode {
                 </>
               ) : null
             }
-            // As on phones. A browser would draw twice as far ahead, and each row reads its own facts.
-            drawDistance={250}
             onEndReached={loadMore}
             onEndReachedThreshold={1}
             // Otherwise a new first meeting would appear above the visible rows.

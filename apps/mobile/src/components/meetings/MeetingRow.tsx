@@ -1,7 +1,7 @@
 import { scheduledMinutes } from "@minutewell/domain/agenda/agenda";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,7 +18,11 @@ import type { Period } from "./usePeriod";
 
 type Props = { meeting: Meeting; period: Period; isOpen: boolean };
 
-export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
+export const MeetingRow = memo(function MeetingRow({
+  meeting,
+  period,
+  isOpen,
+}: Props): ReactNode {
   const { t } = useTranslation(["common", "meetings"]);
   const { time, twelveHours } = useFormats();
   const { summary, agenda } = useMeetingSummary(meeting);
@@ -70,4 +74,4 @@ export function MeetingRow({ meeting, period, isOpen }: Props): ReactNode {
       <MeetingStatus meeting={meeting} period={period} summary={summary} />
     </Touchable>
   );
-}
+});

@@ -1,14 +1,17 @@
 import { useIsFocused } from "@react-navigation/native";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { type ReactNode, Suspense, use, useMemo } from "react";
 
 const FOREVER = new Promise<never>(() => {});
 
 /**
- * Rests while its screen is covered. A browser gives a covered screen's rows no
+ * Rests a list while its screen is covered. A browser gives a covered screen's rows no
  * height, so the list would lose its place, and load and draw every row there is.
  */
-export function LongList<Row>(props: FlashListProps<Row>): ReactNode {
+export function RestWhileCovered({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
   const focused = useIsFocused();
   // A row's dialog outlasts the browser's Back, and must still be able to close.
   const rests = useMemo(
@@ -18,7 +21,7 @@ export function LongList<Row>(props: FlashListProps<Row>): ReactNode {
   return (
     <Suspense>
       {rests && <Rest />}
-      <FlashList {...props} />
+      {children}
     </Suspense>
   );
 }
