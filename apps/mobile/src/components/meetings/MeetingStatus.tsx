@@ -34,8 +34,7 @@ export function MeetingStatus({ meeting, period, summary }: Props): ReactNode {
   }
   if (isCalledOff(meeting))
     return <Badge tone="amber" label={t("calendars:cancelled")} />;
-  if (period === "past" && !meeting.deviceOnly)
-    return <Badge label={t("row.notHeld")} />;
+  if (period === "past") return <Badge label={t("row.notHeld")} />;
   if (summary?.plan.over) {
     const label = t("row.over", { count: summary.plan.over });
     return <Badge tone="amber" label={label} />;
