@@ -21,6 +21,7 @@ export const recordIndexes = {
   inviteesOfSeries: { entity: "seriesInvitee", by: "seriesId" },
   topicsOfSeries: { entity: "seriesTopic", by: "seriesId", sort: "order" },
 
+  kpis: { entity: "kpi" },
   kpisOfSeries: { entity: "kpi", by: "seriesId", sort: "order" },
   valuesOfKpi: {
     entity: "kpiValue",

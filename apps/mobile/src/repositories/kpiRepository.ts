@@ -1,7 +1,9 @@
+import { groupBy } from "@minutewell/domain/groupBy";
 import { isTypeLocked } from "@minutewell/domain/kpi/checkKpiEdit";
 import type { Kpi, KpiValue } from "@minutewell/domain/kpi/kpiSchema";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import { readCurrentSeries } from "@minutewell/domain/series/currentSeries";
 import type { Series } from "@minutewell/domain/series/seriesSchema";
 import { isStandingInvitee } from "@minutewell/domain/series/standing";
 
@@ -29,27 +31,34 @@ export async function readSeriesKpis(
   return { series, active, archived, editable };
 }
 
+export type ListedSeries = { series: Series; activeKpis: number };
+
 /** The series that have KPIs or could get some, by title. */
-export async function readAllSeriesKpis(
+export async function readListedSeries(
   reader: RecordReader,
   personId: string,
-): Promise<SeriesKpis[]> {
-  async function readIfListed({ id }: Series): Promise<SeriesKpis[]> {
-    const [found, coming] = await Promise.all([
-      readSeriesKpis(reader, id, personId),
-      reader.list("unendedMeetingsOfSeries", { key: id, limit: 1 }),
-    ]);
-    if (!found) return [];
-    const hasKpis = found.active.length + found.archived.length > 0;
-    return hasKpis || (found.editable && coming.length > 0) ? [found] : [];
-  }
-
-  const listed = await Promise.all(
-    (await reader.list("series")).map(readIfListed),
+  now: number,
+): Promise<ListedSeries[]> {
+  const [all, current, kpis] = await Promise.all([
+    reader.list("series"),
+    readCurrentSeries(reader, now),
+    reader.list("kpis"),
+  ]);
+  const kpisOf = groupBy(kpis, ({ seriesId }) => seriesId);
+  const without = current.filter(({ id }) => !kpisOf.has(id));
+  const editable = await Promise.all(
+    without.map(({ id }) => isStandingInvitee(reader, id, personId)),
   );
-  return listed
-    .flat()
-    .sort((one, other) => one.series.title.localeCompare(other.series.title));
+  return [
+    ...all.filter(({ id }) => kpisOf.has(id)),
+    ...without.filter((_, place) => editable[place]),
+  ]
+    .sort((one, other) => one.title.localeCompare(other.title))
+    .map((series) => ({
+      series,
+      activeKpis:
+        kpisOf.get(series.id)?.filter(({ archived }) => !archived).length ?? 0,
+    }));
 }
 
 export type KpiInSeries = {

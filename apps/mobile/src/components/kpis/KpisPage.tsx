@@ -6,8 +6,8 @@ import { View } from "react-native";
 
 import { useRecords } from "../../hooks/useRecords";
 import {
-  readAllSeriesKpis,
-  type SeriesKpis,
+  type ListedSeries,
+  readListedSeries,
 } from "../../repositories/kpiRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Button } from "../common/Button";
@@ -26,9 +26,9 @@ const LEAST_KPI_HEIGHT = 56;
 
 export function KpisPage(): ReactNode {
   const { t } = useTranslation();
-  const { personId } = useWorkspace();
-  const query = useRecords(["allSeriesKpis"], (reader) =>
-    readAllSeriesKpis(reader, personId),
+  const { personId, clock } = useWorkspace();
+  const query = useRecords(["listedSeries"], (reader) =>
+    readListedSeries(reader, personId, clock.now()),
   );
   return (
     <Screen
@@ -41,11 +41,11 @@ export function KpisPage(): ReactNode {
   );
 }
 
-function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
+function AllSeries({ all }: { all: ListedSeries[] }): ReactNode {
   const { t } = useTranslation("kpis");
   const navigation = useNavigation();
-  const tracked = all.filter(({ active }) => active.length > 0);
-  const others = all.filter(({ active }) => active.length === 0);
+  const tracked = all.filter(({ activeKpis }) => activeKpis > 0);
+  const others = all.filter(({ activeKpis }) => activeKpis === 0);
 
   if (all.length === 0) {
     return (
@@ -64,14 +64,14 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
     );
   }
 
-  function renderSeries({ item }: { item: SeriesKpis }): ReactElement {
+  function renderSeries({ item }: { item: ListedSeries }): ReactElement {
     const heading = <SeriesHeading series={item.series} />;
-    if (item.active.length > 0) {
+    if (item.activeKpis > 0) {
       return (
         <View className="pb-3">
           {heading}
           {/* Its room is kept while it loads, or the list would take every series to be in view. */}
-          <View style={{ minHeight: item.active.length * LEAST_KPI_HEIGHT }}>
+          <View style={{ minHeight: item.activeKpis * LEAST_KPI_HEIGHT }}>
             <SeriesScores key={item.series.id} seriesId={item.series.id} />
           </View>
         </View>
@@ -97,7 +97,7 @@ function AllSeries({ all }: { all: SeriesKpis[] }): ReactNode {
       data={[...tracked, ...others]}
       renderItem={renderSeries}
       keyExtractor={({ series }) => series.id}
-      getItemType={({ active }) => (active.length > 0 ? "tracked" : "other")}
+      getItemType={({ activeKpis }) => (activeKpis > 0 ? "tracked" : "other")}
       ListHeaderComponent={
         tracked.length === 0 ? (
           <NoRecords

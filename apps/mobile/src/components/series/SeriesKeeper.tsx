@@ -1,10 +1,15 @@
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
+import {
+  readCurrentSeries,
+  readRunOutSeries,
+} from "@minutewell/domain/series/currentSeries";
 import { generateOccurrences } from "@minutewell/domain/series/generateOccurrences";
 import { readWaiting } from "@minutewell/domain/series/occurrence";
 import { readStanding } from "@minutewell/domain/series/standing";
+import { SECOND } from "@minutewell/domain/time/duration";
 import { useMutation } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useRecords } from "../../hooks/useRecords";
@@ -12,15 +17,26 @@ import { useShowFailure } from "../../hooks/useShowFailure";
 import { useMayGenerate } from "../../session/useSyncStatus";
 import { useWorkspace } from "../../session/WorkspaceContext";
 
-// One series is read at a time, so that a launch's first screen never waits behind them all.
+const LAUNCH = 5 * SECOND;
+
+// One series is read at a time, so that a screen never waits behind them all.
 const outlineReads = new Mutex();
 
 /** Keeps the coming occurrences of every series generated for as long as it is rendered. */
 export function SeriesKeeper(): ReactNode {
   const { today } = useFormats();
   const mayGenerate = useMayGenerate();
-  const { data: ids } = useRecords(["seriesIds"], async (reader) =>
-    (await reader.list("series")).map(({ id }) => id),
+  const { clock } = useWorkspace();
+  // A series that has meetings to show can wait until the launch is over.
+  const [launching, setLaunching] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setLaunching(false), LAUNCH);
+    return () => clearTimeout(timeout);
+  }, []);
+  const read = launching ? readRunOutSeries : readCurrentSeries;
+  const { data: ids } = useRecords(
+    ["keptSeries", today, launching],
+    async (reader) => (await read(reader, clock.now())).map(({ id }) => id),
   );
   if (!mayGenerate) return null;
   return ids?.map((id) => <Generator key={`${id} ${today}`} seriesId={id} />);

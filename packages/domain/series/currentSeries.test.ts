@@ -1,0 +1,37 @@
+import { expect, test } from "vitest";
+
+import { update } from "../change/change";
+import { readCurrentSeries, readRunOutSeries } from "./currentSeries";
+import { at, openTestSeries } from "./testing/testSeries";
+
+async function stateOn({ reader }, date) {
+  const now = at(`${date}T08:00`).startAt;
+  if ((await readCurrentSeries(reader, now)).length === 0) {
+    expect(await readRunOutSeries(reader, now)).toEqual([]);
+    return "ended";
+  }
+  return (await readRunOutSeries(reader, now)).length ? "run out" : "current";
+}
+
+test("a series runs out with its last occurrence, and stays current", async () => {
+  const series = await openTestSeries();
+  expect(await stateOn(series, "2027-02-28")).toBe("current");
+  expect(await stateOn(series, "2027-03-01")).toBe("run out");
+  expect(await stateOn(series, "2029-01-01")).toBe("run out");
+});
+
+test("a series ends with its last meeting, wherever that was moved", async () => {
+  const series = await openTestSeries();
+  const recurrenceRule = "FREQ=WEEKLY;BYDAY=MO;COUNT=2";
+  await series.change(
+    update("series", series.seriesId, {
+      recurrenceRule,
+      scheduleFrom: "2027-02-01",
+    }),
+  );
+  expect(await stateOn(series, "2027-02-20")).toBe("ended");
+
+  const last = await series.on("02-08");
+  await series.change(update("meeting", last, at("2027-02-25T10:00")));
+  expect(await stateOn(series, "2027-02-20")).toBe("current");
+});
