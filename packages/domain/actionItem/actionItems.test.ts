@@ -5,7 +5,7 @@ import { create } from "../change/change";
 import { invitePeople } from "../meeting/invitees";
 import { createMeeting } from "../meeting/meetingCommands";
 import { addNote } from "../note/noteCommands";
-import { dueGroupOf } from "./dueGroup";
+import { dueGroupsOn } from "./dueGroup";
 import {
   addItem,
   editItem,
@@ -185,6 +185,6 @@ test.each([
 ])(
   "on Wednesday the 10th, %s with weeks from day %i is %s",
   (date, firstWeekday, group) => {
-    expect(dueGroupOf(date, "2027-02-10", firstWeekday)).toBe(group);
+    expect(dueGroupsOn("2027-02-10", firstWeekday)(date)).toBe(group);
   },
 );

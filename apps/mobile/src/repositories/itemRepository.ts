@@ -7,13 +7,18 @@ import {
 } from "@minutewell/domain/actionItem/readItemList";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { identityOf } from "@minutewell/domain/people/identity";
+import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 
 /** Counting stops here, so that a count costs no more than a page. */
 export const COUNT_LIMIT = 100;
 
 /** `meeting` is where the item is, or else the last of its meetings that this user can open. */
-export type ListedItem = { item: ActionItem; meeting: Meeting | undefined };
+export type ListedItem = {
+  item: ActionItem;
+  owner: Person | undefined;
+  meeting: Meeting | undefined;
+};
 
 export async function readListedItems(
   reader: RecordReader,
@@ -22,24 +27,31 @@ export async function readListedItems(
   limit: number,
 ): Promise<ListedItem[]> {
   const items = await readItemList(reader, personId, filter, limit);
-  return readItemMeetings(reader, items);
+  return readItemDetails(reader, items);
 }
 
-export async function readItemMeetings(
+export async function readItemDetails(
   reader: RecordReader,
   items: ActionItem[],
 ): Promise<ListedItem[]> {
-  const places = await reader.getMany(
-    "meeting",
-    items.map(({ meetingId }) => meetingId),
-  );
+  const [owners, places] = await Promise.all([
+    reader.getMany(
+      "person",
+      items.map(({ ownerId }) => ownerId),
+    ),
+    reader.getMany(
+      "meeting",
+      items.map(({ meetingId }) => meetingId),
+    ),
+  ]);
   return Promise.all(
     items.map(async (item) => {
+      const owner = owners.get(item.ownerId);
       const place = places.get(item.meetingId);
-      if (place && !place.deleted) return { item, meeting: place };
+      if (place && !place.deleted) return { item, owner, meeting: place };
       const earlier = await reader.getMany("meeting", item.meetingIds);
       const remaining = [...earlier.values()].filter(({ deleted }) => !deleted);
-      return { item, meeting: remaining.at(-1) };
+      return { item, owner, meeting: remaining.at(-1) };
     }),
   );
 }

@@ -1,16 +1,15 @@
 import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { Badge } from "../common/Badge";
 import { Touchable } from "../common/Touchable";
+import type { ItemLineKit } from "./useItemLineKit";
 
-type Props = { item: ActionItem; onPress(): void };
+type Props = Pick<ItemLineKit, "t"> & { item: ActionItem; onPress(): void };
 
-export function DueButton({ item, onPress }: Props): ReactNode {
-  const { t } = useTranslation(["items", "common"]);
+export function DueButton({ item, t, onPress }: Props): ReactNode {
   const { today, shortDate } = useFormats();
   const { title, dueDate, status } = item;
   const overdue = status === "open" && dueDate < today;

@@ -1,24 +1,25 @@
 import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
-import { dueGroupOf } from "@minutewell/domain/actionItem/dueGroup";
+import { dueGroupsOn } from "@minutewell/domain/actionItem/dueGroup";
 import type { ItemFilter } from "@minutewell/domain/actionItem/readItemList";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useFormats } from "../../contexts/FormatsContext";
 import { useRecords } from "../../hooks/useRecords";
-import { readListedItems } from "../../repositories/itemRepository";
+import {
+  COUNT_LIMIT,
+  readListedItems,
+} from "../../repositories/itemRepository";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { CardSlice } from "../common/Card";
 import { Loaded } from "../common/Loaded";
 import { LongList } from "../common/LongList";
 import { ScrollArea } from "../common/ScrollArea";
 import { Section } from "../common/Section";
-import { useIsMe } from "../people/useIsMe";
-import { usePerson } from "../people/usePerson";
 import { PermissionBanner } from "../reminders/PermissionBanner";
 import { NoRecords } from "../sync/NoRecords";
 import { LinkedItemRow } from "./LinkedItemRow";
+import { useItemLineKit } from "./useItemLineKit";
 
 const PAGE_SIZE = 30;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
@@ -26,25 +27,35 @@ const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
 const UNANCHORED = { disabled: true };
 
 export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
-  const { t } = useTranslation("items");
+  const kit = useItemLineKit();
+  const { t } = kit;
   const { personId } = useWorkspace();
   const { today, firstWeekday, dateWith } = useFormats();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  // Every row asks for these. Read ahead of the list, they spare each row a second render.
-  useIsMe();
-  usePerson(personId);
+  // Open items are counted anyway, and one read serves both.
+  const [limit, setLimit] = useState(
+    filter.status === "open" ? COUNT_LIMIT : PAGE_SIZE,
+  );
   const listed = useRecords(
     ["listedItems", filter, limit],
     (reader) => readListedItems(reader, personId, filter, limit),
     { keepPrevious: true },
   );
 
-  function headingOf(item: ActionItem | undefined): string {
+  const groupOf = dueGroupsOn(today, firstWeekday);
+  function groupKeyOf(item: ActionItem | undefined): string {
     if (!item) return "";
     return item.doneAt === null
-      ? t(`group.${dueGroupOf(item.dueDate, today, firstWeekday)}`)
+      ? groupOf(item.dueDate)
       : dateWith(item.doneAt, { month: "long", year: "numeric" });
   }
+
+  function renderHeading(item: ActionItem): ReactNode {
+    if (item.doneAt !== null) return <Section title={groupKeyOf(item)} />;
+    const group = groupOf(item.dueDate);
+    const tone = group === "overdue" ? "red" : "muted";
+    return <Section title={t(`group.${group}`)} tone={tone} />;
+  }
+  const reminds = filter.side === "iOwe" && filter.status === "open";
 
   if (listed.data?.length === 0) {
     const { side, status, otherId } = filter;
@@ -64,29 +75,23 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
       {(rows) => (
         <LongList
           data={rows}
-          ListHeaderComponent={
-            filter.side === "iOwe" && filter.status === "open"
-              ? PermissionBanner
-              : null
-          }
           keyExtractor={({ item }) => item.id}
           contentContainerStyle={PADDING}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={UNANCHORED}
           onEndReachedThreshold={1}
           onEndReached={() => rows.length === limit && setLimit(limit * 2)}
-          renderItem={({ item: { item, meeting }, index }) => {
-            const heading = headingOf(item);
-            const first = heading !== headingOf(rows[index - 1]?.item);
-            const last = heading !== headingOf(rows[index + 1]?.item);
-            const late = heading === t("group.overdue");
+          renderItem={({ item: row, index }) => {
+            const key = groupKeyOf(row.item);
+            const first = key !== groupKeyOf(rows[index - 1]?.item);
+            const last = key !== groupKeyOf(rows[index + 1]?.item);
             return (
               <>
-                {first && (
-                  <Section title={heading} tone={late ? "red" : "muted"} />
-                )}
+                {/* As the list's header, it would have rows drawn that far out of view. */}
+                {index === 0 && reminds && <PermissionBanner />}
+                {first && renderHeading(row.item)}
                 <CardSlice first={first} last={last}>
-                  <LinkedItemRow item={item} meeting={meeting} />
+                  <LinkedItemRow {...row} kit={kit} />
                 </CardSlice>
               </>
             );

@@ -1,28 +1,27 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { meetingScreens } from "../../navigation/meetingScreens";
 import type { ListedItem } from "../../repositories/itemRepository";
-import { ItemRow } from "./ItemRow";
+import { ItemLine } from "./ItemLine";
+import type { ItemLineKit } from "./useItemLineKit";
 
 export const LinkedItemRow = memo(function LinkedItemRow({
-  item,
   meeting,
-}: ListedItem): ReactNode {
-  const { t } = useTranslation("items");
+  ...line
+}: ListedItem & { kit: ItemLineKit }): ReactNode {
   const navigation = useNavigation();
-  if (!meeting) return <ItemRow item={item} />;
+  if (!meeting) return <ItemLine {...line} />;
 
-  const count = item.meetingIds.length - 1;
-  const carried = t(count === 2 ? "row.carriedTwice" : "row.carried", {
-    count,
-  });
+  const count = line.item.meetingIds.length - 1;
+  // Every open item of a series is carried once, as soon as its meeting ends.
+  const carried =
+    count > 1 &&
+    line.kit.t(count === 2 ? "row.carriedTwice" : "row.carried", { count });
   return (
-    <ItemRow
-      item={item}
-      // Every open item of a series is carried once, as soon as its meeting ends.
-      caption={count > 1 ? `${meeting.title} · ${carried}` : meeting.title}
+    <ItemLine
+      {...line}
+      caption={carried ? `${meeting.title} · ${carried}` : meeting.title}
       onOpen={() =>
         navigation.navigate(meetingScreens[meeting.status], {
           meetingId: meeting.id,

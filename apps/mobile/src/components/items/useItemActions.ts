@@ -1,7 +1,6 @@
 import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
 import {
   editItem,
-  setItemDone,
   setItemRemoved,
 } from "@minutewell/domain/actionItem/itemCommands";
 import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
@@ -14,7 +13,6 @@ import { showNotice } from "../../toast/toast";
 import { useIsMe } from "../people/useIsMe";
 
 type ItemActions = {
-  toggleDone(): Promise<unknown>;
   redate(dueDate: string): Promise<unknown>;
   reassign(owner: Person): Promise<unknown>;
   remove(): Promise<unknown>;
@@ -25,19 +23,9 @@ export function useItemActions(item: ActionItem): ItemActions {
   const { weekdayDate } = useFormats();
   const run = useCommand();
   const isMe = useIsMe();
-  const { id, status } = item;
+  const { id } = item;
 
   return {
-    toggleDone: () =>
-      run(
-        (editor) =>
-          setItemDone(editor, id, status === "open" ? editor.now : null),
-        {
-          message: t(status === "open" ? "notice.done" : "notice.reopened"),
-          undo: () => (editor) => setItemDone(editor, id, item.doneAt),
-        },
-      ),
-
     async redate(dueDate) {
       if (dueDate === item.dueDate) return;
       await run((editor) => editItem(editor, id, { dueDate }), {
