@@ -14,6 +14,16 @@ const views = [
   { width: 1180, height: 820, colorScheme: "light", audit: "colour" },
 ] as const;
 
+/** Waits too until the app has drawn itself for the window's present size. */
+function drawWithText(page: Page, size: string) {
+  return page.evaluate((fontSize) => {
+    document.documentElement.style.fontSize = fontSize;
+    return new Promise((done) =>
+      requestAnimationFrame(() => requestAnimationFrame(done)),
+    );
+  }, size);
+}
+
 /**
  * Checks what is open at three widths, light and dark, and with 200% text: axe finds
  * no violation, and nothing is clipped, overlaps or is too small to tap or to work in.
@@ -25,15 +35,7 @@ export async function checkScreen(page: Page, name: string) {
     const view = `${name}-${width}-${largeText ? "large" : colorScheme}`;
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(
-      (fontSize) => {
-        document.documentElement.style.fontSize = fontSize;
-        return new Promise((done) =>
-          requestAnimationFrame(() => requestAnimationFrame(done)),
-        );
-      },
-      largeText ? "200%" : "",
-    );
+    await drawWithText(page, largeText ? "200%" : "");
     if (process.env.SCREENSHOTS) {
       await page.waitForTimeout(400);
       await page.screenshot({ path: `${process.env.SCREENSHOTS}/${view}.png` });
@@ -46,4 +48,5 @@ export async function checkScreen(page: Page, name: string) {
   }
   await page.emulateMedia({ colorScheme: "light" });
   await page.setViewportSize(before);
+  await drawWithText(page, "");
 }
