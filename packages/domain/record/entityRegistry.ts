@@ -63,5 +63,5 @@ export function definitionOf(entity: EntityName): AnyDefinition {
 }
 
 export function recordKey(entity: EntityName, id: string): string {
-  return `${entity}/${id}`;
+  return [entity, id].join("/");
 }

@@ -48,15 +48,16 @@ function keysIn(name: IndexName, record: AnyRecord): string[] {
   const group = index.by ? (record[index.by] as string[] | string | null) : "";
   if (group === null) return [];
   const place = position(index, record);
-  return (Array.isArray(group) ? group : [group]).map(
-    (key) => groupPrefix(name, key) + place,
+  // Joined, a key is one string in memory and not a chain of its parts.
+  return (Array.isArray(group) ? group : [group]).map((key) =>
+    [groupPrefix(name, key), place].join(""),
   );
 }
 
 export function indexKeysOf(entity: EntityName, record: AnyRecord): string[] {
   const names = indexesOfEntity.get(entity) ?? [];
-  const keys: string[] = [];
-  for (const name of names) keys.push(...keysIn(name, record));
+  let keys: string[] = [];
+  for (const name of names) keys = keys.concat(keysIn(name, record));
   return keys;
 }
 
