@@ -65,9 +65,12 @@ export async function alignGenerated(records: WorkingSet): Promise<void> {
     ...createdIn(records, "participant"),
     ...createdIn(records, "agendaTopic").filter((topic) => topic.seriesTopicId),
   ];
+  const withCopies = new Set(copies.map(({ meetingId }) => meetingId));
+  // An upload brings its meetings bare, ahead of the work that would keep them.
+  const generated = created.filter(({ id }) => withCopies.has(id));
   const touched = await records.getMany("meeting", [
     ...created.map(({ id }) => id),
-    ...copies.map(({ meetingId }) => meetingId),
+    ...withCopies,
   ]);
   const meetings = [...touched.values()];
   const seriesIds = meetings.flatMap(({ seriesId }) => seriesId ?? []);
@@ -80,7 +83,7 @@ export async function alignGenerated(records: WorkingSet): Promise<void> {
       topics: await records.list("topicsOfSeries", { key }),
     };
     await passOn(records, sources, meetings.filter(inSeries).filter(isWaiting));
-    const slots = created.filter(inSeries).flatMap(({ slot }) => slot ?? []);
+    const slots = generated.filter(inSeries).flatMap(({ slot }) => slot ?? []);
     if (slots.length > 0) await alignSchedule(records, series, slots.sort()[0]);
   }
 }

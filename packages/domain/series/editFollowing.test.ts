@@ -9,10 +9,12 @@ import {
   at,
   ben,
   cleo,
+  driveSeries,
   goOffline,
   invitation,
   openTestSeries,
 } from "./testing/testSeries";
+import { createTestStore } from "./testing/testStore";
 
 test("a new day and time move the later meetings with their agendas and items", async () => {
   const series = await openTestSeries();
@@ -96,6 +98,25 @@ test("postponing by a week leaves one meeting on that day, and a cancelled week 
     "03-01T10:00",
   ]);
   expect(await series.on("02-08")).toBe(first);
+});
+
+test("an upload keeps both meetings of a day, wherever it is cut", async () => {
+  const series = await openTestSeries();
+  const moved = await series.on("02-15");
+  await series.addItem(await series.on("02-08"), "Send quote");
+  await series.changeFollowing(moved, [
+    update("meeting", moved, at("2027-02-08T14:00")),
+  ]);
+  const starts = await series.starts();
+  expect(starts.slice(1, 3)).toEqual(["02-08T10:00", "02-08T14:00"]);
+
+  const upload = series.asUpload();
+  for (const cut of upload.keys()) {
+    const server = createTestStore(ana, series.now());
+    await server.receive(upload.slice(0, cut));
+    for (const change of upload.slice(cut)) await server.receive([change]);
+    expect(await driveSeries(server, series.seriesId).starts()).toEqual(starts);
+  }
 });
 
 test("invitees change from the chosen meeting on, also when both edits reach the server together", async () => {

@@ -1,5 +1,6 @@
 import { setImmediate } from "node:timers/promises";
 
+import { type Write, writesIn } from "@minutewell/domain/change/change";
 import { ApiError } from "@minutewell/protocol/apiError";
 import { LRUCache } from "lru-cache";
 
@@ -28,6 +29,18 @@ export type PushUsecase = (
   caller: Caller,
   sent: SentChanges,
 ) => Promise<string>;
+
+function createsOccurrence({ action, entity, fields }: Write): boolean {
+  return action === "create" && entity === "meeting" && Boolean(fields.slot);
+}
+
+/** Takes the next round's changes off `waiting`. */
+function takePart(waiting: SentChanges): IncomingChange[] {
+  const part = readChanges(waiting.splice(0, CHANGES_PER_ROUND));
+  // An occurrence of an outdated schedule is deleted, unless its round also brings work for it.
+  if (!writesIn(part).some(createsOccurrence)) return part;
+  return [...part, ...readChanges(waiting.splice(0))];
+}
 
 export function createPushUsecase(
   ports: BackendPorts,
@@ -68,15 +81,13 @@ export function createPushUsecase(
 
   return async (caller, sent) => {
     const waiting = sent.toSorted((a, b) => a.sequence - b.sequence);
-    const readPart = (): IncomingChange[] =>
-      readChanges(waiting.splice(0, CHANGES_PER_ROUND));
     const answers: Answer[] = [];
-    let changes = readPart();
+    let changes = takePart(waiting);
     do {
       // The next part is validated while the database stores this one.
       const [answer, next] = await Promise.all([
         submit(caller.companyId, { caller, changes }),
-        waiting.length > 0 ? setImmediate().then(readPart) : [],
+        waiting.length > 0 ? setImmediate(waiting).then(takePart) : [],
       ]);
       if (answer instanceof ApiError) throw answer;
       answers.push(answer);

@@ -118,6 +118,35 @@ describe.each(testBackends)("on $name", ({ open }) => {
     expect(notes.every((note) => held.get(keyOf(note)).parked)).toBe(true);
   });
 
+  test("a long queue keeps the work on an occurrence of an outdated schedule", async () => {
+    const { ana, meeting } = scene;
+    const series = sample.series(ana);
+    await ana.write(series, sample.invitee(series, ana));
+    await ana.write(
+      update("series", series.id, {
+        recurrenceRule: "FREQ=WEEKLY;BYDAY=TU",
+        firstStart: "2027-02-02T10:00",
+        scheduleFrom: "2027-02-01",
+      }),
+    );
+    const monday = sample.meeting(ana, {
+      seriesId: series.id,
+      slot: "2027-02-08",
+    });
+    const others = Array.from({ length: 300 }, () => sample.note(meeting, ana));
+
+    const reply = await ana.push(
+      ana.change([monday, sample.participant(monday, ana)], { editedAt: 0 }),
+      ...others.map((note) => ana.change([note])),
+      ana.change([sample.note(monday, ana)]),
+    );
+    expect(reply.results.at(-1)).toMatchObject({ outcome: "applied" });
+    expect(await ana.get("meeting", monday.id)).toMatchObject({
+      deleted: false,
+      slot: null,
+    });
+  });
+
   test("companies share a statement, and one's retry harms no other", async () => {
     const scenes = [scene];
     while (scenes.length < 8) scenes.push(await meet(backend));
