@@ -56,12 +56,13 @@ function assemble(standIns: Partial<BackendPorts>, environment = {}) {
 }
 
 /** The real routes and use cases over in-memory repositories. */
-export function openMemoryBackend(standIns: Partial<BackendPorts> = {}) {
+export function openMemoryBackend(
+  standIns: Partial<BackendPorts> = {},
+  environment = {},
+) {
   const tables = createMemoryTables();
-  const backend = assemble({
-    database: createMemoryDatabase(tables),
-    ...standIns,
-  });
+  const database = createMemoryDatabase(tables);
+  const backend = assemble({ database, ...standIns }, environment);
   return {
     ...backend,
     runJobs: () =>

@@ -28,6 +28,7 @@ export function createLiveStreams(
 ): LiveStreams {
   const tokensByUser = new Map<string, Map<LiveStream, string>>();
   const openListeners: ((stream: LiveStream) => Promise<void>)[] = [];
+  let isClosed = false;
 
   function checkTokens(userId: string): void {
     for (const [stream, token] of tokensByUser.get(userId) ?? []) {
@@ -47,6 +48,8 @@ export function createLiveStreams(
   return {
     async open(caller, token, connection) {
       const stream = { caller, ...createEventStream(connection, HEARTBEAT) };
+      // A device reconnects at once, and may do so on the connection that it has.
+      if (isClosed) return stream.close();
       const tokens = tokensByUser.get(caller.userId) ?? new Map();
       tokensByUser.set(caller.userId, tokens.set(stream, token));
       stream.onClose(() => {
@@ -67,6 +70,7 @@ export function createLiveStreams(
     ofUser,
     onOpen: (listener) => void openListeners.push(listener),
     async close() {
+      isClosed = true;
       for (const stream of [...tokensByUser.keys()].flatMap(ofUser)) {
         stream.close();
       }

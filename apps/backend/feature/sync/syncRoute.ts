@@ -50,9 +50,10 @@ export function addSyncRoutes(
     const { caller, token } = c.var;
     c.env.writeBody = (connection) =>
       sync.streams.open(caller, token, connection);
+    // Set on the response, it would lose to the default wherever CORS is on.
+    c.header("Cache-Control", "no-store, no-transform");
     return c.body(null, 200, {
       "Content-Type": "text/event-stream",
-      "Cache-Control": "no-store, no-transform",
       "X-Accel-Buffering": "no",
     });
   });
