@@ -70,11 +70,6 @@ export function createMemorySessions(store: MemoryStore): SessionRepository {
         if (id !== exceptId) sessions.update(id, { expiresAt: 0 });
       }
     },
-    async detachFromUser(userId) {
-      for (const { id } of sessions.where((row) => row.userId === userId)) {
-        sessions.update(id, { userId: null });
-      }
-    },
     delete: async (id) => sessions.delete(id),
   };
 }

@@ -80,6 +80,8 @@ export function createConnectUsecase(
           service,
           connected: true,
         });
+        // Before the connection's row, as in a removal of the user.
+        await tx.users.lock(caller.userId);
         const user = await requireUser(tx, caller);
         const earlier = await tx.connections.delete(user.id, service);
         await tx.connections.insert({

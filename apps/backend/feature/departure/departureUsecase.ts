@@ -16,7 +16,7 @@ import type { Roster } from "../company/roster";
 import type { CompanyRecords } from "../record/companyRecords";
 import type { FeedOwner } from "../record/feedRepository";
 import type { Caller } from "../session/caller";
-import { endMembershipSessions } from "../session/endSessions";
+import { SESSIONS_ENDED } from "../session/endSessions";
 
 export type DepartureUsecase = {
   /** What only they could see is kept, and is theirs again if they are invited back. */
@@ -35,8 +35,9 @@ export function createDepartureUsecase(
   const challenges = createChallengeUsecase(ports);
 
   async function depart(tx: Repositories, member: FeedOwner): Promise<void> {
-    await endMembershipSessions(tx, member.userId);
+    // Their sessions stay, to tell their devices to wipe the company's records and key.
     await tx.users.delete(member.userId);
+    await tx.signals.send(SESSIONS_ENDED, member.userId);
     await roster.publish(tx, member.companyId);
     await forgetMember(tx, member);
   }

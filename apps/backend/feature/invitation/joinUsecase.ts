@@ -74,8 +74,9 @@ export function createJoinUsecase(
         }
         const { user } = await admit(tx, caller, id);
         await tx.invitations.delete({ id, companyId });
+        const moved = await enrolment.move(tx, user, companyId);
         await revokeSessions(tx, user.id);
-        return sessions.open(tx, await enrolment.move(tx, user, companyId));
+        return sessions.open(tx, moved);
       }),
 
     async decline(caller, id) {

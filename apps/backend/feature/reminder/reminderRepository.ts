@@ -58,10 +58,10 @@ export function createReminderRepository(
       ),
 
     async claim(userIds, { startsAt }, now) {
-      // In one order, so that two processes never wait for each other.
+      // In one order, and each user before their claim: else two runs, or a run and a removal, deadlock.
       const rows = await run<{ id: string }>(
         `insert into reminded_owners as r (user_id, last_reminder_at)
-        select id, $2 from users where id = any($1::uuid[]) order by id
+        select id, $2 from users where id = any($1::uuid[]) order by id for key share
         on conflict (user_id) do update set last_reminder_at = excluded.last_reminder_at
         where r.last_reminder_at < $3
         returning user_id as id`,

@@ -12,21 +12,15 @@ export async function endSession(
   await tx.signals.send(SESSIONS_ENDED, caller.userId);
 }
 
-/** The user's devices keep their records and ask for a new sign-in. */
+/**
+ * The user's devices keep their records and ask for a new sign-in. Update the
+ * user first: that waits for a sign-in under way, and makes later ones wait.
+ */
 export async function revokeSessions(
   tx: Repositories,
   userId: string,
   exceptSessionId?: string,
 ): Promise<void> {
   await tx.sessions.revokeOfUser(userId, exceptSessionId);
-  await tx.signals.send(SESSIONS_ENDED, userId);
-}
-
-/** The user's devices wipe the company's records and key at next contact. */
-export async function endMembershipSessions(
-  tx: Repositories,
-  userId: string,
-): Promise<void> {
-  await tx.sessions.detachFromUser(userId);
   await tx.signals.send(SESSIONS_ENDED, userId);
 }

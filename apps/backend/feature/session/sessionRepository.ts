@@ -18,8 +18,6 @@ export type SessionRepository = {
   /** A revoked session stays revoked. */
   extend(id: string, expiresAt: number): Promise<void>;
   revokeOfUser(userId: string, exceptId?: string): Promise<void>;
-  /** Leaves the user's sessions without a member. Deleting the user does too. */
-  detachFromUser(userId: string): Promise<void>;
   delete(id: string): Promise<void>;
 };
 
@@ -60,12 +58,6 @@ export function createSessionRepository(db: Queries): SessionRepository {
         .update(sessions)
         .set({ expiresAt: 0 })
         .where(and(eq(sessions.userId, userId), isOther));
-    },
-    async detachFromUser(userId) {
-      await db
-        .update(sessions)
-        .set({ userId: null })
-        .where(eq(sessions.userId, userId));
     },
     async delete(id) {
       await db.delete(sessions).where(eq(sessions.id, id));

@@ -1,4 +1,5 @@
 import type { SignedIn } from "@minutewell/protocol/account/signInEndpoints";
+import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
 import type { Repositories } from "../../port/database";
@@ -24,10 +25,13 @@ export function admit(
 ): Promise<SignedIn> {
   return database.transaction(async (tx) => {
     let created = false;
-    const user = await identify(tx, (newcomer) => {
+    const { id } = await identify(tx, (newcomer) => {
       created = true;
       return enrolment.found(tx, newcomer);
     });
+    // If they are joining a company just now, the session must get that company's key.
+    const user = await tx.users.lock(id);
+    if (!user) throw new ApiError("attemptExpired");
     const received = await listReceived(tx, user, clock.now());
     const canJoin = received.length > 0 && (await isFreeToJoin(tx, user));
     return {
