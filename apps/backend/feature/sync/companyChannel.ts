@@ -120,14 +120,16 @@ export function createCompanyChannel(
   }
 
   return {
-    add(stream) {
+    async add(stream) {
       streams.add(stream);
       stream.onClose(() => {
         streams.delete(stream);
         if (streams.size === 0) onEmpty();
       });
+      // Told of an outdated epoch, a device would take it for another restore.
+      const now = await database.feed.changedSince(companyId, [], 0);
       return inOrder(async () => {
-        if (!head.epoch) await readFeeds();
+        if (head.epoch !== now?.epoch) await readFeeds();
         follow(stream);
       });
     },

@@ -166,4 +166,11 @@ describe.each(testBackends)("on $name", ({ open }) => {
     expect(await stream.next()).toBeNull();
     expect((await ben.listen()).first.epoch).toBe(epoch);
   });
+
+  test("a stream that opens beside an older one is not told the old epoch", async () => {
+    const { epoch } = (await ben.listen()).first;
+    await backend.ports.database.clocks.renewEpochs();
+    const first = (await ana.listen()).first ?? (await ana.listen()).first;
+    expect(first.epoch).not.toBe(epoch);
+  });
 });
