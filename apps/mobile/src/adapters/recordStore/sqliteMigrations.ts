@@ -2,12 +2,12 @@ import type { SQLiteDatabase } from "expo-sqlite";
 
 // Append only: SQLite's user version counts the ones that have run.
 const migrations = [
-  `CREATE TABLE rows (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+  `CREATE TABLE rows (id INTEGER PRIMARY KEY, key TEXT NOT NULL UNIQUE, value TEXT NOT NULL);
    CREATE TABLE index_keys (
      index_key TEXT PRIMARY KEY,
-     row_key TEXT NOT NULL REFERENCES rows (key) ON DELETE CASCADE
+     row_id INTEGER NOT NULL REFERENCES rows (id) ON DELETE CASCADE
    ) WITHOUT ROWID;
-   CREATE INDEX index_keys_by_row ON index_keys (row_key);`,
+   CREATE INDEX index_keys_by_row ON index_keys (row_id);`,
 ];
 
 export async function migrateSqlite(database: SQLiteDatabase): Promise<void> {

@@ -8,7 +8,10 @@ import { migrateSqlite } from "./sqliteMigrations";
 const GET = `SELECT rows.value FROM json_each(?) AS wanted
   LEFT JOIN rows ON rows.key = wanted.value ORDER BY wanted.key`;
 const DELETE = "DELETE FROM rows WHERE key IN (SELECT value FROM json_each(?))";
-const PAIRS = "SELECT value ->> 0, value ->> 1 FROM json_each(?)";
+const INSERT_ROWS = `INSERT INTO rows (key, value)
+  SELECT value ->> 0, value ->> 1 FROM json_each(?)`;
+const INSERT_INDEX_KEYS = `INSERT INTO index_keys SELECT pair.value ->> 0, rows.id
+  FROM json_each(?) AS pair CROSS JOIN rows ON rows.key = pair.value ->> 1`;
 
 export async function openSqliteStore(
   database: SQLiteDatabase,
@@ -48,7 +51,7 @@ export async function openSqliteStore(
   return {
     get: (keys) => select(GET, [JSON.stringify(keys)]),
     range: (range) =>
-      selectRange("index_keys JOIN rows ON key = row_key", "index_key", range),
+      selectRange("index_keys JOIN rows ON id = row_id", "index_key", range),
     scan: (range) => selectRange("rows", "key", range),
     write: (puts, deletes = []) =>
       turns.runExclusive(() =>
@@ -57,11 +60,11 @@ export async function openSqliteStore(
             database.runAsync(sql, [JSON.stringify(list)]);
           await run(DELETE, [...deletes, ...puts.map(({ key }) => key)]);
           await run(
-            `INSERT INTO rows ${PAIRS}`,
+            INSERT_ROWS,
             puts.map(({ key, value }) => [key, JSON.stringify(value)]),
           );
           await run(
-            `INSERT INTO index_keys ${PAIRS}`,
+            INSERT_INDEX_KEYS,
             puts.flatMap(({ key, indexKeys }) =>
               indexKeys.map((indexKey) => [indexKey, key]),
             ),
