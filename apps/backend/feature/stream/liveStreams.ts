@@ -10,6 +10,7 @@ import { createEventStream, type EventStream } from "./eventStream";
 import { listenOnDemand } from "./listenOnDemand";
 
 const HEARTBEAT = 20 * SECOND;
+const STREAMS_PER_USER = 20;
 
 /** One device's open connection to this process. */
 export type LiveStream = EventStream & { caller: Caller };
@@ -56,6 +57,8 @@ export function createLiveStreams(
         tokens.delete(stream);
         if (tokens.size === 0) tokensByUser.delete(caller.userId);
       });
+      // The oldest is the likeliest to belong to a device that has gone.
+      if (tokens.size > STREAMS_PER_USER) ofUser(caller.userId)[0]?.close();
 
       try {
         await revocations.start();

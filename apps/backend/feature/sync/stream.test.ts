@@ -65,6 +65,14 @@ describe.each(testBackends)("on $name", ({ open }) => {
     }
   }
 
+  test("a user's 21st stream closes their first", async () => {
+    const streams = [];
+    while (streams.length < 21) streams.push(await ana.listen());
+    await ana.write(sample.topic(meeting));
+    const events = await Promise.all(streams.map(({ next }) => next()));
+    expect(events.map(Boolean)).toEqual([false, ...Array(20).fill(true)]);
+  });
+
   test("sends what a pull would, and removals too", async () => {
     const stream = await ben.listen();
     const note = sample.note(meeting, ana);
