@@ -1,17 +1,11 @@
 import { actionItemStatuses } from "@minutewell/domain/actionItem/actionItemSchema";
-import {
-  type ItemSide,
-  itemSides,
-} from "@minutewell/domain/actionItem/readItemList";
+import { itemSides } from "@minutewell/domain/actionItem/readItemList";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
-import { useRecords } from "../../hooks/useRecords";
-import { readCountedItems } from "../../repositories/itemRepository";
-import { useWorkspace } from "../../session/WorkspaceContext";
 import { Chip } from "../common/Chip";
 import { Dialog } from "../common/Dialog";
 import { Segments } from "../common/Segments";
@@ -19,14 +13,7 @@ import { usePerson } from "../people/usePerson";
 import { formatCount } from "./formatCount";
 import { PersonFilter } from "./PersonFilter";
 import type { ItemsView } from "./useItemsPage";
-
-function useOpenCount(side: ItemSide): number | undefined {
-  const { personId } = useWorkspace();
-  return useRecords(
-    ["openCount", side],
-    async (reader) => (await readCountedItems(reader, personId, side)).length,
-  ).data;
-}
+import { useOpenCount } from "./useOpenCount";
 
 export function ItemFilters(view: ItemsView): ReactNode {
   const { filter, refine } = view;

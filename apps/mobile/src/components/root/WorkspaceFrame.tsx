@@ -12,6 +12,7 @@ import { RecordingBar } from "../attachments/RecordingBar";
 import { PhotoRecovery } from "../attachments/useAttach";
 import { CalendarKeeper } from "../calendars/CalendarKeeper";
 import { TaskListRefresher } from "../connections/TaskListRefresher";
+import { OpenItemsKeeper } from "../items/OpenItemsKeeper";
 import { MeetingsPane } from "../meetings/MeetingsPane";
 import { ReminderBar } from "../reminders/ReminderBar";
 import { SearchKeeper } from "../search/SearchKeeper";
@@ -50,6 +51,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
       <PhotoRecovery />
       <SeriesKeeper />
       {account && <TaskListRefresher />}
+      <OpenItemsKeeper />
       <SearchKeeper />
       <CalendarKeeper />
       <View className="flex-1 flex-row">

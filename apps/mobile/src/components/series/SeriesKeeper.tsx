@@ -9,9 +9,10 @@ import { readStanding } from "@minutewell/domain/series/standing";
 import { SECOND } from "@minutewell/domain/time/duration";
 import { useMutation } from "@tanstack/react-query";
 import { Mutex } from "async-mutex";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect } from "react";
 
 import { useFormats } from "../../contexts/FormatsContext";
+import { useElapsed } from "../../hooks/useElapsed";
 import { useRecords } from "../../hooks/useRecords";
 import { useShowFailure } from "../../hooks/useShowFailure";
 import { useMayGenerate } from "../../session/useSyncStatus";
@@ -28,11 +29,7 @@ export function SeriesKeeper(): ReactNode {
   const mayGenerate = useMayGenerate();
   const { clock } = useWorkspace();
   // A series that has meetings to show can wait until the launch is over.
-  const [launching, setLaunching] = useState(true);
-  useEffect(() => {
-    const timeout = setTimeout(() => setLaunching(false), LAUNCH);
-    return () => clearTimeout(timeout);
-  }, []);
+  const launching = !useElapsed(LAUNCH);
   const read = launching ? readRunOutSeries : readCurrentSeries;
   const { data: ids } = useRecords(
     ["keptSeries", today, launching],
