@@ -12,7 +12,12 @@ export function createRequestListener(app: OpenAPIHono): RequestListener {
     const response = await app.fetch(request, bindings);
     if (!bindings.writeBody || request.method === "HEAD") return response;
 
-    const headers = Object.fromEntries(response.headers);
+    // The body ends with its connection, so an event is one write and not a chunk's four.
+    const headers = {
+      connection: "close",
+      ...Object.fromEntries(response.headers),
+    };
+    outgoing.removeHeader("transfer-encoding");
     bindings.writeBody(
       (outgoing as ServerResponse).writeHead(response.status, headers),
     );
