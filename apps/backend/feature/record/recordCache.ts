@@ -25,16 +25,17 @@ export type RecordCache = {
   assumeNewNote(id: string): void;
   /** Takes in what a transaction committed. */
   absorb(edits: RecordEdit[]): void;
+  copy(): RecordCache;
   size(): number;
 };
 
 type Known = Map<string, AnyRecord | undefined>;
 
-export function createRecordCache(): RecordCache {
-  const entities = new Map<EntityName, Known>();
-  const groups = new Map<string, AnyRecord[]>();
-  const rooms: View["rooms"] = new Map();
-
+export function createRecordCache(
+  entities = new Map<EntityName, Known>(),
+  groups = new Map<string, AnyRecord[]>(),
+  rooms: View["rooms"] = new Map(),
+): RecordCache {
   function knownOf(entity: EntityName): Known {
     const known = entities.get(entity) ?? new Map();
     entities.set(entity, known);
@@ -101,6 +102,15 @@ export function createRecordCache(): RecordCache {
       // Notes are large, and seldom written twice.
       entities.delete("noteBlock");
     },
+
+    copy: () =>
+      createRecordCache(
+        new Map(
+          [...entities].map(([entity, known]) => [entity, new Map(known)]),
+        ),
+        new Map(groups),
+        new Map(rooms),
+      ),
 
     size: () =>
       [...entities.values()].reduce((sum, { size }) => sum + size, groups.size),

@@ -8,7 +8,7 @@ import {
 } from "@minutewell/domain/record/recordReader";
 
 import type { Repositories } from "../../port/database";
-import type { FeedOwner } from "./feedRepository";
+import type { FeedOwner, FeedRepository } from "./feedRepository";
 import type { RecordCache } from "./recordCache";
 
 export function companySource(
@@ -59,8 +59,12 @@ export function visibleSource(
   };
 }
 
+export type StateReads = Pick<Repositories, "records"> & {
+  feed: Pick<FeedRepository, "holders" | "holdersOfReferrers">;
+};
+
 export function openCompanyState(
-  tx: Repositories,
+  tx: StateReads,
   companyId: string,
   cache: RecordCache,
 ): CompanyState {

@@ -15,7 +15,12 @@ import type { Receipt } from "../record/receiptRepository";
 import type { Caller } from "../session/caller";
 import type { IncomingChange } from "./readChanges";
 
-export type Push = { caller: Caller; changes: IncomingChange[] };
+export type Push = {
+  caller: Caller;
+  changes: IncomingChange[];
+  /** The part of a long push that follows this one. */
+  next?(): Push;
+};
 
 /** What the pushes of one transaction share. */
 export type PushRound = {

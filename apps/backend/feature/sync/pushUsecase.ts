@@ -42,6 +42,17 @@ function takePart(waiting: SentChanges): IncomingChange[] {
   return [...part, ...readChanges(waiting.splice(0))];
 }
 
+function nextPart(caller: Caller, waiting: SentChanges): Push {
+  const changes = takePart(waiting);
+  if (waiting.length === 0) return { caller, changes };
+  let following: Push | undefined;
+  function next(): Push {
+    following ??= nextPart(caller, waiting);
+    return following;
+  }
+  return { caller, changes, next };
+}
+
 export function createPushUsecase(
   ports: BackendPorts,
   records: CompanyRecords,
@@ -71,10 +82,13 @@ export function createPushUsecase(
     sizeOf: ({ changes }) => changes.length + 1,
     fullSize: CHANGES_PER_ROUND,
     async run(companyId, pushes) {
-      const { step, cache, parcels, answers } = await store(companyId, pushes);
+      const { step, cache, ahead, parcels, answers } = await store(
+        companyId,
+        pushes,
+      );
       relay.publish(companyId, step.tick, parcels);
       cache.absorb(step.edits);
-      companies.set(companyId, { tick: step.tick, cache });
+      companies.set(companyId, { tick: step.tick, cache, ahead });
       return answers;
     },
   });
@@ -82,19 +96,14 @@ export function createPushUsecase(
   return async (caller, sent) => {
     const waiting = sent.toSorted((a, b) => a.sequence - b.sequence);
     const answers: Answer[] = [];
-    let changes = takePart(waiting);
-    do {
-      // The next part is validated while the database stores this one.
-      const [answer, next] = await Promise.all([
-        submit(caller.companyId, { caller, changes }),
-        waiting.length > 0 ? setImmediate(waiting).then(takePart) : [],
-      ]);
+    let part: Push | undefined = nextPart(caller, waiting);
+    for (; part; part = part.next?.()) {
+      const answer = await submit(caller.companyId, part);
       if (answer instanceof ApiError) throw answer;
       answers.push(answer);
-      changes = next;
-      // The streams go first: unlike their readers, the writer has these records already.
-      await setImmediate();
-    } while (changes.length > 0);
+    }
+    // The streams go first: unlike their readers, the writer has these records already.
+    await setImmediate();
     return replyJson(answers, ports.clock.now());
   };
 }

@@ -147,6 +147,59 @@ describe.each(testBackends)("on $name", ({ open }) => {
     });
   });
 
+  test("a long queue's later edits of a note build on its earlier ones", async () => {
+    const { ana, meeting } = scene;
+    const note = sample.note(meeting, ana);
+    await ana.write(note);
+    const writes = [
+      update("noteBlock", note.id, { parked: true }),
+      ...Array.from({ length: 300 }, () => sample.note(meeting, ana)),
+      update("noteBlock", note.id, { kind: "decision", body: "Agreed" }),
+    ];
+    await ana.push(...writes.map((write) => ana.change([write])));
+    expect(await ana.get("noteBlock", note.id)).toMatchObject({
+      parked: true,
+      kind: "decision",
+    });
+  });
+
+  test.each(["this process", "another"])(
+    "a removal by %s between two parts of a long queue holds for the second",
+    async (where) => {
+      const { ana, ben, meeting, invitation } = scene;
+      const removal = update("participant", invitation.id, { removed: true });
+      const { commitIfNext } = database.steps;
+      let removing;
+      vi.spyOn(database.steps, "commitIfNext").mockImplementationOnce(
+        async (steps) => {
+          const stored = await commitIfNext(steps);
+          removing =
+            where === "another"
+              ? database.transaction((tx) =>
+                  backend.records.run(tx, ana, (editor) =>
+                    editor.change([removal]),
+                  ),
+                )
+              : ana.write(removal);
+          await new Promise((resolve) => setTimeout(resolve, 100));
+          return stored;
+        },
+      );
+      const notes = Array.from({ length: 300 }, () =>
+        sample.note(meeting, ana),
+      );
+      await ana.push(...notes.map((note) => ana.change([note])));
+      await removing;
+
+      const held = async (user) =>
+        [...(await user.pull()).keys()].filter((key) =>
+          key.startsWith("noteBlock"),
+        );
+      expect(await held(ana)).toHaveLength(300);
+      expect(await held(ben)).toEqual([]);
+    },
+  );
+
   test("companies share a statement, and one's retry harms no other", async () => {
     const scenes = [scene];
     while (scenes.length < 8) scenes.push(await meet(backend));

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { bearsOnBorrowed } from "@minutewell/domain/access/borrowing";
 import { type Write, writesIn } from "@minutewell/domain/change/change";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
@@ -6,7 +8,7 @@ import { createBatcher } from "../../lib/batcher";
 import type { BackendPorts } from "../../port/backendPorts";
 import { tickAfter } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
-import { openCompanyState } from "../record/recordSources";
+import { openCompanyState, type StateReads } from "../record/recordSources";
 import type { Step } from "../record/step";
 import { type Push, preload } from "./applyPush";
 import {
@@ -26,6 +28,13 @@ type QuickRound = (
 const LIVE_WRITES: Record<Write["action"], EntityName[]> = {
   create: ["noteBlock", "agendaTopic", "kpiValue"],
   update: ["noteBlock", "agendaTopic", "kpiValue", "meeting", "participant"],
+};
+
+// Until a step is committed, the database would answer without it.
+const refuse = (): Promise<never> => Promise.reject(new Error("Not known"));
+const NO_READS: StateReads = {
+  records: { matching: refuse, list: refuse },
+  feed: { holders: refuse, holdersOfReferrers: refuse },
 };
 
 /** Whether a quick round is worth trying: it is for what live meetings write. */
@@ -65,11 +74,12 @@ export function createQuickRound(
     );
   }
 
-  const decide: QuickRound = async (
-    companyId,
-    pushes,
-    { tick: last, cache },
-  ) => {
+  async function decide(
+    reads: StateReads,
+    companyId: string,
+    pushes: Push[],
+    { tick: last, cache }: Known,
+  ): Promise<StoredRound | undefined> {
     for (const { changes } of pushes) {
       for (const { action, entity, id } of writesIn(changes)) {
         if (action === "create" && entity === "noteBlock") {
@@ -79,17 +89,42 @@ export function createQuickRound(
     }
     const now = clock.now();
     const tick = tickAfter(last, now);
-    const state = openCompanyState(database, companyId, cache);
+    const state = openCompanyState(reads, companyId, cache);
     await preload(state.records, pushes);
     const round = await playRound(state, pushes, { now, tick, receipts: [] });
     if (!isOneStatement(round)) return;
     return reportRound(round, round.step.deliveries, cache);
-  };
+  }
+
+  /** Uses the wait for a step's commit to decide the push's next part. */
+  async function decideAhead(
+    { step, cache: earlier }: StoredRound,
+    next: () => Push,
+  ): Promise<StoredRound["ahead"]> {
+    await setImmediate();
+    const push = next();
+    if (!isLikelyQuick(push)) return;
+    const known = { tick: step.tick, cache: earlier.copy() };
+    known.cache.absorb(step.edits);
+    const round = await decide(NO_READS, step.companyId, [push], known).catch(
+      () => undefined,
+    );
+    return round && { push, round };
+  }
 
   return async (companyId, pushes, known) => {
+    const only = pushes.length === 1 ? pushes[0] : undefined;
     try {
-      const round = await decide(companyId, pushes, known);
-      return round && (await commit("", round.step)) ? round : undefined;
+      const round =
+        only && only === known.ahead?.push
+          ? known.ahead.round
+          : await decide(database, companyId, pushes, known);
+      if (!round) return;
+      const [stored, ahead] = await Promise.all([
+        commit("", round.step),
+        only?.next && decideAhead(round, only.next),
+      ]);
+      return stored ? { ahead, ...round } : undefined;
     } catch (err) {
       logger.debug({ err }, "quick round given up");
     }

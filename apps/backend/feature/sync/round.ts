@@ -16,7 +16,7 @@ import { type Answer, unchangedParcels } from "./pushReply";
 // A round is the pushes of one company that are stored together.
 
 /** What a process knows of a company as of its last round. */
-export type Known = { tick: Tick; cache: RecordCache };
+export type Known = Pick<StoredRound, "cache" | "ahead"> & { tick: Tick };
 
 export type PlayedRound = {
   state: CompanyState;
@@ -30,6 +30,8 @@ export type StoredRound = {
   cache: RecordCache;
   parcels: Map<string, Parcel>;
   answers: (Answer | ApiError)[];
+  /** Decided already, in case that this push alone comes next. */
+  ahead?: { push: Push; round: StoredRound };
 };
 
 /** Decides every change, and stores nothing. */
