@@ -1,4 +1,4 @@
-import { readOwnPersonIds } from "../people/identity";
+import { readOwnPersonIds, readSameHuman } from "../people/identity";
 import { readPair } from "../people/invitedIds";
 import type { RecordReader } from "../record/recordReader";
 import type { ActionItem } from "./actionItemSchema";
@@ -103,16 +103,6 @@ async function keepOwedTo(
   return ofOthers.filter((item) =>
     creditorsOf(item).some((id) => personIds.includes(id)),
   );
-}
-
-async function readSameHuman(
-  reader: RecordReader,
-  personId: string,
-): Promise<string[]> {
-  const { userId, email } = (await reader.get("person", personId)) ?? {};
-  if (userId || !email) return readOwnPersonIds(reader, personId);
-  const guests = await reader.list("peopleWithEmail", { key: email });
-  return guests.map(({ id }) => id);
 }
 
 function inListOrder(a: ActionItem, b: ActionItem): number {

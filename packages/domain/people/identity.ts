@@ -2,9 +2,12 @@ import { groupBy } from "../groupBy";
 import type { RecordReader } from "../record/recordReader";
 import type { Person } from "./personSchema";
 
-/** Equal for two people records that stand for the same human. */
-export function identityOf(person: Person): string {
-  return person.userId ?? person.email ?? person.id;
+/**
+ * Equal for two people records that stand for the same human. Without an address, as
+ * after an account's deletion, that takes the same name, given by the same person.
+ */
+export function identityOf({ userId, email, creatorId, name }: Person): string {
+  return userId ?? email ?? `${creatorId} ${name}`;
 }
 
 /** Someone's own person that has lost its user. A local user's looks the same. */
@@ -36,4 +39,19 @@ export async function readOwnPersonIds(
   if (!userId) return [personId];
   const people = await reader.list("peopleOfUser", { key: userId });
   return people.map((person) => person.id);
+}
+
+/** The ids of this person and of all others with their identity. */
+export async function readSameHuman(
+  reader: RecordReader,
+  personId: string,
+): Promise<string[]> {
+  const person = await reader.get("person", personId);
+  if (!person || person.userId) return readOwnPersonIds(reader, personId);
+  const alike = await (person.email
+    ? reader.list("peopleWithEmail", { key: person.email })
+    : reader.list("peopleKnownByName", { key: person.name }));
+  return alike.flatMap((each) =>
+    identityOf(each) === identityOf(person) ? each.id : [],
+  );
 }

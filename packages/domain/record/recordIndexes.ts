@@ -16,6 +16,7 @@ export const recordIndexes = {
   people: { entity: "person" },
   peopleOfUser: { entity: "person", by: "userId" },
   peopleWithEmail: { entity: "person", by: "email" },
+  peopleKnownByName: { entity: "person", by: "name", where: { email: [null] } },
 
   series: { entity: "series" },
   inviteesOfSeries: { entity: "seriesInvitee", by: "seriesId" },
