@@ -10,6 +10,7 @@ import {
   startWithoutAccount,
   text,
 } from "./support/controls";
+import { dragWith } from "./support/drag";
 import { test } from "./support/fixtures";
 import {
   addTopic,
@@ -37,25 +38,27 @@ async function expectAgenda(page, names) {
     .toEqual([names, names]);
 }
 
-async function drag(page, title, ontoTitle) {
-  const [from, to] = await Promise.all(
-    [title, ontoTitle].map((each) =>
-      button(page, new RegExp(`^${each},`)).boundingBox(),
-    ),
+async function dragUp(page, title, ontoTitle, pointer = "mouse") {
+  const [row, target] = [title, ontoTitle].map((each) =>
+    button(page, new RegExp(`^${each},`)),
   );
+  // A list takes drags once it has measured its rows and places them itself.
+  await expect(
+    page.locator('[style*="position: absolute"]').filter({ has: row }),
+  ).toHaveCount(1);
+  // Hovering waits until the row has stopped moving.
+  await row.hover();
+  const [from, to] = [await row.boundingBox(), await target.boundingBox()];
   const grip = from.x - 22;
-  await page.mouse.move(grip, from.y + 26);
-  await page.mouse.down();
-  await expect(async () => {
-    await page.mouse.move(grip, from.y + 24);
-    await page.mouse.move(grip, to.y + 10, { steps: 30 });
-    const pushed = await button(
-      page,
-      new RegExp(`^${ontoTitle},`),
-    ).boundingBox();
-    expect(pushed.y).toBeGreaterThan(to.y);
-  }).toPass({ timeout: 15_000 });
-  await page.mouse.up();
+  const letGo = await dragWith[pointer](
+    page,
+    { x: grip, y: from.y + 26 },
+    { x: grip, y: to.y + 10 },
+  );
+  await expect
+    .poll(async () => (await target.boundingBox()).y)
+    .toBeGreaterThan(to.y);
+  await letGo();
 }
 
 test("an agenda is typed, checked against the length, reordered and corrected", async ({
@@ -102,7 +105,7 @@ test("an agenda is typed, checked against the length, reordered and corrected", 
   await expect(text(page, "35 of 30 min · 5 over")).toBeVisible();
   await checkScreen(page, "meeting-detail");
 
-  await drag(page, "Pricing", "Scorecard");
+  await dragUp(page, "Pricing", "Scorecard");
   await expect(topicRows(page).first()).toContainText("Pricing");
   await chooseFromMenu(page, LONG_TOPIC, "Remove");
   await chooseFromMenu(page, "Hiring", "Move up");
@@ -121,6 +124,28 @@ test("an agenda is typed, checked against the length, reordered and corrected", 
   ).toBeVisible();
   await expect(topic).toHaveValue("Topic\n".repeat(198));
 });
+
+for (const pointer of Object.keys(dragWith)) {
+  test(`a topic follows a ${pointer} that drags its grip at once`, async ({
+    openDevice,
+  }) => {
+    const page = await openDevice(undefined, { hasTouch: true });
+    await startWithoutAccount(page);
+    await createMeeting(page, { title: "Planning" });
+    // So many that the page could scroll instead.
+    const titles = [..."ABCDEFGHIJKL"];
+    await button(page, "Paste").click();
+    await field(page, "One topic per line").fill(titles.join("\n"));
+    await button(page, "Add 12 topics").click();
+
+    await dragUp(page, "E", "A", pointer);
+
+    await expectAgenda(
+      page,
+      [..."EABCDFGHIJKL"].map((title) => `${title}, 5 min`),
+    );
+  });
+}
 
 test("an agenda is pasted as people write it, and copied to a later meeting", async ({
   page,

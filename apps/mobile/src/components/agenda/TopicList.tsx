@@ -50,6 +50,8 @@ export function TopicList({ topics, scrollRef }: Props): ReactNode {
         customHandle
         overDrag="none"
         dragActivationDelay={0}
+        // A drag still takes two frames to begin, and a quick hand has moved by then.
+        dragActivationFailOffset={Number.POSITIVE_INFINITY}
         enableActiveItemSnap={false}
         activeItemScale={1}
         inactiveItemOpacity={0.6}

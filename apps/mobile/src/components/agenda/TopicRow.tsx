@@ -33,7 +33,7 @@ export function TopicRow({ topic, onEdit, onMenu }: Props): ReactNode {
   return (
     <View className="flex-row items-center border-b border-line bg-card">
       <Sortable.Handle>
-        <View className="h-[52px] w-11 items-center justify-center">
+        <View className="h-[52px] w-11 items-center justify-center web:cursor-grab web:touch-none">
           <Icon icon={GripVertical} tone="muted" size={18} />
         </View>
       </Sortable.Handle>
