@@ -10,7 +10,7 @@ import {
   startWithoutAccount,
   text,
 } from "./support/controls";
-import { dragWith } from "./support/drag";
+import { drag, pointers } from "./support/drag";
 import { test } from "./support/fixtures";
 import {
   addTopic,
@@ -50,8 +50,9 @@ async function dragUp(page, title, ontoTitle, pointer = "mouse") {
   await row.hover();
   const [from, to] = [await row.boundingBox(), await target.boundingBox()];
   const grip = from.x - 22;
-  const letGo = await dragWith[pointer](
+  const letGo = await drag(
     page,
+    pointer,
     { x: grip, y: from.y + 26 },
     { x: grip, y: to.y + 10 },
   );
@@ -125,7 +126,7 @@ test("an agenda is typed, checked against the length, reordered and corrected", 
   await expect(topic).toHaveValue("Topic\n".repeat(198));
 });
 
-for (const pointer of Object.keys(dragWith)) {
+for (const pointer of Object.keys(pointers)) {
   test(`a topic follows a ${pointer} that drags its grip at once`, async ({
     openDevice,
   }) => {
