@@ -1,5 +1,6 @@
 import { applyChange, type ChangeOutcome } from "../change/applyChange";
 import type { Change } from "../change/change";
+import { settle } from "../change/settle";
 import { createWorkingSet } from "../change/workingSet";
 import { createActor, type Member } from "./actor";
 import { amend } from "./amend";
@@ -26,12 +27,14 @@ export function createGate(state: CompanyState, member: Member): Gate {
     const outcome = await applyChange(draft, change, actor.personId);
     await amend(draft, member);
 
-    const edits = draft.edits();
     const written = new Set(change.writes.map(({ id }) => id));
     // The others are the merge rule's own doing, as when a series' edit reaches its meetings.
-    for (const edit of edits.filter(({ id }) => written.has(id))) {
+    for (const edit of draft.edits().filter(({ id }) => written.has(id))) {
       await checkNaming({ earlier: records, later: draft }, actor, edit);
     }
+    // Change by change, so that it makes no difference how a queue is cut into pushes.
+    await settle(draft);
+    const edits = draft.edits();
     await countQuotas(edits);
     records.absorb(edits);
     draft.accept();

@@ -18,7 +18,7 @@ export async function followEvent(
   const { editor, isMe } = importer;
   const { id, status, deleted, deviceOnly } = meeting;
   if (status !== "scheduled" || deleted || deviceOnly) return;
-  if (meeting.cancelled) {
+  if (meeting.cancelled && meeting.externalEventId) {
     await editor.generate([update("meeting", id, { cancelled: false })]);
   }
 

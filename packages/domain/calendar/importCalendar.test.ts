@@ -10,6 +10,9 @@ import {
   deleteMeeting,
   editMeeting,
 } from "../meeting/meetingCommands";
+import { editFollowing } from "../series/editFollowing";
+import { repeatEvery } from "../series/repeat";
+import { repeatMeeting } from "../series/repeatMeeting";
 import { HOUR, MINUTE } from "../time/duration";
 import { movedBy } from "./testing/driveCalendar";
 import {
@@ -112,6 +115,22 @@ test("a private appointment that coincides with a shared meeting never changes i
 
   await phone([{ ...movedBy(HOUR, blocker), title: "Doctor" }]);
   expect(await rows()).toEqual(["02-03T11:00 Pipeline", "02-03T12:00 Doctor"]);
+});
+
+test("an event does not bring back a day that has left a series planned by hand", async () => {
+  const { phone, edit, rows } = await openCalendarDevice();
+  const [{ title, startAt, endAt, invitees }] = mondays;
+  const id = await edit((editor) =>
+    createMeeting(editor, { title, startAt, endAt, invitees }),
+  );
+  await edit((editor) =>
+    repeatMeeting(editor, id, repeatEvery("weekly"), "UTC"),
+  );
+  await phone(mondays);
+  await edit((editor) => editFollowing(editor, id, async () => {}, null));
+  await phone(mondays);
+
+  expect(await rows()).toEqual(["02-01T10:00 Planning"]);
 });
 
 test("a meeting planned by hand stands for its event, and outlives it", async () => {

@@ -1,6 +1,6 @@
 import { groupBy } from "../groupBy";
 import { readStartingIn } from "../meeting/meetingLists";
-import type { Meeting } from "../meeting/meetingSchema";
+import { isCalledOff, type Meeting } from "../meeting/meetingSchema";
 import { derivedId } from "../record/derivedId";
 import { foldText } from "../text/foldText";
 import type { Importer } from "./calendarPass";
@@ -43,7 +43,10 @@ async function comparePeople(
 /** Finds events among the meetings that the user can see, wherever those came from. */
 export async function createMatcher(importer: Importer): Promise<Matcher> {
   const { editor, window, source } = importer;
-  const meetings = await readStartingIn(editor, window);
+  // An event brings back only what a calendar has cancelled.
+  const meetings = (await readStartingIn(editor, window)).filter(
+    (meeting) => meeting.externalEventId || !isCalledOff(meeting),
+  );
   meetings.sort((a, b) => Number(a.cancelled) - Number(b.cancelled));
   const byStart = groupBy(meetings, ({ startAt }) => startAt);
   const byKey = groupBy(meetings, ({ externalEventId }) => externalEventId);

@@ -98,8 +98,15 @@ test("in any order of events an item is in one place, keeps its origin and stays
             items.some((one) => one.id === item.id) ? id : [],
           );
           expect(item.originMeetingId).toBe(before.originMeetingId);
+          const heldIn = meetings.flatMap(({ id, status }) =>
+            status !== "scheduled" && before.meetingIds.includes(id) ? id : [],
+          );
           expect(listedIn).toEqual(
-            expect.arrayContaining([...before.meetingIds, item.meetingId]),
+            expect.arrayContaining([
+              item.originMeetingId,
+              ...heldIn,
+              item.meetingId,
+            ]),
           );
           if (item.status === "done") {
             expect(item.meetingId).toBe(before.meetingId);

@@ -150,11 +150,12 @@ test("a single meeting that begins to repeat carries the items it already had", 
   expect(await series.carried(await series.on("02-08"))).toEqual(["Quote"]);
 });
 
-test("moving the next meeting behind another hands its items to that one", async () => {
-  const { series, weeks } = await openWithItems();
+test("moving the next meeting behind another hands its items to that one, and to no other's minutes", async () => {
+  const { series, weeks, quote, readItem } = await openWithItems();
   await series.end(weeks[0]);
   await series.change(update("meeting", weeks[1], at("2027-02-17T10:00")));
 
+  expect((await readItem(quote)).meetingIds).toEqual([weeks[0], weeks[2]]);
   expect(await series.carried(weeks[2])).toEqual(["Quote", "Offices"]);
   expect(await series.carried(weeks[1])).toEqual([]);
 });

@@ -2,8 +2,7 @@ import type { ActionItem } from "../actionItem/actionItemSchema";
 import { createdIn } from "../change/createdIn";
 import type { RecordEdit, WorkingSet } from "../change/workingSet";
 import type { Meeting } from "../meeting/meetingSchema";
-import { routeOf } from "./itemRoute";
-import { createTimeline } from "./timeline";
+import { createItemRouter, isClosed } from "./itemRoute";
 
 const ROUTE_FIELDS = [
   "seriesId",
@@ -14,61 +13,50 @@ const ROUTE_FIELDS = [
   "startAt",
 ] as const;
 
-/** Moves the open items of each series in which a meeting or an item has changed. */
+/** Moves the items that have been opened, and all open ones of a series in which a meeting has changed. */
 export async function carryOver(records: WorkingSet): Promise<void> {
   await joinSeries(records);
   const meetingEdits = records.editsOf("meeting").filter(affectsRoutes);
-  const itemEdits = records.editsOf("actionItem").filter(opensOrCloses);
-  const seriesIds = new Set(
-    [...meetingEdits, ...itemEdits].flatMap(
-      ({ after }) => after?.seriesId ?? [],
-    ),
-  );
+  const opened = records
+    .editsOf("actionItem")
+    .flatMap(({ before, after }) =>
+      after && isOpen(after) && !(before && isOpen(before)) ? after : [],
+    );
+  const changed = [...meetingEdits.map(({ after }) => after), ...opened];
 
-  for (const key of seriesIds) {
-    const timeline = createTimeline(records, key, meetingEdits);
-    const edits = itemEdits.filter(({ after }) => after?.seriesId === key);
-    const items = [
-      ...(await records.list("openItemsOfSeries", { key })),
-      ...edits.flatMap(({ after }) =>
-        after && wasJustCompleted(after) ? after : [],
-      ),
-    ];
-    const meetings = await records.getMany(
+  for (const key of new Set(changed.flatMap((one) => one?.seriesId ?? []))) {
+    const edits = meetingEdits.filter(({ after }) => after?.seriesId === key);
+    const items =
+      edits.length > 0
+        ? await records.list("openItemsOfSeries", { key })
+        : opened.filter(({ seriesId }) => seriesId === key);
+    // One read, instead of one for each item.
+    await records.getMany(
       "meeting",
       items.flatMap(({ meetingIds }) => meetingIds),
     );
-
+    const route = createItemRouter(records, key, edits.flatMap(startedIn));
     for (const item of items) {
-      const history = item.meetingIds.flatMap((id) => meetings.get(id) ?? []);
-      const route = await routeOf(
-        item,
-        history,
-
-        timeline,
-      );
-      const meetingId = route.at(-1);
-      if (!meetingId) continue;
-      const meetingIds = [...new Set([...item.meetingIds, ...route])];
-      await records.put("actionItem", { ...item, meetingId, meetingIds });
+      const moved = await route(item);
+      if (moved !== item) await records.put("actionItem", moved);
     }
   }
 }
 
 function affectsRoutes({ before, after }: RecordEdit<Meeting>): boolean {
-  return (
-    !after?.deviceOnly &&
-    ROUTE_FIELDS.some((field) => before?.[field] !== after?.[field])
-  );
+  if (!after || after.deviceOnly) return false;
+  return before
+    ? ROUTE_FIELDS.some((field) => before[field] !== after[field])
+    : !isClosed(after);
 }
 
-function opensOrCloses({ before, after }: RecordEdit<ActionItem>): boolean {
-  return before?.status !== after?.status || before?.removed !== after?.removed;
+function startedIn({ before, after }: RecordEdit<Meeting>): Meeting[] {
+  const hasBegun = after && after.status !== "scheduled" && !after.deleted;
+  return hasBegun && before?.status === "scheduled" ? [after] : [];
 }
 
-// One that an upload brings as done has no edit time.
-function wasJustCompleted({ status, removed, editTimes }: ActionItem): boolean {
-  return status === "done" && !removed && editTimes.status !== undefined;
+function isOpen({ status, removed }: ActionItem): boolean {
+  return status === "open" && !removed;
 }
 
 // Items belong to their meeting's series, also where it began to repeat after they were made.

@@ -1,56 +1,59 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
-import type { Meeting } from "../meeting/meetingSchema";
-import { isLater, type Timeline } from "./timeline";
+import { isCalledOff, type Meeting } from "../meeting/meetingSchema";
+import type { RecordReader } from "../record/recordReader";
+import { isLater, isWaiting } from "../series/occurrence";
 
-type Stop = { meeting: Meeting; at: number };
-
-/** The meetings that an item goes on to, in order, from the one it is in. */
-export async function routeOf(
-  item: ActionItem,
-  history: Meeting[],
-
-  timeline: Timeline,
-): Promise<string[]> {
-  // An owner who was not invited has the item without its meeting.
-  const meeting = history.find(({ id }) => id === item.meetingId);
-  if (!meeting) return [];
-
-  const { status = 0, removed = 0 } = item.editTimes;
-  const isOpen = item.status === "open";
-  const openSince = Math.max(item.createdAt, removed, isOpen ? status : 0);
-  const openUntil = isOpen ? Infinity : status;
-
-  const route: Meeting[] = [];
-  let stop = await nextStop({ meeting, at: openSince }, history, timeline);
-  while (stop && stop.at < openUntil) {
-    route.push(stop.meeting);
-    stop = await nextStop(stop, [...history, ...route], timeline);
-  }
-  return route.map(({ id }) => id);
+/** Whether it takes no more items. */
+export function isClosed(meeting: Meeting): boolean {
+  return meeting.status === "ended" || meeting.deleted || isCalledOff(meeting);
 }
 
-async function nextStop(
-  { meeting, at }: Stop,
-  history: Meeting[],
-  timeline: Timeline,
-): Promise<Stop | undefined> {
-  const begunAt = timeline.begunAt(meeting);
-  if (begunAt > at) {
-    // A move or a new occurrence can put another meeting first after the one that the item left.
-    const [left] = history
-      .filter((other) => timeline.closedAt(other) <= at)
-      .sort((a, b) => (isLater(a, b) ? -1 : 1));
-    const first = left && (await timeline.nextOpen(left, at));
-    if (first && isLater(meeting, first)) return { meeting: first, at };
+/**
+ * Gives a function that moves an open item of this series to where it belongs.
+ * Meetings that have just been `started` collect from earlier ones that never were.
+ */
+export function createItemRouter(
+  reader: RecordReader,
+  seriesId: string,
+  started: Meeting[],
+): (item: ActionItem) => Promise<ActionItem> {
+  const openAfter = new Map<string, Meeting | undefined>();
 
-    const collector = timeline.nextStarted(meeting, at);
-    if (collector && timeline.begunAt(collector) < begunAt) {
-      return { meeting: collector, at: timeline.begunAt(collector) };
+  async function nextOpen(after: Meeting): Promise<Meeting | undefined> {
+    if (!openAfter.has(after.id)) {
+      const query = { key: seriesId, after, limit: 1 };
+      const [next] = await reader.list("unendedMeetingsOfSeries", query);
+      // The server could not follow an item into a meeting that only this device has.
+      openAfter.set(after.id, next?.deviceOnly ? await nextOpen(next) : next);
     }
+    return openAfter.get(after.id);
   }
 
-  const leftAt = Math.max(at, timeline.closedAt(meeting));
-  if (leftAt === Infinity) return undefined;
-  const next = await timeline.nextOpen(meeting, leftAt);
-  return next && { meeting: next, at: leftAt };
+  async function nextStop(
+    place: Meeting,
+    history: Meeting[],
+  ): Promise<Meeting | undefined> {
+    if (isClosed(place)) return nextOpen(place);
+    if (!isWaiting(place)) return undefined;
+    // A move or a new occurrence can put another meeting first after the one that the item left.
+    const [left] = history
+      .filter(isClosed)
+      .sort((a, b) => (isLater(a, b) ? -1 : 1));
+    const first = left && (await nextOpen(left));
+    if (first && isLater(place, first)) return first;
+    return started.find((meeting) => isLater(meeting, place));
+  }
+
+  return async function route(item) {
+    const history = await reader.getMany("meeting", item.meetingIds);
+    // An owner who was not invited has the item without its meeting.
+    const place = history.get(item.meetingId);
+    const next = place && (await nextStop(place, [...history.values()]));
+    if (!next) return item;
+    // Sent ahead too far, it has no business in that meeting's minutes.
+    const overshot = isLater(place, next) && place.id !== item.originMeetingId;
+    const passed = item.meetingIds.filter((id) => !overshot || id !== place.id);
+    const meetingIds = [...new Set([...passed, next.id])];
+    return route({ ...item, meetingId: next.id, meetingIds });
+  };
 }

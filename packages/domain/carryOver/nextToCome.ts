@@ -1,16 +1,11 @@
 import type { Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
+import { isClosed } from "./itemRoute";
 
 /** Ended, deleted, cancelled or missed. */
-export function isOver(
-  { status, cancelled, deleted, endAt }: Meeting,
-  now: number,
-): boolean {
-  return (
-    deleted ||
-    status === "ended" ||
-    (status === "scheduled" && (cancelled || endAt <= now))
-  );
+export function isOver(meeting: Meeting, now: number): boolean {
+  const { status, endAt } = meeting;
+  return isClosed(meeting) || (status === "scheduled" && endAt <= now);
 }
 
 /** Whether this is the occurrence that what earlier ones left behind is waiting for. */

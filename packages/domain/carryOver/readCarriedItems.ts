@@ -1,9 +1,8 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
 import type { Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
-import { isWaiting } from "../series/occurrence";
+import { isLater, isWaiting } from "../series/occurrence";
 import { isNextToCome, isOver } from "./nextToCome";
-import { isLater } from "./timeline";
 
 /** `origin` is missing where this user may not see the meeting that the item began in. */
 export type CarriedItem = { item: ActionItem; origin: Meeting | undefined };

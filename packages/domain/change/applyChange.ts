@@ -65,7 +65,7 @@ export async function applyChange(
   for (const [entity, record] of staged.values()) {
     await records.putAny(entity, record);
   }
-  // Not left to `settle`: the next change may hold from another occurrence on.
+  // Not left to `settle`: an action's next change may hold from another occurrence on.
   await alignFollowing(records, change);
   return "applied";
 }

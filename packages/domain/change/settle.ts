@@ -17,7 +17,7 @@ const consequences: {
 
 /**
  * Adds what follows from the edits so far. It is never sent: a device runs it
- * after each action, the server after each push, and the server's result stands.
+ * after each action, the server after each change, and the server's result stands.
  */
 export async function settle(records: WorkingSet): Promise<void> {
   for (const { of, add } of consequences) {

@@ -1,6 +1,6 @@
 import type { IndexQuery, RecordReader } from "../record/recordReader";
-import { holdsWork } from "./holdsWork";
-import { isCalledOff, type Meeting, meetingStatuses } from "./meetingSchema";
+import { isUnlisted } from "./holdsWork";
+import { type Meeting, meetingStatuses } from "./meetingSchema";
 
 export type MeetingPage = { meetings: Meeting[]; hasMore: boolean };
 
@@ -12,9 +12,7 @@ async function readListed(
   const page = await reader.list("meetingsWithStatus", query);
   const listed: Meeting[] = [];
   for (const meeting of page) {
-    if (!isCalledOff(meeting) || (await holdsWork(reader, meeting.id))) {
-      listed.push(meeting);
-    }
+    if (!(await isUnlisted(reader, meeting))) listed.push(meeting);
   }
   const limit = query.limit - listed.length;
   if (limit === 0 || page.length < query.limit) return listed;

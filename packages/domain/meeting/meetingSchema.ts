@@ -52,7 +52,7 @@ export const meetingEntity = defineEntity({
     timer: timerSchema.nullable(),
     /** The change that last moved the timer. */
     timerRevision: idSchema.nullable(),
-    /** Its event has left the calendar. Unlike deleting, this loses nothing and can be undone. */
+    /** Its event has left the calendar, or its day the series' rule. Unlike deleting, this loses nothing and can be undone. */
     cancelled: z.boolean(),
     deleted: z.boolean(),
   }),

@@ -1,5 +1,4 @@
-import { holdsWork } from "../meeting/holdsWork";
-import { isCalledOff } from "../meeting/meetingSchema";
+import { isUnlisted } from "../meeting/holdsWork";
 import type { RecordReader } from "../record/recordReader";
 import { type MeetingPassages, readPassages } from "./passages";
 import { holdsTerms, type SearchQuery, searchable } from "./searchQuery";
@@ -13,10 +12,7 @@ export async function readResults(
   const results = await Promise.all(
     meetingIds.map(async (meetingId) => {
       const { meeting, passages } = await readPassages(reader, meetingId);
-      const unlisted =
-        meeting &&
-        isCalledOff(meeting) &&
-        !(await holdsWork(reader, meetingId));
+      const unlisted = meeting && (await isUnlisted(reader, meeting));
       const matches = passages.filter(
         (passage) =>
           (!kind || passage.kind === kind) &&

@@ -1,12 +1,18 @@
 import type { Change } from "../change/change";
 import { createdIn } from "../change/createdIn";
 import type { WorkingSet } from "../change/workingSet";
+import { groupBy } from "../groupBy";
 import type { Meeting } from "../meeting/meetingSchema";
 import { participantId } from "../people/participantSchema";
 import { alignSchedule, restartGeneration } from "./alignSchedule";
 import { inherit } from "./inherit";
-import { isWaiting, readWaiting } from "./occurrence";
-import type { Series, SeriesInvitee, SeriesTopic } from "./seriesSchema";
+import { isUnbegun, readUnbegun } from "./occurrence";
+import {
+  type Series,
+  type SeriesInvitee,
+  type SeriesTopic,
+  seriesInviteeId,
+} from "./seriesSchema";
 
 // Nothing here creates a record, so an upload may arrive in any slices.
 
@@ -54,38 +60,51 @@ export async function alignFollowing(
       sources.series?.titleFrom ?? Infinity,
       ...[...sources.invitees, ...sources.topics].map((one) => one.appliesFrom),
     );
-    await passOn(records, sources, await readWaiting(records, seriesId, from));
+    await passOn(records, sources, await readUnbegun(records, seriesId, from));
   }
 }
 
 /** Corrects what a device generated before it knew of a change to the series. */
 export async function alignGenerated(records: WorkingSet): Promise<void> {
-  const created = createdIn(records, "meeting");
-  const copies = [
-    ...createdIn(records, "participant"),
-    ...createdIn(records, "agendaTopic").filter((topic) => topic.seriesTopicId),
-  ];
-  const withCopies = new Set(copies.map(({ meetingId }) => meetingId));
-  // An upload brings its meetings bare, ahead of the work that would keep them.
-  const generated = created.filter(({ id }) => withCopies.has(id));
-  const touched = await records.getMany("meeting", [
-    ...created.map(({ id }) => id),
-    ...withCopies,
-  ]);
-  const meetings = [...touched.values()];
-  const seriesIds = meetings.flatMap(({ seriesId }) => seriesId ?? []);
+  const created = new Set(createdIn(records, "meeting").map(({ id }) => id));
+  const people = groupBy(createdIn(records, "participant"), meetingIdOf);
+  const copies = groupBy(
+    createdIn(records, "agendaTopic").filter((topic) => topic.seriesTopicId),
+    meetingIdOf,
+  );
+  const ids = [...created, ...people.keys(), ...copies.keys()];
 
-  for (const [key, series] of await records.getMany("series", seriesIds)) {
-    const inSeries = ({ seriesId }: Meeting): boolean => seriesId === key;
-    const sources = {
-      series,
-      invitees: await records.list("inviteesOfSeries", { key }),
-      topics: await records.list("topicsOfSeries", { key }),
-    };
-    await passOn(records, sources, meetings.filter(inSeries).filter(isWaiting));
-    const slots = generated.filter(inSeries).flatMap(({ slot }) => slot ?? []);
-    if (slots.length > 0) await alignSchedule(records, series, slots.sort()[0]);
+  for (const [id, meeting] of await records.getMany("meeting", ids)) {
+    const { seriesId, slot } = meeting;
+    const series =
+      seriesId && isUnbegun(meeting) && (await records.get("series", seriesId));
+    if (!series) continue;
+    const invitees = await records.getMany(
+      "seriesInvitee",
+      people.get(id)?.map((one) => seriesInviteeId(seriesId, one.personId)) ??
+        [],
+    );
+    const topics = await records.getMany(
+      "seriesTopic",
+      copies.get(id)?.flatMap((one) => one.seriesTopicId ?? []) ?? [],
+    );
+    await passOn(
+      records,
+      {
+        series,
+        invitees: [...invitees.values()],
+        topics: [...topics.values()],
+      },
+      [meeting],
+    );
+    // An upload brings its meetings bare, and in line already.
+    const isGenerated = created.has(id) && people.has(id);
+    if (isGenerated && slot) await alignSchedule(records, series, slot);
   }
+}
+
+function meetingIdOf({ meetingId }: { meetingId: string }): string {
+  return meetingId;
 }
 
 async function passOn(

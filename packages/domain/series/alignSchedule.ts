@@ -1,16 +1,15 @@
 import type { WorkingSet } from "../change/workingSet";
-import { holdsWork } from "../meeting/holdsWork";
 import type { Meeting } from "../meeting/meetingSchema";
 import { addDays } from "../time/calendarDate";
 import { inherit } from "./inherit";
-import { hasRule, isWaiting, placeOf, readPlaced, timesOn } from "./occurrence";
+import { hasRule, isUnbegun, placeOf, timesOn } from "./occurrence";
 import { datesOf } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
 /**
  * After a change of schedule, each of the rule's days keeps one occurrence, at
- * the new time. Any other goes, unless someone has prepared something for it;
- * then it takes its day back under a later rule that has that day.
+ * the new time. Any other is cancelled until a later rule has its day. None is
+ * deleted: a teammate's notes may still be on their way.
  */
 export async function alignSchedule(
   records: WorkingSet,
@@ -18,37 +17,36 @@ export async function alignSchedule(
   fromSlot = "",
 ): Promise<void> {
   if (!hasRule(series) || !series.scheduleFrom) return;
-  const from = fromSlot > series.scheduleFrom ? fromSlot : series.scheduleFrom;
-  const meetings = await readPlaced(records, series, from);
+  const { id: key, scheduleFrom, editTimes } = series;
+  const from = fromSlot > scheduleFrom ? fromSlot : scheduleFrom;
+  const meetings = await records.list("slotsOfSeries", { key, from });
   const claimed = new Set<string>();
 
   for (const meeting of meetings.sort((a, b) => claimOf(b) - claimOf(a))) {
-    if (meeting.deleted) continue;
     const { id } = meeting;
     const slot = placeOf(meeting, series);
-    const isFree = !claimed.has(slot);
+    const isTaken = claimed.has(slot);
     claimed.add(slot);
-    if (!isWaiting(meeting)) continue;
-    if (isFree && datesOf(series, { from: slot, through: slot }).length > 0) {
-      if (!meeting.slot) await records.put("meeting", { ...meeting, slot });
-      await inherit(
-        records,
-        "meeting",
-        id,
-        timesOn(series, slot),
-        series.editTimes.firstStart,
-      );
-    } else if (meeting.slot) {
-      const deleted = !(await holdsWork(records, id));
-      await records.put("meeting", { ...meeting, slot: null, deleted });
-    }
+    if (!isUnbegun(meeting)) continue;
+
+    const cancelled =
+      isTaken || datesOf(series, { from: slot, through: slot }).length === 0;
+    await inherit(
+      records,
+      "meeting",
+      id,
+      { cancelled },
+      editTimes.scheduleFrom,
+    );
+    if (cancelled) continue;
+    const times = timesOn(series, slot);
+    await inherit(records, "meeting", id, times, editTimes.firstStart);
   }
 }
 
-// A day goes to the meeting held on it, or else to the one last put there.
-function claimOf({ slot, status, editTimes }: Meeting): number {
-  if (status !== "scheduled") return Number.MAX_SAFE_INTEGER;
-  return slot ? (editTimes.slot ?? 0) : -1;
+// A day goes to the meeting last put there, or else to the one that has it.
+function claimOf({ cancelled, editTimes }: Meeting): number {
+  return editTimes.slot ?? (cancelled ? -1 : 0);
 }
 
 /**

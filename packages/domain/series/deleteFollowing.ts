@@ -3,7 +3,7 @@ import type { Editor } from "../change/editor";
 import type { Meeting } from "../meeting/meetingSchema";
 import { requireOwnMeeting } from "../meeting/requireMeeting";
 import { addDays } from "../time/calendarDate";
-import { hasRule, placeOf, readWaiting } from "./occurrence";
+import { hasRule, placeOf, readUnbegun } from "./occurrence";
 import { datesOf, joinRule, ruleParts, untilEndOf } from "./recurrence";
 import type { Series } from "./seriesSchema";
 import { requireOwnSeries } from "./standing";
@@ -15,7 +15,7 @@ export async function deleteFollowing(
 ): Promise<void> {
   const meeting = await requireOwnMeeting(editor, meetingId);
   const series = await requireOwnSeries(editor, meeting);
-  const later = await readWaiting(editor, series.id, meeting.startAt + 1);
+  const later = await readUnbegun(editor, series.id, meeting.startAt + 1);
   await editor.change([
     ...endBefore(series, meeting),
     ...[meeting, ...later].map(({ id }) =>

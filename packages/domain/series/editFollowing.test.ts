@@ -84,6 +84,40 @@ test.each([
   },
 );
 
+test("a day that comes back has missed no edit of the series", async () => {
+  const series = await openTestSeries();
+  const [first, second] = [await series.on("02-01"), await series.on("02-08")];
+  await series.changeFollowing(first, [], repeatEvery("fortnightly"));
+  await series.changeFollowing(first, [
+    update("meeting", first, { title: "Board", ...at("2027-02-01T14:00") }),
+    update("participant", participantId(first, ben), { removed: true }),
+    invitation(first, cleo),
+  ]);
+  await series.changeFollowing(first, [], repeatEvery("weekly"));
+
+  expect(await series.reader.get("meeting", second)).toMatchObject({
+    cancelled: false,
+    title: "Board",
+    ...at("2027-02-08T14:00"),
+  });
+  expect(await series.people(second)).toEqual([ana, cleo]);
+});
+
+test("a series can be moved to the day on which it has just met", async () => {
+  const series = await openTestSeries();
+  const second = await series.on("02-08");
+  await series.hold(await series.on("02-01"));
+  await series.changeFollowing(second, [
+    update("meeting", second, at("2027-02-01T16:00")),
+  ]);
+
+  expect((await series.starts()).slice(0, 3)).toEqual([
+    "02-01T10:00",
+    "02-01T16:00",
+    "02-08T16:00",
+  ]);
+});
+
 test("postponing by a week leaves one meeting on that day, and a cancelled week cancelled", async () => {
   const series = await openTestSeries();
   const first = await series.on("02-01");

@@ -7,7 +7,7 @@ import { dateAt } from "../time/wallClock";
 import {
   hasRule,
   occurrenceId,
-  readWaiting,
+  readUnbegun,
   type Schedule,
   timesOn,
 } from "./occurrence";
@@ -37,7 +37,7 @@ export async function generateOccurrences(
   ) {
     return;
   }
-  const waiting = await readWaiting(editor, seriesId, editor.now - DAY);
+  const waiting = await readUnbegun(editor, seriesId, editor.now - DAY);
   await addMissingCopies(editor, seriesId, waiting);
   if (hasRule(series)) await extend(editor, series);
 }

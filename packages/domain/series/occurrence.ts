@@ -2,7 +2,7 @@ import type { Meeting } from "../meeting/meetingSchema";
 import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
 import { MINUTE } from "../time/duration";
-import { dateAt, instantAt, isTimeZone, startOfDate } from "../time/wallClock";
+import { dateAt, instantAt, isTimeZone } from "../time/wallClock";
 import type { Recurrence } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
@@ -39,27 +39,23 @@ export function isWaiting({ status, cancelled, deleted }: Meeting): boolean {
   return status === "scheduled" && !cancelled && !deleted;
 }
 
-/** The occurrences from an instant on that have not begun. */
-export async function readWaiting(
+/** The order of a series' indexes: by start, then by id. */
+export function isLater(meeting: Meeting, than: Meeting): boolean {
+  return meeting.startAt === than.startAt
+    ? meeting.id > than.id
+    : meeting.startAt > than.startAt;
+}
+
+/** Whether it still follows its series. A cancelled one does, since it may come back. */
+export function isUnbegun({ status, deleted }: Meeting): boolean {
+  return status === "scheduled" && !deleted;
+}
+
+export async function readUnbegun(
   reader: RecordReader,
   seriesId: string,
   from: number,
 ): Promise<Meeting[]> {
   const query = { key: seriesId, from };
-  return (await reader.list("unendedMeetingsOfSeries", query)).filter(
-    isWaiting,
-  );
-}
-
-/** The occurrences from a date on, beginning with any that lost their slot and stayed for their work. */
-export async function readPlaced(
-  reader: RecordReader,
-  { id, timeZone }: Series,
-  from: string,
-): Promise<Meeting[]> {
-  const waiting = await readWaiting(reader, id, startOfDate(from, timeZone));
-  return [
-    ...waiting.filter(({ slot }) => !slot),
-    ...(await reader.list("slotsOfSeries", { key: id, from })),
-  ];
+  return (await reader.list("meetingsOfSeries", query)).filter(isUnbegun);
 }

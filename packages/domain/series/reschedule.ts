@@ -1,14 +1,9 @@
 import { update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
+import { isUnlisted } from "../meeting/holdsWork";
 import type { Meeting } from "../meeting/meetingSchema";
 import { addDays, daysBetween } from "../time/calendarDate";
-import {
-  isWaiting,
-  placeOf,
-  readPlaced,
-  type Schedule,
-  timesOn,
-} from "./occurrence";
+import { isWaiting, placeOf, type Schedule, timesOn } from "./occurrence";
 import { datesOf, firstDateOf } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
@@ -27,16 +22,21 @@ export async function reschedule(
   const days = daysBetween(oldSlot, slot);
   const scheduleFrom = days < 0 ? slot : oldSlot;
   const rescheduled = { ...series, ...schedule };
-  const following = await readPlaced(editor, rescheduled, scheduleFrom);
+  const query = { key: series.id, from: scheduleFrom };
+  const following: Meeting[] = [];
+  for (const other of await editor.list("slotsOfSeries", query)) {
+    if (other.id === meeting.id || (await isUnlisted(editor, other))) continue;
+    following.push(other);
+  }
 
   await editor.change([
     update("series", series.id, { ...schedule, scheduleFrom }),
-    update("meeting", meeting.id, { slot, ...timesOn(schedule, slot) }),
-    ...shiftSlots(
-      following.filter(({ id }) => id !== meeting.id),
-      rescheduled,
-      days,
-    ),
+    update("meeting", meeting.id, {
+      slot,
+      cancelled: false,
+      ...timesOn(schedule, slot),
+    }),
+    ...shiftSlots(following, rescheduled, days),
   ]);
 }
 

@@ -3,7 +3,7 @@ import { create, update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
 import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
-import { readWaiting } from "./occurrence";
+import { readUnbegun } from "./occurrence";
 import {
   addMissingCopies,
   isStandingInvitee,
@@ -130,6 +130,6 @@ async function passOn(
   await addMissingCopies(
     editor,
     seriesId,
-    await readWaiting(editor, seriesId, from),
+    await readUnbegun(editor, seriesId, from),
   );
 }

@@ -1,3 +1,4 @@
+import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
 import { mergeFields } from "@minutewell/domain/change/mergeFields";
 import { mergeNote } from "@minutewell/domain/note/mergeNote";
 import type { NoteBlock } from "@minutewell/domain/note/noteBlockSchema";
@@ -25,6 +26,15 @@ function mergeText(here: NoteBlock, saved: NoteBlock): NoteBlock {
   });
 }
 
+/** Carry-over leaves no edit time. An item that has gone further in the backup does so here. */
+function mergeRoute(here: ActionItem, saved: ActionItem): ActionItem {
+  const meetingIds = [...new Set([...here.meetingIds, ...saved.meetingIds])];
+  if (meetingIds.length === here.meetingIds.length) return here;
+  const isAhead = saved.meetingIds.includes(here.meetingId);
+  const { meetingId } = isAhead ? saved : here;
+  return { ...here, meetingId, meetingIds };
+}
+
 /** A record that both the device and the backup have. The later edit of each field wins. */
 export function mergeRestored(
   entity: EntityName,
@@ -45,6 +55,9 @@ export function mergeRestored(
   if (check?.(merged)) merged = here;
   if (entity === "noteBlock") {
     return mergeText(merged as NoteBlock, saved as NoteBlock);
+  }
+  if (entity === "actionItem") {
+    return mergeRoute(merged as ActionItem, saved as ActionItem);
   }
   if (entity === "meeting" && merged.status !== here.status) {
     const { timer, timerRevision } = saved;

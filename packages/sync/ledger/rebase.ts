@@ -1,6 +1,5 @@
-import { applyChange } from "@minutewell/domain/change/applyChange";
 import type { Change } from "@minutewell/domain/change/change";
-import { settle } from "@minutewell/domain/change/settle";
+import { replayChanges } from "@minutewell/domain/change/replayChanges";
 import {
   createWorkingSet,
   type RecordEdit,
@@ -8,7 +7,6 @@ import {
 } from "@minutewell/domain/change/workingSet";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
-import { RuleError } from "@minutewell/domain/ruleError";
 import type { RecordBatch } from "@minutewell/protocol/sync/syncMessages";
 
 import type { SharedStore, StoreUpdate } from "../replica/sharedStore";
@@ -93,16 +91,8 @@ async function replay(
   if (unanswered.length === 0) return [];
   const records = createWorkingSet(base.source);
   const echoed = await findEchoes(base, unanswered);
-  for (const change of unanswered) {
-    if (echoed.has(change)) continue;
-    try {
-      await applyChange(records, change, personId);
-    } catch (error) {
-      // The server will refuse it too, and its answer reports that.
-      if (!(error instanceof RuleError)) throw error;
-    }
-  }
-  await settle(records);
+  const due = unanswered.filter((change) => !echoed.has(change));
+  await replayChanges(records, due, personId);
   return records.edits();
 }
 

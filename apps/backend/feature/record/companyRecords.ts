@@ -2,6 +2,7 @@ import type { Member } from "@minutewell/domain/access/actor";
 import type { CompanyState } from "@minutewell/domain/access/companyState";
 import { createGate } from "@minutewell/domain/access/gate";
 import { type Command, performCommand } from "@minutewell/domain/change/editor";
+import { settle } from "@minutewell/domain/change/settle";
 import { createWorkingSet } from "@minutewell/domain/change/workingSet";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import { groupIds } from "@minutewell/domain/record/groupIds";
@@ -70,6 +71,7 @@ export function createCompanyRecords({
     if (!tick) throw new RuleError("recordGone");
     const state = openCompanyState(tx, companyId, createRecordCache());
     const result = await work(state);
+    await settle(state.records);
     await saveStep(tx, state, await planStep(state, tick));
     await react({ ...state, tx, editorOf: () => undefined });
     await tx.signals.send(

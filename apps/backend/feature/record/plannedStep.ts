@@ -11,7 +11,6 @@ import {
   findShifts,
   type Shift,
 } from "@minutewell/domain/access/shifts";
-import { settle } from "@minutewell/domain/change/settle";
 import type { RecordEdit } from "@minutewell/domain/change/workingSet";
 import { linkGuests } from "@minutewell/domain/people/linkGuests";
 
@@ -26,14 +25,13 @@ export type PlannedStep = Step & {
   shifts: Shift[];
 };
 
-/** Adds the edits' consequences, stamps them all and works out who gets them. */
+/** Stamps the edits and works out who gets them. */
 export async function planStep(
   state: CompanyState,
   tick: Tick,
 ): Promise<PlannedStep> {
   const { companyId, records } = state;
   if (records.isEdited("person")) await linkGuests(records);
-  await settle(records);
   records.absorb(
     records.edits().map(({ entity, id, after }) => ({
       entity,

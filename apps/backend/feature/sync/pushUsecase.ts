@@ -1,6 +1,5 @@
 import { setImmediate } from "node:timers/promises";
 
-import { type Write, writesIn } from "@minutewell/domain/change/change";
 import { ApiError } from "@minutewell/protocol/apiError";
 import { LRUCache } from "lru-cache";
 
@@ -13,11 +12,7 @@ import type { FeedRelay } from "./feedRelay";
 import { createLockedRound } from "./lockedRound";
 import { type Answer, replyJson } from "./pushReply";
 import { createQuickRound, isLikelyQuick } from "./quickRound";
-import {
-  type IncomingChange,
-  readChanges,
-  type SentChanges,
-} from "./readChanges";
+import { readChanges, type SentChanges } from "./readChanges";
 import type { Known, StoredRound } from "./round";
 
 const MOST_CACHED_RECORDS = 50_000;
@@ -30,20 +25,8 @@ export type PushUsecase = (
   sent: SentChanges,
 ) => Promise<string>;
 
-function createsOccurrence({ action, entity, fields }: Write): boolean {
-  return action === "create" && entity === "meeting" && Boolean(fields.slot);
-}
-
-/** Takes the next round's changes off `waiting`. */
-function takePart(waiting: SentChanges): IncomingChange[] {
-  const part = readChanges(waiting.splice(0, CHANGES_PER_ROUND));
-  // An occurrence of an outdated schedule is deleted, unless its round also brings work for it.
-  if (!writesIn(part).some(createsOccurrence)) return part;
-  return [...part, ...readChanges(waiting.splice(0))];
-}
-
 function nextPart(caller: Caller, waiting: SentChanges): Push {
-  const changes = takePart(waiting);
+  const changes = readChanges(waiting.splice(0, CHANGES_PER_ROUND));
   if (waiting.length === 0) return { caller, changes };
   let following: Push | undefined;
   function next(): Push {

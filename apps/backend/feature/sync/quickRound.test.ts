@@ -143,7 +143,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
     expect(reply.results.at(-1)).toMatchObject({ outcome: "applied" });
     expect(await ana.get("meeting", monday.id)).toMatchObject({
       deleted: false,
-      slot: null,
+      cancelled: true,
     });
   });
 

@@ -5,6 +5,7 @@ import { readTopics } from "../../agenda/agenda";
 import { addTopics } from "../../agenda/agendaCommands";
 import { readCarriedItems } from "../../carryOver/readCarriedItems";
 import { create, update, type Write } from "../../change/change";
+import { isUnlisted } from "../../meeting/holdsWork";
 import { readInvitedIds } from "../../people/invitedIds";
 import { participantId } from "../../people/participantSchema";
 import { MINUTE } from "../../time/duration";
@@ -70,10 +71,15 @@ export function driveSeries(store: TestStore, seriesId: string) {
   const { reader, edit } = store;
   const change = (...writes: Write[]) =>
     edit((editor) => editor.change(writes));
-  const meetings = async () =>
-    (await reader.list("meetingsOfSeries", { key: seriesId })).filter(
-      ({ deleted }) => !deleted,
-    );
+  async function meetings() {
+    const listed = [];
+    for (const one of await reader.list("meetingsOfSeries", {
+      key: seriesId,
+    })) {
+      if (!one.deleted && !(await isUnlisted(reader, one))) listed.push(one);
+    }
+    return listed;
+  }
   const startOf = ({ startAt }: { startAt: number }) =>
     wallClockAt(startAt, ZONE).slice(5);
 

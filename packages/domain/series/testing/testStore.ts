@@ -1,8 +1,8 @@
 import { v7 } from "uuid";
 
-import { applyChange } from "../../change/applyChange";
 import type { Change, Write } from "../../change/change";
 import { type Command, performCommand } from "../../change/editor";
+import { replayChanges } from "../../change/replayChanges";
 import { settle } from "../../change/settle";
 import { createWorkingSet, type WorkingSet } from "../../change/workingSet";
 import { writableShape } from "../../change/writeSchemas";
@@ -32,8 +32,7 @@ export function createTestStore(
       selectByIndex(index, query, all(recordIndexes[index].entity)),
   };
 
-  async function save(records: WorkingSet) {
-    await settle(records);
+  function save(records: WorkingSet) {
     for (const { entity, id, after } of records.edits()) {
       tables[entity] ??= {};
       if (after) tables[entity][id] = after;
@@ -58,13 +57,14 @@ export function createTestStore(
         command,
       );
       changes.push(...made.changes);
-      await save(records);
+      await settle(records);
+      save(records);
       return made.result;
     },
     async receive(pushed: Change[]) {
       const records = createWorkingSet(source);
-      for (const change of pushed) await applyChange(records, change, personId);
-      await save(records);
+      await replayChanges(records, pushed, personId);
+      save(records);
     },
     copyTables: () => structuredClone(tables),
     /** Every record as a plain create, parents first. */

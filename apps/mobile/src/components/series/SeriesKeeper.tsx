@@ -4,7 +4,7 @@ import {
   readRunOutSeries,
 } from "@minutewell/domain/series/currentSeries";
 import { generateOccurrences } from "@minutewell/domain/series/generateOccurrences";
-import { readWaiting } from "@minutewell/domain/series/occurrence";
+import { readUnbegun } from "@minutewell/domain/series/occurrence";
 import { readStanding } from "@minutewell/domain/series/standing";
 import { SECOND } from "@minutewell/domain/time/duration";
 import { useMutation } from "@tanstack/react-query";
@@ -68,7 +68,7 @@ async function readOutline(
 ): Promise<unknown[]> {
   const series = await reader.get("series", seriesId);
   const { invitees, topics } = await readStanding(reader, seriesId);
-  const waiting = await readWaiting(reader, seriesId, now);
+  const waiting = await readUnbegun(reader, seriesId, now);
   return [
     series?.generated?.revision,
     ...[...invitees, ...topics, ...waiting].map(({ id }) => id),
