@@ -4,9 +4,9 @@ import { settle } from "../change/settle";
 import { createWorkingSet } from "../change/workingSet";
 import { createActor, type Member } from "./actor";
 import { amend } from "./amend";
+import { checkCoherence } from "./coherence";
 import type { CompanyState } from "./companyState";
-import { checkNaming } from "./naming";
-import { checkPermission } from "./permissions";
+import { checkPermissions } from "./permissions";
 import { createQuotaCounter } from "./quotas";
 
 /** Applies a member's change if they may make it; a RuleError leaves no trace. */
@@ -20,9 +20,7 @@ export function createGate(state: CompanyState, member: Member): Gate {
   const countQuotas = createQuotaCounter(records);
 
   return async (change) => {
-    for (const write of change.writes) {
-      await checkPermission(state, actor, write);
-    }
+    await checkPermissions(state, actor, change.writes);
     draft.discard();
     const outcome = await applyChange(draft, change, actor.personId);
     await amend(draft, member);
@@ -30,7 +28,7 @@ export function createGate(state: CompanyState, member: Member): Gate {
     const written = new Set(change.writes.map(({ id }) => id));
     // The others are the merge rule's own doing, as when a series' edit reaches its meetings.
     for (const edit of draft.edits().filter(({ id }) => written.has(id))) {
-      await checkNaming({ earlier: records, later: draft }, actor, edit);
+      await checkCoherence(draft, actor, edit);
     }
     // Change by change, so that it makes no difference how a queue is cut into pushes.
     await settle(draft);

@@ -1,18 +1,20 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
 import { mayReassign } from "../actionItem/mayReassign";
-import type { Write } from "../change/change";
+import { parentsFirst, type Write } from "../change/change";
 import { readOwnPersonIds } from "../people/identity";
 import type { EntityName } from "../record/entityDefinition";
 import {
   type AnyFields,
   type AnyRecord,
   definitionOf,
+  recordKey,
 } from "../record/entityRegistry";
 import { references } from "../record/references";
 import { RuleError } from "../ruleError";
 import type { Actor } from "./actor";
 import { roomOf } from "./audience";
 import type { CompanyState } from "./companyState";
+import { checkNewId, checkReferences } from "./naming";
 
 type Attempt = {
   state: CompanyState;
@@ -95,22 +97,12 @@ function setsServerField(
   );
 }
 
-/**
- * Refuses a write to a record that is not the actor's to change. What they
- * cannot see is answered like what does not exist.
- */
-export async function checkPermission(
+async function checkUpdate(
   state: CompanyState,
   actor: Actor,
-  write: Write,
+  { entity, fields }: Write,
+  record: AnyRecord,
 ): Promise<void> {
-  const { action, entity, id, fields } = write;
-  if (setsServerField(write, actor)) throw new RuleError("notAllowed");
-  const record: AnyRecord | undefined = await state.records.get(entity, id);
-  if (!record) return;
-  if (!(await actor.sees(entity, record))) throw new RuleError("recordGone");
-  if (action === "create") return;
-
   const room = roomOf(entity, record);
   const alters = (field: string): boolean =>
     field in fields && fields[field] !== record[field];
@@ -120,5 +112,36 @@ export async function checkPermission(
     (reserved && !(await reserved({ state, actor, record, alters })))
   ) {
     throw new RuleError("notAllowed");
+  }
+}
+
+/**
+ * Refuses writes that are not the actor's to make. What they cannot see is
+ * answered like what does not exist, so this comes before any other rule.
+ */
+export async function checkPermissions(
+  state: CompanyState,
+  actor: Actor,
+  writes: readonly Write[],
+): Promise<void> {
+  const { records } = state;
+  const created = new Set<string>();
+  for (const write of parentsFirst(writes)) {
+    const { action, entity, id } = write;
+    const key = recordKey(entity, id);
+    if (setsServerField(write, actor)) throw new RuleError("notAllowed");
+    const stored: AnyRecord | undefined = await records.get(entity, id);
+    const seen =
+      stored && (await actor.sees(entity, stored)) ? stored : undefined;
+    if (action === "update") {
+      if (seen) await checkUpdate(state, actor, write, seen);
+      else if (!created.has(key)) throw new RuleError("recordGone");
+      await checkReferences(records, actor, write, seen, created);
+    } else if (!seen) {
+      await checkNewId(records, actor, write);
+      await checkReferences(records, actor, write, undefined, created);
+      if (stored) throw new RuleError("recordGone");
+      created.add(key);
+    }
   }
 }

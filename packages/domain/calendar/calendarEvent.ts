@@ -3,7 +3,9 @@ import { DAY } from "../time/duration";
 const DAYS_BACK = 7;
 const DAYS_AHEAD = 30;
 
-export type CalendarSource = "device" | "google" | "m365";
+export const calendarSources = ["device", "google", "m365"] as const;
+
+export type CalendarSource = (typeof calendarSources)[number];
 
 export type CalendarPerson = {
   name: string | null;

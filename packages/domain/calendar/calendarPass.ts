@@ -47,8 +47,8 @@ export type CalendarPass = {
 
 export type Importer = CalendarPass & {
   editor: Editor;
-  /** The user's address, or their id if they have no account. */
-  ownAddress: string;
+  /** Null without an account. */
+  ownAddress: string | null;
   ownIds: string[];
   isMe(personId: string): boolean;
   /** The people found so far, by address. */

@@ -56,7 +56,7 @@ export function cleanEvent(
     const email = emailSchema.safeParse(person.email).data ?? null;
     const name =
       fitLine(person.name) || byAddress.get(email ?? "")?.name || email;
-    if (name && email !== ownAddress) {
+    if (name && !(email && email === ownAddress)) {
       byAddress.set(email ?? name, { name, email });
     }
   }
@@ -73,25 +73,4 @@ export function cleanEvent(
     guestsKnown: invitees !== null,
     isOrganizer: organizer?.isSelf ?? false,
   };
-}
-
-/**
- * What every invitee's copy of an event has in common. It holds the user's own
- * address, so only people who are invited together arrive at the same ids.
- */
-export function fingerprint(
-  { ownAddress }: Importer,
-  { title, guests }: CleanEvent,
-): string {
-  const emails = guests.flatMap(({ email }) => email ?? []);
-  return [title, ...[ownAddress, ...emails].sort()].join("\n");
-}
-
-/** The id of the event's meeting, unless another has taken it. */
-export function usualMeetingId(importer: Importer, event: CleanEvent): string {
-  return derivedId("event", fingerprint(importer, event), event.startAt);
-}
-
-export function usualSeriesId(importer: Importer, event: CleanEvent): string {
-  return derivedId("eventSeries", fingerprint(importer, event));
 }

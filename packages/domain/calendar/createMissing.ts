@@ -3,6 +3,7 @@ import { groupBy } from "../groupBy";
 import { createParticipant } from "../people/participantWrites";
 import { addMissingCopies } from "../series/standing";
 import type { CalendarMemory, Importer } from "./calendarPass";
+import { withEventAddresses } from "./eventIds";
 import { personIdsOf } from "./eventPeople";
 import { importSeries } from "./importSeries";
 import type { Placement } from "./placeEvents";
@@ -74,16 +75,17 @@ async function meetingWrites(
   const { key: externalEventId, title, startAt, endAt } = event;
   const creatorId = editor.personId;
   const personIds = [creatorId, ...(await personIdsOf(importer, event.guests))];
+  const creation = create("meeting", meetingId, {
+    seriesId,
+    source,
+    externalEventId,
+    creatorId,
+    title,
+    startAt,
+    endAt,
+  });
   return [
-    create("meeting", meetingId, {
-      seriesId,
-      source,
-      externalEventId,
-      creatorId,
-      title,
-      startAt,
-      endAt,
-    }),
+    withEventAddresses(importer, event, creation),
     ...personIds.map((personId, order) =>
       createParticipant(meetingId, personId, order),
     ),

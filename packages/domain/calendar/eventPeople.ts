@@ -1,7 +1,7 @@
 import { create, type Write } from "../change/change";
 import { groupBy } from "../groupBy";
 import { findByEmail } from "../people/personCommands";
-import { derivedId } from "../record/derivedId";
+import { reservedId } from "../record/reservedId";
 import type { Importer, Seen } from "./calendarPass";
 import { addressOf, type CleanEvent, type EventGuest } from "./cleanEvent";
 
@@ -20,7 +20,7 @@ export async function personIdsOf(
       const known = guest.email && (await findByEmail(editor, guest.email));
       const id = known
         ? known.id
-        : derivedId("calendarGuest", creatorId, address);
+        : reservedId({ personId: creatorId }, address);
       personIds.set(address, id);
       return known ? [] : [create("person", id, { ...guest, creatorId })];
     }),

@@ -106,6 +106,15 @@ test.each([
   },
 );
 
+test("events that differ only in their invitees are two meetings", async () => {
+  const { phone, rows } = await openCalendarDevice();
+  await phone([
+    pipeline,
+    { ...pipeline, id: "b", invitees: sampleInvitees("Cleo") },
+  ]);
+  expect(await rows()).toHaveLength(2);
+});
+
 test("a private appointment that coincides with a shared meeting never changes it", async () => {
   const { phone, cloud, rows } = await openCalendarDevice();
   const blocker = { ...pipeline, id: "own", invitees: [] };

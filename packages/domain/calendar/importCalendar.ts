@@ -33,7 +33,7 @@ export async function importCalendar(
   const importer: Importer = {
     ...pass,
     editor,
-    ownAddress: self.email ?? self.id,
+    ownAddress: self.email,
     ownIds,
     isMe: (personId) => ownIds.includes(personId),
     personIds: new Map(),

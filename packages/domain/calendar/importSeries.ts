@@ -1,12 +1,12 @@
 import { create, update, type Write } from "../change/change";
 import { groupBy } from "../groupBy";
 import { limits } from "../limits";
-import { derivedId } from "../record/derivedId";
 import { type SeriesInvitee, seriesInviteeId } from "../series/seriesSchema";
 import { hasStandingInvitee } from "../series/standing";
 import { MINUTE } from "../time/duration";
 import type { CalendarMemory, Importer, Seen } from "./calendarPass";
-import { type CleanEvent, fingerprint, usualSeriesId } from "./cleanEvent";
+import type { CleanEvent } from "./cleanEvent";
+import { eventSeriesId, withEventAddresses } from "./eventIds";
 import {
   guestChanges,
   personIdsOf,
@@ -70,24 +70,26 @@ async function createSeries(
   usual: CleanEvent,
 ): Promise<string> {
   const { editor, company = editor, newSeries, source, timeZone } = importer;
-  let id = usualSeriesId(importer, usual);
+  let attempt = 0;
+  let id = eventSeriesId(importer, usual);
   while (newSeries.has(id) || (await company.get("series", id))) {
     await editor.generate(newSeries.get(id) ?? []);
     const isOurs =
       (await canJoin(importer, id)) &&
       !(await hasOutsiders(importer, id, usual));
     if (isOurs) return id;
-    id = derivedId("eventSeries", id);
+    id = eventSeriesId(importer, usual, ++attempt);
   }
   const guestIds = await personIdsOf(importer, usual.guests);
+  const creation = create("series", id, {
+    title: usual.title,
+    creatorId: editor.personId,
+    source,
+    timeZone,
+    lengthMinutes: Math.ceil((usual.endAt - usual.startAt) / MINUTE),
+  });
   newSeries.set(id, [
-    create("series", id, {
-      title: usual.title,
-      creatorId: editor.personId,
-      source,
-      timeZone,
-      lengthMinutes: Math.ceil((usual.endAt - usual.startAt) / MINUTE),
-    }),
+    withEventAddresses(importer, usual, creation),
     ...invitations(id, [editor.personId, ...guestIds]),
   ]);
   return id;
@@ -138,7 +140,7 @@ export async function importSeries(
 ): Promise<KnownSeries | undefined> {
   const [usual = occurrences[0]] = byFrequency(
     [...occurrences].sort((a, b) => a.guests.length - b.guests.length),
-    (event) => fingerprint(importer, event),
+    ({ title, addresses }) => [title, ...[...addresses].sort()].join("\n"),
   );
   const seen = seenOf(usual, known);
 

@@ -1,10 +1,10 @@
 import { groupBy } from "../groupBy";
 import { readStartingIn } from "../meeting/meetingLists";
 import { isCalledOff, type Meeting } from "../meeting/meetingSchema";
-import { derivedId } from "../record/derivedId";
 import { foldText } from "../text/foldText";
 import type { Importer } from "./calendarPass";
-import { type CleanEvent, usualMeetingId } from "./cleanEvent";
+import type { CleanEvent } from "./cleanEvent";
+import { eventMeetingId } from "./eventIds";
 import { withAddresses } from "./eventPeople";
 
 /**
@@ -82,12 +82,11 @@ export async function meetingIdFor(
   ofOtherEvents: ReadonlySet<string>,
 ): Promise<string> {
   const { editor } = importer;
-  let id = usualMeetingId(importer, event);
-  for (;;) {
+  for (let attempt = 0; ; attempt++) {
+    const id = eventMeetingId(importer, event, attempt);
     const meeting = await editor.get("meeting", id);
     if (!meeting) return id;
     const isFree = !ofOtherEvents.has(id);
     if (isFree && (await comparePeople(importer, meeting, event))) return id;
-    id = derivedId("event", id);
   }
 }

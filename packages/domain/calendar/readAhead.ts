@@ -1,7 +1,8 @@
 import type { Meeting } from "../meeting/meetingSchema";
 import { seriesInviteeId } from "../series/seriesSchema";
 import type { Importer, Pairing } from "./calendarPass";
-import { type CleanEvent, usualMeetingId, usualSeriesId } from "./cleanEvent";
+import type { CleanEvent } from "./cleanEvent";
+import { eventMeetingId, eventSeriesId } from "./eventIds";
 
 /**
  * Reads in sets what the import goes on to ask for event by event; its readers
@@ -20,10 +21,10 @@ export async function readAhead(
   const unpaired = events.filter(
     ({ key }) => !paired.has(pairings.get(key)?.meetingId ?? ""),
   );
-  const meetingIds = unpaired.map((event) => usualMeetingId(importer, event));
+  const meetingIds = unpaired.map((event) => eventMeetingId(importer, event));
   const seriesIds = new Set(
     unpaired.flatMap((event) =>
-      event.seriesKey ? usualSeriesId(importer, event) : [],
+      event.seriesKey ? eventSeriesId(importer, event) : [],
     ),
   );
   const knownIds = [

@@ -1,4 +1,4 @@
-import type { EntityName } from "../record/entityDefinition";
+import { type EntityName, entityNames } from "../record/entityDefinition";
 import type {
   AnyFields,
   FieldsOf,
@@ -13,6 +13,8 @@ export type Write = {
   fields: AnyFields;
   /** The revision of the note's body or the timer that this write started from. */
   from?: string | null;
+  /** The invitees for whom the id of a calendar event's new meeting or series is kept. */
+  eventAddresses?: string[];
 };
 
 /** One user action, applied all or nothing. */
@@ -53,4 +55,10 @@ export function writesIn(changes: readonly Pick<Change, "writes">[]): Write[] {
   const all: Write[] = [];
   for (const { writes } of changes) for (const write of writes) all.push(write);
   return all;
+}
+
+export function parentsFirst(writes: readonly Write[]): Write[] {
+  return [...writes].sort(
+    (a, b) => entityNames.indexOf(a.entity) - entityNames.indexOf(b.entity),
+  );
 }

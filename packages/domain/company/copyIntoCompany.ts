@@ -2,29 +2,11 @@ import { createActor, type Member } from "../access/actor";
 import { roomOf } from "../access/audience";
 import type { CompanyState } from "../access/companyState";
 import { mergeFields } from "../change/mergeFields";
-import { kpiValueId } from "../kpi/kpiSchema";
-import { participantId } from "../people/participantSchema";
 import type { EntityName } from "../record/entityDefinition";
-import {
-  type AnyRecord,
-  type RecordOf,
-  recordKey,
-} from "../record/entityRegistry";
+import { type AnyRecord, recordKey } from "../record/entityRegistry";
+import { pairIdOf } from "../record/pairId";
 import { idsIn, referencesFrom } from "../record/references";
-import { seriesInviteeId } from "../series/seriesSchema";
 import type { WholeCompany } from "./wholeCompany";
-
-type Adjustment<Moved> = (record: Moved, mover: Member) => Partial<Moved>;
-
-const adjustments: { [E in EntityName]?: Adjustment<RecordOf<E>> } = {
-  // Former colleagues become the mover's guests, whom other members do not see.
-  person: ({ userId, creatorId }, { personId }) => ({
-    creatorId: creatorId ?? (userId ? null : personId),
-  }),
-  seriesInvitee: (one) => ({ id: seriesInviteeId(one.seriesId, one.personId) }),
-  participant: (one) => ({ id: participantId(one.meetingId, one.personId) }),
-  kpiValue: (one) => ({ id: kpiValueId(one.kpiId, one.meetingId) }),
-};
 
 /**
  * Copies a lone user's records into the company that they have joined. An id
@@ -49,8 +31,9 @@ export async function copyIntoCompany(
       );
       copy[field] = Array.isArray(record[field]) ? ids : (ids[0] ?? null);
     }
-    const adjust = adjustments[entity] as Adjustment<AnyRecord> | undefined;
-    return { ...copy, ...adjust?.(copy, mover) };
+    // Former colleagues become the mover's guests, whom other members do not see.
+    if (entity === "person" && !copy.userId) copy.creatorId ??= mover.personId;
+    return { ...copy, id: pairIdOf(entity, copy) ?? copy.id };
   }
 
   async function isTheirs(

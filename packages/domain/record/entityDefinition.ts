@@ -70,6 +70,8 @@ export type RecordMeta = {
   editTimes: Record<string, number>;
   /** Private to this device: no upload takes it along. */
   deviceOnly?: true;
+  /** Those of the write that created a device-only record, until it is sent. */
+  eventAddresses?: string[];
 };
 
 export type Stored<Definition extends { fields: z.ZodObject }> = RecordMeta &

@@ -1,6 +1,6 @@
 import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
-import { derivedIdWithin } from "../record/derivedId";
+import { reservedId } from "../record/reservedId";
 import { addDays } from "../time/calendarDate";
 import { DAY } from "../time/duration";
 import { dateAt } from "../time/wallClock";
@@ -103,7 +103,8 @@ async function fillSlots(
   for (const slot of slots.filter((date) => !taken.has(date))) {
     // An earlier rule may have used the id for a meeting that has since left the slot.
     let id = occurrenceId(seriesId, slot);
-    while (await editor.get("meeting", id)) id = derivedIdWithin(seriesId, id);
+    while (await editor.get("meeting", id))
+      id = reservedId({ roomId: seriesId }, id);
 
     await editor.generate([
       create("meeting", id, {

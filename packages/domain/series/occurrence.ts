@@ -1,6 +1,6 @@
 import type { Meeting } from "../meeting/meetingSchema";
-import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
+import { reservedId } from "../record/reservedId";
 import { MINUTE } from "../time/duration";
 import { dateAt, instantAt, isTimeZone } from "../time/wallClock";
 import type { Recurrence } from "./recurrence";
@@ -18,7 +18,7 @@ export function hasRule(series: Series): series is Series & Schedule {
 }
 
 export function occurrenceId(seriesId: string, slot: string): string {
-  return derivedIdWithin(seriesId, slot);
+  return reservedId({ roomId: seriesId }, slot);
 }
 
 export function timesOn(

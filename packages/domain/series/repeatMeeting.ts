@@ -3,7 +3,7 @@ import { create, update } from "../change/change";
 import type { Editor } from "../change/editor";
 import { requireOwnMeeting } from "../meeting/requireMeeting";
 import { readInvitedIds } from "../people/invitedIds";
-import { derivedIdWithin } from "../record/derivedId";
+import { reservedId } from "../record/reservedId";
 import { RuleError } from "../ruleError";
 import { generateOccurrences } from "./generateOccurrences";
 import { timesOn } from "./occurrence";
@@ -23,7 +23,7 @@ export async function repeatMeeting(
   if (meeting.seriesId) throw new RuleError("notAllowed");
 
   const { title, creatorId } = meeting;
-  const seriesId = derivedIdWithin(creatorId, meetingId);
+  const seriesId = reservedId({ personId: creatorId }, meetingId);
   const schedule = scheduleOf(meeting, repeat, timeZone);
   const slot = firstDateOf(schedule);
   const times = timesOn(schedule, slot);
@@ -54,7 +54,7 @@ export async function repeatMeeting(
     ),
     update("meeting", meetingId, { seriesId, ...place }),
     ...topics.flatMap(({ id, order, title, plannedMinutes }) => {
-      const seriesTopicId = derivedIdWithin(seriesId, id);
+      const seriesTopicId = reservedId({ roomId: seriesId }, id);
       return [
         create("seriesTopic", seriesTopicId, {
           seriesId,

@@ -4,8 +4,8 @@ import { limits } from "../limits";
 import type { Meeting } from "../meeting/meetingSchema";
 import { readOwnPersonIds } from "../people/identity";
 import { createParticipant } from "../people/participantWrites";
-import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
+import { reservedId } from "../record/reservedId";
 import { RuleError } from "../ruleError";
 import {
   type Series,
@@ -77,7 +77,7 @@ export function standingCopies(
     ...topics
       .slice(0, limits.topicsPerMeeting)
       .map(({ id, order, title, plannedMinutes }) =>
-        create("agendaTopic", derivedIdWithin(meetingId, id), {
+        create("agendaTopic", reservedId({ roomId: meetingId }, id), {
           meetingId,
           seriesTopicId: id,
           order,

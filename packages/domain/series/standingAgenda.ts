@@ -1,8 +1,8 @@
 import type { AgendaTopic } from "../agenda/agendaTopicSchema";
 import { create, update, type Write } from "../change/change";
 import type { Editor } from "../change/editor";
-import { derivedIdWithin } from "../record/derivedId";
 import type { RecordReader } from "../record/recordReader";
+import { reservedId } from "../record/reservedId";
 import { readUnbegun } from "./occurrence";
 import {
   addMissingCopies,
@@ -34,7 +34,7 @@ function standingWrites(
       update("seriesTopic", topic.seriesTopicId, { ...fields, removed: false }),
     ];
   }
-  const seriesTopicId = derivedIdWithin(seriesId, topic.id);
+  const seriesTopicId = reservedId({ roomId: seriesId }, topic.id);
   return [
     create("seriesTopic", seriesTopicId, { seriesId, ...fields }),
     update("agendaTopic", topic.id, { seriesTopicId }),

@@ -42,6 +42,10 @@ export const writeSchema = z.object({
   id: idSchema,
   fields: z.record(z.string(), z.unknown()),
   from: idSchema.nullish(),
+  eventAddresses: z
+    .array(z.string())
+    .max(limits.participantsPerMeeting)
+    .optional(),
 });
 
 export const pushEndpoint = defineEndpoint({

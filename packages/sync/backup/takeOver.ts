@@ -1,8 +1,7 @@
-import { participantId } from "@minutewell/domain/people/participantSchema";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
+import { pairIdOf } from "@minutewell/domain/record/pairId";
 import { referencesFrom } from "@minutewell/domain/record/references";
-import { seriesInviteeId } from "@minutewell/domain/series/seriesSchema";
 
 /** The record with this device's user in place of the backup's. Teammates become guests. */
 export function takeOver(
@@ -18,11 +17,5 @@ export function takeOver(
     }
   }
   if (entity === "person") record.creatorId ??= personId;
-  if (record.personId === personId) {
-    record.id =
-      entity === "participant"
-        ? participantId(String(record.meetingId), personId)
-        : seriesInviteeId(String(record.seriesId), personId);
-  }
-  return record;
+  return { ...record, id: pairIdOf(entity, record) ?? record.id };
 }

@@ -1,9 +1,10 @@
-import type { Change, Write } from "@minutewell/domain/change/change";
-import type { WorkingSet } from "@minutewell/domain/change/workingSet";
 import {
-  type EntityName,
-  entityNames,
-} from "@minutewell/domain/record/entityDefinition";
+  type Change,
+  parentsFirst,
+  type Write,
+} from "@minutewell/domain/change/change";
+import type { WorkingSet } from "@minutewell/domain/change/workingSet";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import {
   type AnyRecord,
   recordKey,
@@ -51,10 +52,10 @@ export async function adoptTouched(
   }
 
   async function adopt(entity: EntityName, record: AnyRecord): Promise<void> {
-    const { deviceOnly: _, ...ordinary } = record;
+    const { deviceOnly: _, eventAddresses, ...ordinary } = record;
     await records.putAny(entity, ordinary);
     const [untouched = record] = await stored.getMany(entity, [record.id]);
-    creations.push(creationOf(entity, untouched).write);
+    creations.push({ ...creationOf(entity, untouched).write, eventAddresses });
     for (const index of PARTS[entity] ?? []) {
       for (const part of await records.list(index, { key: record.id })) {
         await share(recordIndexes[index].entity, part.id);
@@ -78,8 +79,6 @@ export async function adoptTouched(
     return writes.length > 0 ? { ...change, writes } : [];
   });
   if (creations.length === 0) return sent;
-  const writes = entityNames.flatMap((name) =>
-    creations.filter(({ entity }) => entity === name),
-  );
+  const writes = parentsFirst(creations);
   return [{ id: newId(), editedAt: 0, writes }, ...sent];
 }

@@ -1,6 +1,6 @@
 import { roomOf } from "@minutewell/domain/access/audience";
 import { importWindow } from "@minutewell/domain/calendar/calendarEvent";
-import type { Change } from "@minutewell/domain/change/change";
+import { type Change, writesIn } from "@minutewell/domain/change/change";
 import {
   type Author,
   type Command,
@@ -45,13 +45,17 @@ async function markDeviceOnly(
   const newIds = new Set(
     records.edits().flatMap(({ id, before }) => (before ? [] : id)),
   );
-  for (const { entity, id } of generated.flatMap(({ writes }) => writes)) {
+  for (const { entity, id, eventAddresses } of writesIn(generated)) {
     if (!newIds.has(id)) continue;
     const record = await records.require(entity, id);
     const room = roomOf(entity, record);
     const whole = room && (await records.get(room.entity, room.id));
     if (entities.includes(entity) || whole?.deviceOnly) {
-      await records.putAny(entity, { ...record, deviceOnly: true });
+      await records.putAny(entity, {
+        ...record,
+        deviceOnly: true,
+        eventAddresses,
+      });
     }
   }
 }

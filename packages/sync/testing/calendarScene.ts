@@ -31,6 +31,7 @@ async function openMember(backend: TestBackend, login: Credentials) {
   return {
     ...device,
     ...driveMeetings(device),
+    login,
     name,
     email,
     phone: connectCalendar(device.mirror),

@@ -1,11 +1,13 @@
 import { createMemoryDatabase } from "@minutewell/dev/memory/server/memoryDatabase";
 import { createMemoryTables } from "@minutewell/dev/memory/server/memoryTables";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
+import { invitePeople } from "@minutewell/domain/meeting/invitees";
 import { editNote } from "@minutewell/domain/note/noteCommands";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { startMeeting } from "@minutewell/domain/timer/startMeeting";
 import { expect, test } from "vitest";
 
+import { openCalendarTeam } from "../testing/calendarScene";
 import { closing, openScene, planMeeting } from "../testing/syncScene";
 
 test("after a restore each user is offered their own missing work", async () => {
@@ -56,4 +58,27 @@ test("after a restore each user is offered their own missing work", async () => 
     });
     expect(device.status.getState().refused).toBe(0);
   }
+});
+
+test("a calendar meeting that the server has lost goes back under its id", async () => {
+  const tables = createMemoryTables();
+  const database = createMemoryDatabase(tables);
+  const backend = await closing(openMemoryBackend({ database }));
+  const { ana, ben, cleo, tuesdays, syncAll } = await openCalendarTeam(backend);
+  const restore = tables.backUp();
+  await ana.cloud(tuesdays(ana, ben));
+  await syncAll();
+  const { id, seriesId } = await ana.find("02-09");
+  await ana.edit((editor) => invitePeople(editor, id, [{ email: cleo.email }]));
+  await syncAll();
+
+  restore();
+  await database.clocks.renewEpochs();
+  await ana.syncNow();
+  await ana.until(({ step }) => step === "offer");
+  await ana.answerOffer(true);
+  await ana.syncNow();
+
+  const onServer = backend.records.reader(ana.login.company.id);
+  expect(await onServer.get("meeting", id)).toMatchObject({ seriesId });
 });

@@ -1,3 +1,7 @@
+import { calendarSources } from "@minutewell/domain/calendar/calendarEvent";
+import { readEventAddresses } from "@minutewell/domain/calendar/eventIds";
+import { createRecordReader } from "@minutewell/domain/record/recordReader";
+
 import { finishStep } from "../ledger/finishStep";
 import { creationOf } from "../replica/sendableFields";
 import { readBaseSlice } from "./baseSlices";
@@ -30,6 +34,17 @@ export async function uploadSlice(exchange: Exchange): Promise<void> {
     (record) => isOwnMissingWork(record, ownIds) && !isSelf(record, ownIds),
   );
   const work = records.map((record) => creationOf(entity, record));
+  if (entity === "meeting" || entity === "series") {
+    const reader = createRecordReader(store.source);
+    for (const { write } of work) {
+      if (!calendarSources.some((source) => source === write.fields.source))
+        continue;
+      write.eventAddresses = await readEventAddresses(reader, {
+        entity,
+        id: write.id,
+      });
+    }
+  }
   await sendWrites(exchange, work, (count) => {
     const id = count < records.length && records[count - 1]?.id;
     return id ? { entity, id } : slice.last;
