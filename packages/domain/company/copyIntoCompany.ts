@@ -4,8 +4,7 @@ import type { CompanyState } from "../access/companyState";
 import { mergeFields } from "../change/mergeFields";
 import type { EntityName } from "../record/entityDefinition";
 import { type AnyRecord, recordKey } from "../record/entityRegistry";
-import { pairIdOf } from "../record/pairId";
-import { idsIn, referencesFrom } from "../record/references";
+import { relink } from "../record/relink";
 import type { WholeCompany } from "./wholeCompany";
 
 /**
@@ -24,16 +23,14 @@ export async function copyIntoCompany(
   const newIds = new Map<string, string>();
 
   function copyOf(entity: EntityName, record: AnyRecord): AnyRecord {
-    const copy = { ...record };
-    for (const { field, target } of referencesFrom(entity)) {
-      const ids = idsIn(record, field).map(
-        (id) => newIds.get(recordKey(target, id)) ?? id,
-      );
-      copy[field] = Array.isArray(record[field]) ? ids : (ids[0] ?? null);
-    }
+    const copy = relink(
+      entity,
+      record,
+      (id, target) => newIds.get(recordKey(target, id)) ?? id,
+    );
     // Former colleagues become the mover's guests, whom other members do not see.
     if (entity === "person" && !copy.userId) copy.creatorId ??= mover.personId;
-    return { ...copy, id: pairIdOf(entity, copy) ?? copy.id };
+    return copy;
   }
 
   async function isTheirs(

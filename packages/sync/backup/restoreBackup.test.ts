@@ -6,14 +6,28 @@ import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { openTestDevice } from "@minutewell/dev/testing/testDevice";
 import { openTestEngine } from "@minutewell/dev/testing/testEngine";
 import { createTestNetwork } from "@minutewell/dev/testing/testNetwork";
+import { driveMeetings } from "@minutewell/domain/calendar/testing/driveCalendar";
 import { update } from "@minutewell/domain/change/change";
 import { editNote } from "@minutewell/domain/note/noteCommands";
+import { readNotes } from "@minutewell/domain/note/readNotes";
+import { editFollowing } from "@minutewell/domain/series/editFollowing";
+import { repeatEvery } from "@minutewell/domain/series/repeat";
+import { repeatMeeting } from "@minutewell/domain/series/repeatMeeting";
 import { DAY } from "@minutewell/domain/time/duration";
+import { endMeeting } from "@minutewell/domain/timer/endMeeting";
+import { startMeeting } from "@minutewell/domain/timer/startMeeting";
+import { readTimerPosition } from "@minutewell/domain/timer/timerPosition";
 import { strFromU8, strToU8, unzipSync } from "fflate";
 import { expect, test, vi } from "vitest";
 
 import { attachmentPath } from "../files/filePaths";
-import { closing, openScene, planMeeting } from "../testing/syncScene";
+import { openCalendarTeam } from "../testing/calendarScene";
+import {
+  closing,
+  meetingHelpers,
+  openScene,
+  planMeeting,
+} from "../testing/syncScene";
 import { backedUpEntities } from "./backupFormat";
 import { openBackup } from "./openBackup";
 import { restoreBackup } from "./restoreBackup";
@@ -47,6 +61,27 @@ async function readAll(device) {
 
 const change = (device, ...writes) =>
   device.edit((editor) => editor.change(writes));
+
+/** Uploads the device's records, to a new company unless given one, and reads them on a second device. */
+async function signUp(device, { backend = openMemoryBackend(), logins } = {}) {
+  if (!logins) await closing(backend);
+  const [login] = logins ?? (await backend.createTeam(["Ingrid"]));
+  const ports = { ...device, network: createTestNetwork(backend.fetch) };
+  const phone = await closing(
+    openTestEngine(backend, login, { ports, personId: device.personId }),
+  );
+  await phone.syncNow();
+  const tablet = await closing(openTestEngine(backend, login));
+  await tablet.syncNow();
+  expect(await phone.readRefusals(3)).toEqual([]);
+  return { phone, tablet };
+}
+
+const repeatWeekly = (device, meetingId) =>
+  device.edit(async (editor) => {
+    await editor.change([sample.topic({ id: meetingId })]);
+    return repeatMeeting(editor, meetingId, repeatEvery("weekly"), "UTC");
+  });
 
 test("records and files reach another device; recordings and untouched events do not", async () => {
   const [phone, tablet] = [await openTestDevice(), await openTestDevice()];
@@ -128,16 +163,7 @@ test("restored records are the user's own, and a server takes them all", async (
   );
   expect(await files.read(`local/${idOf(11)}.bin`)).toEqual(strToU8("plan"));
 
-  const backend = await closing(openMemoryBackend());
-  const [login] = await backend.createTeam(["Ingrid"]);
-  const ports = { ...device, network: createTestNetwork(backend.fetch) };
-  const phone = await closing(
-    openTestEngine(backend, login, { ports, personId }),
-  );
-  await phone.syncNow();
-  const tablet = await closing(openTestEngine(backend, login));
-  await tablet.syncNow();
-  expect(phone.status.getState().refused).toBe(0);
+  const { tablet } = await signUp(device);
   expect(await readAll(tablet)).toHaveLength(13);
 });
 
@@ -156,5 +182,90 @@ test("an account's backup, made after the trial, restores with teammates as gues
   expect(await device.reader.get("person", ben.personId)).toMatchObject({
     userId: null,
     creatorId: device.personId,
+  });
+});
+
+test("a series restored on another device reaches an account, with its running timer", async () => {
+  const [old, device] = [await openTestDevice(), await openTestDevice()];
+  await repeatWeekly(old, (await planMeeting(old)).meetingId);
+  const { id } = await driveMeetings(old).find("02-15");
+  await old.edit((editor) => startMeeting(editor, id));
+  await restore(device, (await exportFrom(old)).file);
+
+  const { phone, tablet } = await signUp(device);
+  for (const synced of [phone, tablet]) {
+    const { rows, find } = driveMeetings(synced);
+    expect(await rows()).toEqual(await driveMeetings(old).rows());
+    const position = await readTimerPosition(
+      synced.reader,
+      await find("02-15"),
+    );
+    expect(position.topic.title).toBe("Budget");
+  }
+});
+
+test("an account's backup reaches another company whole, as the user's own", async () => {
+  const backend = await closing(openMemoryBackend());
+  const { ana, ben, tuesdays, syncAll } = await openCalendarTeam(backend);
+  await ben.cloud(
+    tuesdays(ana, ben, { name: "Priya", email: "p@example.com" }),
+  );
+  await syncAll();
+  await meetingHelpers((await ben.find("02-09")).id).write(ben, "Ben's note");
+  await syncAll();
+  const device = await openTestDevice();
+  await restore(device, (await exportFrom(ana)).file);
+
+  const { tablet } = await signUp(device);
+  const { rows, find, people } = driveMeetings(tablet);
+  expect(await rows()).toEqual(await ana.rows());
+  expect(await people("02-09")).toEqual(["Ben", "Ingrid", "Priya"]);
+  expect(
+    await readNotes(tablet.reader, (await find("02-09")).id),
+  ).toMatchObject([{ body: "Ben's note", authorName: "Ingrid" }]);
+});
+
+test("an account's backup doubles nothing in that same account", async () => {
+  const scene = await openScene();
+  const { ana, ben } = scene;
+  const { meetingId } = await planMeeting(ben, [ana.personId]);
+  await repeatWeekly(ben, meetingId);
+  await repeatWeekly(ana, scene.meetingId);
+  for (const member of [ben, ana]) await member.syncNow();
+  const device = await openTestDevice();
+  await restore(device, (await exportFrom(ana)).file);
+
+  const { phone, tablet } = await signUp(device, scene);
+  for (const synced of [phone, tablet]) {
+    expect(await driveMeetings(synced).rows()).toHaveLength(10);
+  }
+});
+
+test("a later backup brings a series' new days, and the way that its items went", async () => {
+  const [phone, tablet] = [await openTestDevice(), await openTestDevice()];
+  const { meetingId } = await planMeeting(phone);
+  await repeatWeekly(phone, meetingId);
+  const item = sample.item({ id: meetingId }, phone);
+  await change(phone, item);
+  await restore(tablet, (await exportFrom(phone)).file);
+
+  const { id } = await driveMeetings(phone).find("02-15");
+  for (const held of [meetingId, id]) {
+    await phone.edit((editor) => startMeeting(editor, held));
+    await phone.edit((editor) => endMeeting(editor, held));
+  }
+  const third = await driveMeetings(phone).find("02-22");
+  await phone.edit((editor) =>
+    editFollowing(editor, third.id, async () => {}, repeatEvery("fortnightly")),
+  );
+  await restore(tablet, (await exportFrom(phone)).file);
+
+  expect(await driveMeetings(tablet).rows()).toEqual([
+    "02-22T09:00 Planning",
+    "03-08T09:00 Planning",
+  ]);
+  expect(await tablet.reader.get("actionItem", item.id)).toMatchObject({
+    meetingId: third.id,
+    meetingIds: [meetingId, id, third.id],
   });
 });

@@ -5,6 +5,7 @@ import type { Ids } from "@minutewell/ports/ids";
 import type { Ledger } from "../ledger/ledger";
 import { mayReceive, maySend, type SyncState } from "../ledger/syncState";
 import type { SyncServer } from "../server/syncServer";
+import { claimLeftovers } from "../upload/claimLeftovers";
 import { reviewMissingWork, sweepMissingWork } from "../upload/missingWork";
 import { type Exchange, pushQueued } from "../upload/pushChanges";
 import { resendLostEdits } from "../upload/resendLostEdits";
@@ -45,6 +46,7 @@ export function startSyncLoop(
     if (step === "unstamp") return unstampRecords(ledger);
     if (step === "upload") return uploadSlice(exchange);
     if (step === "resend") return resendLostEdits(exchange);
+    if (step === "claim") return claimLeftovers(ledger);
     if (step === "review") return reviewMissingWork(ledger);
     if (step === "sweep") return sweepMissingWork(ledger);
     const unanswered = state.queued - state.answered;

@@ -74,7 +74,7 @@ export function statusOf(
     step,
     done,
     total,
-    bringing: steps.includes("upload") && !steps.includes("sweep"),
+    bringing: steps.includes("upload") && steps.includes("claim"),
     readOnly:
       sending === "trialExpired" ||
       (trialEndsAt !== null && trialEndsAt <= now),

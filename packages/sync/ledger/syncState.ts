@@ -10,6 +10,8 @@ export type SyncStep =
   | "download"
   /** Send the edits that the server's copies of those records turned out to lack. */
   | "resend"
+  /** Make the user's own what the server would not take as it was. */
+  | "claim"
   /** Count the user's work that a restored server lacks. */
   | "review"
   /** Wait for the user to say whether that work is uploaded. */
@@ -53,7 +55,7 @@ function joiningSteps(holdsRecords: boolean, previous?: SyncState): SyncStep[] {
   if (previous?.steps.every((step) => MOVING_STEPS.includes(step)))
     return MOVING_STEPS;
   return holdsRecords
-    ? ["unstamp", "upload", "download", "resend"]
+    ? ["unstamp", "upload", "download", "resend", "claim"]
     : ["download"];
 }
 

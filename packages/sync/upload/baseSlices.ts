@@ -1,3 +1,4 @@
+import type { RecordEdit } from "@minutewell/domain/change/workingSet";
 import {
   type EntityName,
   entityNames,
@@ -67,9 +68,15 @@ export async function reviseBaseRecords(
     const slice = await readBaseSlice(store, place);
     if (!slice) return undefined;
     const { entity, records, keptIds } = slice;
-    const edits = records.flatMap((before) => {
+    const edits = records.flatMap((before): RecordEdit[] => {
       const after = revise(entity, before) ?? undefined;
-      return after === before ? [] : { entity, id: before.id, before, after };
+      const { id } = before;
+      if (after === before) return [];
+      if (!after || after.id === id) return [{ entity, id, before, after }];
+      return [
+        { entity, id, before, after: undefined },
+        { entity, id: after.id, before: undefined, after },
+      ];
     });
     await store.commit({
       edits: edits.filter(({ id }) => !keptIds.has(id)),

@@ -6,6 +6,8 @@ import { createRecordReader } from "@minutewell/domain/record/recordReader";
 import type { Ledger } from "../ledger/ledger";
 import { type LostEdit, readLostEdits } from "../ledger/lostEdits";
 
+export const SIGNATURES = ["authorId", "creatorId"];
+
 export type OwnIds = ReadonlySet<unknown>;
 
 export async function readOwnIds({ store, personId }: Ledger): Promise<OwnIds> {
@@ -25,7 +27,7 @@ export function isSelf(record: AnyRecord, ownIds: OwnIds): boolean {
 /** Whether the server lacks it, and it is this user's to send: nobody writes in another's name. */
 export function isOwnMissingWork(record: AnyRecord, ownIds: OwnIds): boolean {
   if (record.body === UNREADABLE_BODY) return false;
-  const isForeign = ["authorId", "creatorId"].some(
+  const isForeign = SIGNATURES.some(
     (field) => field in record && !ownIds.has(record[field]),
   );
   return isMissing(record) && (!isForeign || isSelf(record, ownIds));

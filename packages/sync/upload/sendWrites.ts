@@ -33,7 +33,8 @@ export async function sendWrites(
     const { done, total } = state.upload;
     const last = placeAfter?.(sent.length);
     const upload = { done: Math.min(done + sent.length, total), total, last };
-    const refusals = refusalsAmong(sent, reply.results);
+    const goesUpAgain = step === "upload" && state.steps.includes("claim");
+    const refusals = goesUpAgain ? [] : refusalsAmong(sent, reply.results);
     return {
       next: { ...state, upload },
       refusals: refusals.filter(({ texts }) => texts.length > 0),

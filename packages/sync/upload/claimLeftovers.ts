@@ -1,0 +1,50 @@
+import type { Timer } from "@minutewell/domain/meeting/meetingSchema";
+import { derivedId } from "@minutewell/domain/record/derivedId";
+import type { EntityName } from "@minutewell/domain/record/entityDefinition";
+import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
+import { relink } from "@minutewell/domain/record/relink";
+import { isReserved } from "@minutewell/domain/record/reservedId";
+
+import { finishStep } from "../ledger/finishStep";
+import type { Ledger } from "../ledger/ledger";
+import { reviseBaseRecords } from "./baseSlices";
+import { isMissing, SIGNATURES } from "./ownWork";
+
+/**
+ * What a backup brought may be signed by a former teammate, or have an id that
+ * is kept for someone else. If the company lacks it after the upload, it
+ * becomes the user's own and goes up once more.
+ */
+export async function claimLeftovers(ledger: Ledger): Promise<void> {
+  const { store, personId } = ledger;
+  const people = await store.source.list("people", {});
+  const guestIds = new Set<unknown>(
+    people.flatMap(({ id, creatorId }) => (creatorId ? id : [])),
+  );
+  const claimedIds = new Set<string>();
+  // Derived, so that a pass which was cut short can be run again.
+  const freeId = (id: string): string =>
+    isReserved(id) ? derivedId("claimed", personId, id) : id;
+
+  function claim(entity: EntityName, record: AnyRecord): AnyRecord {
+    const own = relink(entity, { ...record, id: freeId(record.id) }, (id) =>
+      claimedIds.has(freeId(id)) ? freeId(id) : id,
+    );
+    for (const field of SIGNATURES) {
+      if (guestIds.has(record[field])) own[field] = personId;
+    }
+    const timer = record.timer as Timer | null | undefined;
+    if (timer?.topicId)
+      own.timer = { ...timer, topicId: freeId(timer.topicId) };
+    claimedIds.add(own.id);
+    return own;
+  }
+
+  await reviseBaseRecords(ledger, (entity, record) =>
+    isMissing(record) ? claim(entity, record) : record,
+  );
+  await finishStep(ledger, "claim", {
+    steps: claimedIds.size > 0 ? ["upload", "download"] : [],
+    upload: { done: 0, total: claimedIds.size },
+  });
+}
