@@ -1,4 +1,6 @@
 import type { CompanyState } from "../access/companyState";
+import type { Delivery } from "../meeting/mailingSchema";
+import type { Person } from "../people/personSchema";
 import { type EntityName, entityNames } from "../record/entityDefinition";
 import { type AnyFields, definitionOf } from "../record/entityRegistry";
 import { groupIds } from "../record/groupIds";
@@ -39,6 +41,34 @@ async function release(
   return named;
 }
 
+// Each delivery stays, since the minutes count as sent by them.
+async function blankDeliveries(
+  { records, referrers }: CompanyState,
+  people: Person[],
+): Promise<void> {
+  const invitations = await referrers(
+    { entity: "participant", field: "personId" },
+    people.map(({ id }) => id),
+  );
+  const meetings = await records.getMany(
+    "meeting",
+    invitations.map(({ meetingId }) => String(meetingId)),
+  );
+  const isTheirs = ({ email }: Delivery): boolean =>
+    people.some((person) => person.email === email);
+  for (const meeting of meetings.values()) {
+    const { mailing } = meeting;
+    if (!mailing?.deliveries.some(isTheirs)) continue;
+    const deliveries = mailing.deliveries.map((delivery) =>
+      isTheirs(delivery) ? { ...delivery, email: BLANK } : delivery,
+    );
+    await records.put("meeting", {
+      ...meeting,
+      mailing: { ...mailing, deliveries },
+    });
+  }
+}
+
 /** Erases a deleted account's address, and what only that account could see. */
 export async function erasePrivateRecords(
   state: CompanyState,
@@ -47,6 +77,7 @@ export async function erasePrivateRecords(
 ): Promise<void> {
   const { records } = state;
   const people = await records.list("peopleOfUser", { key: userId });
+  await blankDeliveries(state, people);
   const own = people.find(({ creatorId }) => !creatorId);
   // Without the address nothing ties a linked guest to them, so each becomes a former member too.
   for (const person of people) {
