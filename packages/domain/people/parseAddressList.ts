@@ -1,5 +1,6 @@
 import { emailSchema, nameSchema } from "../record/fieldSchemas";
 import { cleanText } from "../text/cleanText";
+import { foldText } from "../text/foldText";
 
 /** At least one of the two is set. */
 export type AddressEntry = { name: string | null; email: string | null };
@@ -11,7 +12,8 @@ export type AddressList = {
 };
 
 // A quoted name, a separator, or a word. Brackets only ever end a word.
-const TOKEN = /["“][^"“”\n]*["”]|[;,\n]|[^\s;,"“”<>()[\]]+/g;
+const TOKEN = /["“][^"“”\n]*["”]|[;\n]|, ?|[^\s;,"“”<>()[\]]+/g;
+const NO_PART_OF_NAME = /^(?:(?:from|to|b?cc):|and)(?: |$)| ?[-–—:]$/gi;
 
 function isAddress(token: string): boolean {
   return token.includes("@") && !token.includes(" ");
@@ -19,6 +21,17 @@ function isAddress(token: string): boolean {
 
 function unquote(token: string): string {
   return token.replace(/^["“'](.*)["”']$/, "$1").trim();
+}
+
+function nameIn(words: string[]): string {
+  return unquote(words.join(" ").replace(NO_PART_OF_NAME, ""));
+}
+
+function resembles(address: string, words: string[]): boolean {
+  const [mailbox = ""] = address.toLowerCase().split("@");
+  return foldText(words.join(" "))
+    .split(/[ ,]+/)
+    .some((word) => word && mailbox.includes(word));
 }
 
 /** "Ruiz, Ana" is Ana Ruiz. */
@@ -35,7 +48,7 @@ export function parseAddressList(text: string): AddressList {
   const tokens = cleanText(text.normalize("NFKC")).match(TOKEN) ?? [];
   const usesSemicolons = tokens.some((token) => token === ";");
   const entries = new Map<string, AddressEntry>();
-  const invalid: string[] = [];
+  const invalid = new Set<string>();
   // The comma-separated runs of words since the last entry.
   let runs: string[][] = [[]];
 
@@ -46,11 +59,11 @@ export function parseAddressList(text: string): AddressList {
     const email = emailSchema.safeParse(bare).data ?? null;
     const key = address ? email : name?.toLowerCase();
     if (key) entries.set(key, { name: entries.get(key)?.name ?? name, email });
-    else invalid.push(address ?? nameText ?? "");
+    else invalid.add(address ?? nameText ?? "");
   }
 
   function finish(address?: string): void {
-    let names = runs.map((run) => unquote(run.join(" "))).filter(Boolean);
+    let names = runs.map(nameIn).filter(Boolean);
     runs = [[]];
     const isSurnameFirst =
       names.length === 2 &&
@@ -61,12 +74,27 @@ export function parseAddressList(text: string): AddressList {
     if (address) add(owner, address);
   }
 
-  for (const token of tokens) {
-    if (token === ";" || token === "\n") finish();
-    else if (token === ",") runs.push([]);
-    else if (isAddress(unquote(token))) finish(unquote(token));
-    else runs.at(-1)?.push(unquote(token));
+  let lastAddress: string | undefined;
+  for (const [place, token] of [...tokens, "\n"].entries()) {
+    const word = unquote(token);
+    if (/^[;,\n]/.test(token)) {
+      // Words after an address are about it, and not the next person's name.
+      if (lastAddress) {
+        const name = nameIn(runs.flat());
+        if (name) add(name, lastAddress);
+        runs = [[]];
+      } else if (word === ",") runs.push([]);
+      else finish();
+      lastAddress = undefined;
+    } else if (isAddress(word)) {
+      // "Ana, ben@example.com" is two people, and "Ana, ana@example.com" one.
+      const isListed = tokens[place - 1] === ", ";
+      if (isListed && !resembles(word, runs.at(-2) ?? [])) finish();
+      finish(word);
+      lastAddress = word;
+    } else {
+      runs.at(-1)?.push(word);
+    }
   }
-  finish();
-  return { entries: [...entries.values()], invalid };
+  return { entries: [...entries.values()], invalid: [...invalid] };
 }
