@@ -1,5 +1,5 @@
 import { createMemoryRecordStores } from "@minutewell/dev/memory/memoryRecordStores";
-import { createStoreSource, rowOf } from "@minutewell/sync/replica/storeSource";
+import { createStoreSource, rowOf } from "@minutewell/sync/store/storeSource";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 

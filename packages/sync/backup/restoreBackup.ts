@@ -13,7 +13,7 @@ import {
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 
 import { attachmentPath } from "../files/filePaths";
-import { openSharedStore, type SharedStore } from "../replica/sharedStore";
+import { openSharedStore, type SharedStore } from "../store/sharedStore";
 import { mergeRestored } from "./mergeRestored";
 import type { Backup } from "./openBackup";
 import { takeOver } from "./takeOver";

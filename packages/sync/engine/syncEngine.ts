@@ -17,10 +17,10 @@ import {
 import { maySend } from "../ledger/syncState";
 import { planMirror } from "../replica/planCommand";
 import { createReplica, type Replica } from "../replica/replica";
-import { openSharedStore } from "../replica/sharedStore";
 import { createNoteSeal } from "../server/noteSeal";
 import { createServerClock } from "../server/serverClock";
 import { createSyncServer } from "../server/syncServer";
+import { openSharedStore } from "../store/sharedStore";
 import { answerOffer } from "../upload/missingWork";
 import { shareSyncLoop } from "./syncingTab";
 import { startSyncLoop } from "./syncLoop";

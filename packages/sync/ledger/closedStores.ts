@@ -1,6 +1,6 @@
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 
-import { openSharedStore } from "../replica/sharedStore";
+import { openSharedStore } from "../store/sharedStore";
 import { createChangeQueue } from "./changeQueue";
 import { keptKey, readKeptCopies } from "./keptCopies";
 import { STATE_KEY } from "./syncState";

@@ -7,7 +7,7 @@ import {
 import { prefixRange } from "@minutewell/domain/record/indexKeys";
 import type { StoreRow } from "@minutewell/ports/recordStore";
 
-import type { SharedStore } from "../replica/sharedStore";
+import type { SharedStore } from "../store/sharedStore";
 
 const PREFIX = "kept/";
 

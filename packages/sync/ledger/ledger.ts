@@ -2,7 +2,7 @@ import type { Change } from "@minutewell/domain/change/change";
 import type { RecordEdit } from "@minutewell/domain/change/workingSet";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { SharedStore, StoreUpdate } from "../replica/sharedStore";
+import type { SharedStore, StoreUpdate } from "../store/sharedStore";
 import type { ChangeQueue } from "./changeQueue";
 import {
   awaitsServer,

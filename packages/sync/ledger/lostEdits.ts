@@ -9,7 +9,7 @@ import {
 import { prefixRange } from "@minutewell/domain/record/indexKeys";
 
 import { sendableFields } from "../replica/sendableFields";
-import type { SharedStore } from "../replica/sharedStore";
+import type { SharedStore } from "../store/sharedStore";
 
 const PREFIX = "lost/";
 

@@ -9,7 +9,7 @@ import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import type { RecordBatch } from "@minutewell/protocol/sync/syncMessages";
 
-import type { SharedStore, StoreUpdate } from "../replica/sharedStore";
+import type { SharedStore, StoreUpdate } from "../store/sharedStore";
 import { awaitsServer, type KeptCopy, keepBefore, keptKey } from "./keptCopies";
 
 export type ServerCopies = Pick<RecordBatch, "records" | "removals">;

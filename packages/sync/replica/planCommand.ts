@@ -19,9 +19,9 @@ import {
 import type { RecordSource } from "@minutewell/domain/record/recordReader";
 import { DAY } from "@minutewell/domain/time/duration";
 
+import type { SharedStore } from "../store/sharedStore";
+import { readDeviceOnly } from "../store/storeSource";
 import { adoptTouched } from "./adoption";
-import type { SharedStore } from "./sharedStore";
-import { readDeviceOnly } from "./storeSource";
 
 /** What a command would do to the store, consequences included, and the changes to send. */
 type Plan<Result> = { result: Result; changes: Change[]; edits: RecordEdit[] };

@@ -8,14 +8,14 @@ import {
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 
 import { createSearchIndex, type SearchIndex } from "../search/searchIndex";
-import { type Planner, planEdit, planMirror } from "./planCommand";
 import {
   openSharedStore,
   type SharedStore,
   type StoreListener,
-} from "./sharedStore";
-import { walkEntity } from "./storeSource";
-import { noteSubjects } from "./subjects";
+} from "../store/sharedStore";
+import { walkEntity } from "../store/storeSource";
+import { noteSubjects } from "../store/subjects";
+import { type Planner, planEdit, planMirror } from "./planCommand";
 
 /** One profile's records on this device. Screens read and edit nothing else. */
 export type Replica = {

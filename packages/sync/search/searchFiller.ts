@@ -1,24 +1,43 @@
 import { groupBy } from "@minutewell/domain/groupBy";
 import { prefixRange } from "@minutewell/domain/record/indexKeys";
 import { createRecordReader } from "@minutewell/domain/record/recordReader";
-import { readPassages } from "@minutewell/domain/search/passages";
+import {
+  type MeetingPassages,
+  type PassageKind,
+  readPassages,
+} from "@minutewell/domain/search/passages";
+import { searchable } from "@minutewell/domain/search/searchQuery";
 import type { StoreRow } from "@minutewell/ports/recordStore";
 
-import type { SharedStore } from "../replica/sharedStore";
 import {
   BLANK_TEXTS,
   blankKey,
   HAS_BLANKS_KEY,
-  indexed,
   type SearchEntry,
   type SearchTexts,
   shelfKey,
   textsKey,
   textsRow,
-} from "./searchRows";
+} from "../store/searchRows";
+import type { SharedStore } from "../store/sharedStore";
+import { signatureOf } from "./signature";
 
 // Few enough that an edit never waits long for the store.
 const FILLED_AT_ONCE = 10;
+
+function indexed({
+  meetingId,
+  passages,
+}: MeetingPassages): SearchEntry & SearchTexts {
+  const texts = [...groupBy(passages, ({ kind }) => kind)].map(
+    ([kind, ofKind]): [PassageKind, string] => [
+      kind,
+      ofKind.map(({ text }) => searchable(text)).join("\n"),
+    ],
+  );
+  const signature = signatureOf(texts.map(([, text]) => text));
+  return { meetingId, at: passages[0]?.at ?? 0, signature, texts };
+}
 
 async function fill(store: SharedStore, ids: string[]): Promise<void> {
   const reader = createRecordReader(store.source);

@@ -2,11 +2,11 @@ import { prefixRange } from "@minutewell/domain/record/indexKeys";
 import { createRecordReader } from "@minutewell/domain/record/recordReader";
 import type { MeetingPassages } from "@minutewell/domain/search/passages";
 import { readResults } from "@minutewell/domain/search/readResults";
-import type { SearchQuery } from "@minutewell/domain/search/searchQuery";
+import {
+  holdsTerms,
+  type SearchQuery,
+} from "@minutewell/domain/search/searchQuery";
 
-import type { SharedStore } from "../replica/sharedStore";
-import { noteSubjects } from "../replica/subjects";
-import { createSearchFiller } from "./searchFiller";
 import {
   BLANK_TEXTS,
   type SearchEntry,
@@ -14,8 +14,10 @@ import {
   SHELF_PREFIX,
   shelfKey,
   textsKey,
-  textsMatch,
-} from "./searchRows";
+} from "../store/searchRows";
+import type { SharedStore } from "../store/sharedStore";
+import { noteSubjects } from "../store/subjects";
+import { createSearchFiller } from "./searchFiller";
 import { mayHold } from "./signature";
 
 export type SearchResults = { meetings: MeetingPassages[]; hasMore: boolean };
@@ -32,6 +34,16 @@ export type SearchIndex = {
     subjects?: Set<string>,
   ): Promise<SearchResults>;
 };
+
+function textsMatch({ texts }: SearchTexts, query: SearchQuery): boolean {
+  const { terms } = query;
+  return texts.some(
+    ([kind, text]) =>
+      (!query.kind || kind === query.kind) &&
+      holdsTerms(text, terms) &&
+      text.split("\n").some((line) => holdsTerms(line, terms)),
+  );
+}
 
 export function createSearchIndex(store: SharedStore): SearchIndex {
   const fillSome = createSearchFiller(store);

@@ -11,7 +11,7 @@ import { prefixRange } from "@minutewell/domain/record/indexKeys";
 
 import { keptRow, readKeptCopies } from "../ledger/keptCopies";
 import type { Ledger } from "../ledger/ledger";
-import type { SharedStore } from "../replica/sharedStore";
+import type { SharedStore } from "../store/sharedStore";
 
 const SLICE_SIZE = 500;
 

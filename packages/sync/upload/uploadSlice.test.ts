@@ -23,7 +23,7 @@ import { expect, test } from "vitest";
 import { releaseStore } from "../ledger/closedStores";
 import { openReplica } from "../replica/replica";
 import { sendableFields } from "../replica/sendableFields";
-import { walkEntity } from "../replica/storeSource";
+import { walkEntity } from "../store/storeSource";
 import { closing, meetingHelpers, planMeeting } from "../testing/syncScene";
 
 async function openLocalUser(backend) {

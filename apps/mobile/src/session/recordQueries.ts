@@ -3,7 +3,7 @@ import {
   type RecordReader,
 } from "@minutewell/domain/record/recordReader";
 import type { Replica } from "@minutewell/sync/replica/replica";
-import { noteSubjects } from "@minutewell/sync/replica/subjects";
+import { noteSubjects } from "@minutewell/sync/store/subjects";
 import {
   hashKey,
   type Query,

@@ -7,8 +7,8 @@ import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import type { Credentials } from "@minutewell/protocol/account/credentials";
 import type { RecordBatch } from "@minutewell/protocol/sync/syncMessages";
 import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
-import { walkEntity } from "@minutewell/sync/replica/storeSource";
 import { createNoteSeal } from "@minutewell/sync/server/noteSeal";
+import { walkEntity } from "@minutewell/sync/store/storeSource";
 import { expect } from "vitest";
 
 /** The device's store holds these records of the server, its notes opened, and no others. */

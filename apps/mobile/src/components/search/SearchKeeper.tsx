@@ -1,5 +1,5 @@
 import { SECOND } from "@minutewell/domain/time/duration";
-import { BLANK_TEXTS } from "@minutewell/sync/search/searchRows";
+import { BLANK_TEXTS } from "@minutewell/sync/store/searchRows";
 import { useEffect } from "react";
 
 import { useWorkspace } from "../../session/WorkspaceContext";

@@ -1,18 +1,9 @@
 import type { RecordEdit } from "@minutewell/domain/change/workingSet";
-import { groupBy } from "@minutewell/domain/groupBy";
 import {
-  type MeetingPassages,
   type PassageKind,
   passageOf,
 } from "@minutewell/domain/search/passages";
-import {
-  holdsTerms,
-  type SearchQuery,
-  searchable,
-} from "@minutewell/domain/search/searchQuery";
 import type { StoreRow } from "@minutewell/ports/recordStore";
-
-import { signatureOf } from "./signature";
 
 export const SHELF_PREFIX = "searchShelf/";
 /** The index group of the blank texts, and so the subject of every edit that search must see. */
@@ -61,31 +52,4 @@ export function blankEntryRows(edits: readonly RecordEdit[]): StoreRow[] {
     { key: HAS_BLANKS_KEY, value: true, indexKeys: [] },
     ...[...meetingIds].map((meetingId) => textsRow({ meetingId, texts: [] })),
   ];
-}
-
-export function indexed({
-  meetingId,
-  passages,
-}: MeetingPassages): SearchEntry & SearchTexts {
-  const texts = [...groupBy(passages, ({ kind }) => kind)].map(
-    ([kind, ofKind]): [PassageKind, string] => [
-      kind,
-      ofKind.map(({ text }) => searchable(text)).join("\n"),
-    ],
-  );
-  const signature = signatureOf(texts.map(([, text]) => text));
-  return { meetingId, at: passages[0]?.at ?? 0, signature, texts };
-}
-
-export function textsMatch(
-  { texts }: SearchTexts,
-  query: SearchQuery,
-): boolean {
-  const { terms } = query;
-  return texts.some(
-    ([kind, text]) =>
-      (!query.kind || kind === query.kind) &&
-      holdsTerms(text, terms) &&
-      text.split("\n").some((line) => holdsTerms(line, terms)),
-  );
 }

@@ -4,9 +4,9 @@ import type { RecordSource } from "@minutewell/domain/record/recordReader";
 import type { DevicePorts } from "@minutewell/ports/devicePorts";
 import type { RecordStore, StoreRow } from "@minutewell/ports/recordStore";
 
-import { blankEntryRows } from "../search/searchRows";
 import { closeWhenIdle } from "./closeWhenIdle";
 import { refreshIndexes } from "./refreshIndexes";
+import { blankEntryRows } from "./searchRows";
 import { createStoreSource, rowOf } from "./storeSource";
 import { subjectsOf } from "./subjects";
 
