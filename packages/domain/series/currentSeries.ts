@@ -2,11 +2,26 @@ import type { RecordReader } from "../record/recordReader";
 import { DAY } from "../time/duration";
 import { dateAt } from "../time/wallClock";
 import { hasRule } from "./occurrence";
-import { datesOf } from "./recurrence";
+import { datesOf, type Recurrence, ruleParts } from "./recurrence";
 import type { Series } from "./seriesSchema";
 
+// Expanding the rules of years of ended series would hold up each move of a timer.
+function isLongOver(
+  { recurrenceRule, firstStart }: Recurrence,
+  now: number,
+): boolean {
+  const { FREQ, COUNT, UNTIL } = ruleParts(recurrenceRule);
+  const pastInEveryZone = now - 2 * DAY;
+  if (UNTIL) {
+    return UNTIL < new Date(pastInEveryZone).toISOString().replace(/[-:]/g, "");
+  }
+  const longestGap = (FREQ === "MONTHLY" ? 35 : 14) * DAY;
+  const longestRun = Number(COUNT ?? Infinity) * longestGap;
+  return Date.parse(`${firstStart}:00Z`) + longestRun < pastInEveryZone;
+}
+
 function hasDatesLeft(series: Series, now: number): boolean {
-  if (!hasRule(series)) return false;
+  if (!hasRule(series) || isLongOver(series, now)) return false;
   const from = dateAt(now, series.timeZone);
   return datesOf(series, { from, limit: 1 }).length > 0;
 }

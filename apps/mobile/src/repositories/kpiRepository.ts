@@ -49,11 +49,12 @@ export async function readListedSeries(
   const editable = await Promise.all(
     without.map(({ id }) => isStandingInvitee(reader, id, personId)),
   );
+  const { compare } = new Intl.Collator();
   return [
     ...all.filter(({ id }) => kpisOf.has(id)),
     ...without.filter((_, place) => editable[place]),
   ]
-    .sort((one, other) => one.title.localeCompare(other.title))
+    .sort((one, other) => compare(one.title, other.title))
     .map((series) => ({
       series,
       activeKpis:
