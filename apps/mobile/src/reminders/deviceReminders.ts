@@ -1,4 +1,3 @@
-import { readDueItems } from "@minutewell/domain/actionItem/readDueItems";
 import {
   comingDigests,
   DIGEST_DAYS,
@@ -15,6 +14,7 @@ import { createWorker } from "@minutewell/sync/engine/worker";
 import { REMINDERS_LOCK } from "../session/clearReminders";
 import type { Workspace } from "../session/WorkspaceContext";
 import { createDeviceReporter } from "./deviceReporter";
+import { followDueItems } from "./followDueItems";
 import { type ReminderLog, readLog, writeLog } from "./reminderLog";
 import { announce, catchUp, type Moment, replan } from "./reminderSteps";
 
@@ -47,7 +47,7 @@ export function startDeviceReminders(
     onPush: account?.sync.onPush,
   });
   const reporter = account && createDeviceReporter(account.api, gateway);
-  const watched = new Set<string>();
+  const dueItems = followDueItems(replica, personId, () => refresher.wake());
   let plannedWith: NotificationPermission | undefined;
   let stopped = false;
 
@@ -55,8 +55,7 @@ export function startDeviceReminders(
     const { timeZone } = region.current();
     const now = clock.now();
     const today = dateAt(now, timeZone);
-    const last = addDays(today, DIGEST_DAYS);
-    const items = await readDueItems(replica.track(watched), personId, last);
+    const items = await dueItems.read(addDays(today, DIGEST_DAYS));
     // Once the trial has ended nothing can be completed, so nothing is urged.
     const readOnly = account?.sync.status.getState().readOnly;
     const digests = readOnly ? [] : comingDigests(today, items);
@@ -102,9 +101,7 @@ export function startDeviceReminders(
   }, CLOCK_CHECK);
 
   const subscriptions = [
-    replica.subscribe((changed) => {
-      if ([...watched].some((each) => changed.has(each))) refresher.wake();
-    }),
+    dueItems.stop,
     account?.sync.status.subscribe(({ readOnly }, previous) => {
       if (readOnly !== previous.readOnly) refresher.wake();
     }),
