@@ -1,7 +1,9 @@
 import { readOwnPersonIds, readSameHuman } from "../people/identity";
-import { readPair } from "../people/invitedIds";
+import { selectByIndex } from "../record/indexKeys";
+import type { IndexedRecord, IndexName } from "../record/recordIndexes";
 import type { RecordReader } from "../record/recordReader";
 import type { ActionItem } from "./actionItemSchema";
+import { readCreditors, readPromisees } from "./readCreditors";
 
 export const itemSides = ["iOwe", "owedToMe"] as const;
 
@@ -15,6 +17,8 @@ export type ItemFilter = {
 };
 
 const LARGEST_PAGE = 1_000;
+// Each meeting takes a read of its own, so more than this are no shorter way.
+const MOST_INVOLVEMENTS = 2_000;
 
 const indexes = {
   open: { ofAll: "openItems", ofOwner: "openItemsOfOwner" },
@@ -32,63 +36,69 @@ export async function readItemList(
   const other = otherId ? await readSameHuman(reader, otherId) : undefined;
   const [owners, owedTo] = side === "iOwe" ? [me, other] : [other, me];
   const index = indexes[status][owners ? "ofOwner" : "ofAll"];
+  const keepOwed = async (items: ActionItem[]): Promise<ActionItem[]> =>
+    owedTo ? keepOwedTo(reader, items, owedTo, side) : items;
 
   async function readOwnedBy(key: string | undefined): Promise<ActionItem[]> {
     const query = { key, descending: status === "done" };
     const found: ActionItem[] = [];
     let after: ActionItem | undefined;
-    let size = Math.min(limit, LARGEST_PAGE);
-    do {
+    for (let searched = 0; ;) {
+      const size = Math.min(searched + limit, LARGEST_PAGE);
       const page = await reader.list(index, { ...query, after, limit: size });
-      found.push(
-        ...(owedTo ? await keepOwedTo(reader, page, owedTo, side) : page),
-      );
+      found.push(...(await keepOwed(page)));
       after = page[size - 1];
-      size = Math.min(2 * size, LARGEST_PAGE);
-    } while (after && found.length < limit);
-    return found;
+      if (!after || found.length >= limit) return found;
+
+      // Where matches are rare, starting from the other party is the shorter way.
+      searched += size;
+      const theirs =
+        owedTo &&
+        searched <= MOST_INVOLVEMENTS &&
+        (await readAllInvolving(reader, owedTo, side, searched));
+      if (theirs) {
+        return keepOwed(selectByIndex(index, query, theirs) as ActionItem[]);
+      }
+    }
   }
 
   const lists = await Promise.all((owners ?? [undefined]).map(readOwnedBy));
   return lists.flat().sort(inListOrder).slice(0, limit);
 }
 
-/** An item is owed to its creator and to the organiser of the meeting it began in, unless they own it. */
-async function readCreditors(
+/**
+ * Every item that may be owed to these people: their own, and those of their meetings.
+ * Null if they have `limit` or more of either.
+ */
+async function readAllInvolving(
   reader: RecordReader,
-  items: readonly ActionItem[],
-): Promise<(item: ActionItem) => string[]> {
-  const origins = await reader.getMany(
-    "meeting",
-    items.map(({ originMeetingId }) => originMeetingId),
-  );
-  return ({ creatorId, originMeetingId }) => [
-    creatorId,
-    origins.get(originMeetingId)?.creatorId ?? creatorId,
-  ];
-}
+  personIds: string[],
+  side: ItemSide,
+  limit: number,
+): Promise<ActionItem[] | null> {
+  async function listTheirs<Index extends IndexName>(
+    index: Index,
+  ): Promise<IndexedRecord<Index>[] | null> {
+    const lists = personIds.map((key) => reader.list(index, { key, limit }));
+    const found = (await Promise.all(lists)).flat();
+    return found.length < limit ? found : null;
+  }
 
-/** Whom its owner owes an item: its creditors, and the other side of the one-to-one that it began in. */
-export async function readPromisees(
-  reader: RecordReader,
-  items: readonly ActionItem[],
-): Promise<(item: ActionItem) => string[]> {
-  const creditorsOf = await readCreditors(reader, items);
-  const originIds = new Set(
-    items.map(({ originMeetingId }) => originMeetingId),
+  const attended =
+    side === "iOwe" ? await listTheirs("participationsOfPerson") : [];
+  const organised = attended && (await listTheirs("meetingsOfCreator"));
+  const created = organised && (await listTheirs("itemsOfCreator"));
+  if (!attended || !organised || !created) return null;
+
+  const meetingIds = new Set([
+    ...attended.map(({ meetingId }) => meetingId),
+    ...organised.map(({ id }) => id),
+  ]);
+  const inMeetings = await Promise.all(
+    [...meetingIds].map((key) => reader.list("itemsOfMeeting", { key })),
   );
-  const pairs = new Map(
-    await Promise.all(
-      [...originIds].map(
-        async (id) =>
-          [id, await readPair(reader, "participantsOfMeeting", id)] as const,
-      ),
-    ),
-  );
-  return (item) => [
-    ...creditorsOf(item),
-    ...(pairs.get(item.originMeetingId) ?? []),
-  ];
+  const items = [...created, ...inMeetings.flat()];
+  return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
 async function keepOwedTo(

@@ -3,10 +3,27 @@ import { foldText } from "../text/foldText";
 import { identityOf } from "./identity";
 import type { Person } from "./personSchema";
 
-/** Everyone this user can pick, each once: members, then guests, by name. */
-export async function readKnownPeople(reader: RecordReader): Promise<Person[]> {
+/** Years of meetings bring thousands of guests, and only a search needs them all. */
+export type Guests = "all" | "some";
+
+const SOME_GUESTS = 200;
+
+/** Whom this user can pick, each once: members, then guests, by name. */
+export async function readKnownPeople(
+  reader: RecordReader,
+  guests: Guests = "all",
+): Promise<Person[]> {
+  if (guests === "all") return inPickingOrder(await reader.list("people"));
+  const [latest, members] = await Promise.all([
+    reader.list("people", { descending: true, limit: SOME_GUESTS }),
+    reader.list("membersEver"),
+  ]);
+  return inPickingOrder([...latest.reverse(), ...members]);
+}
+
+function inPickingOrder(people: Person[]): Person[] {
   const known = new Map<string, Person>();
-  for (const person of await reader.list("people")) {
+  for (const person of people) {
     const identity = identityOf(person);
     if (!known.has(identity) || !person.creatorId) known.set(identity, person);
   }

@@ -14,6 +14,7 @@ type IndexOn<E extends EntityName> = {
 /** Every way in which records are looked up, on a device and on the server. */
 export const recordIndexes = {
   people: { entity: "person" },
+  membersEver: { entity: "person", where: { creatorId: [null] } },
   peopleOfUser: { entity: "person", by: "userId" },
   peopleWithEmail: { entity: "person", by: "email" },
   peopleKnownByName: { entity: "person", by: "name", where: { email: [null] } },
@@ -38,6 +39,7 @@ export const recordIndexes = {
     sort: "startAt",
     where: { deleted: [false] },
   },
+  meetingsOfCreator: { entity: "meeting", by: "creatorId" },
   meetingsOfSeries: { entity: "meeting", by: "seriesId", sort: "startAt" },
   slotsOfSeries: { entity: "meeting", by: "seriesId", sort: "slot" },
   unendedMeetingsOfSeries: {
@@ -62,6 +64,7 @@ export const recordIndexes = {
     by: "meetingId",
     sort: "order",
   },
+  participationsOfPerson: { entity: "participant", by: "personId" },
   topicsOfMeeting: { entity: "agendaTopic", by: "meetingId", sort: "order" },
   notesOfMeeting: { entity: "noteBlock", by: "meetingId", sort: "createdAt" },
   attachmentsOfMeeting: {
@@ -71,6 +74,7 @@ export const recordIndexes = {
   },
 
   itemsOfMeeting: { entity: "actionItem", by: "meetingIds", sort: "createdAt" },
+  itemsOfCreator: { entity: "actionItem", by: "creatorId" },
   openItemsOfOwner: {
     entity: "actionItem",
     by: "ownerId",

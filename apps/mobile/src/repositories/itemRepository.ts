@@ -1,12 +1,12 @@
 import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
+import { readPromisees } from "@minutewell/domain/actionItem/readCreditors";
 import {
   type ItemFilter,
   type ItemSide,
   readItemList,
-  readPromisees,
 } from "@minutewell/domain/actionItem/readItemList";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
-import { identityOf } from "@minutewell/domain/people/identity";
+import { distinctPeople, identityOf } from "@minutewell/domain/people/identity";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 
@@ -64,14 +64,16 @@ export function readCountedItems(
   return readItemList(reader, personId, { side, status: "open" }, COUNT_LIMIT);
 }
 
+type OpenByPerson = Record<string, { person: Person; count: number }>;
+
 /** Keyed by the identity of the other party, and empty where counting stopped. */
 export async function countOpenByPerson(
   reader: RecordReader,
   personId: string,
   side: ItemSide,
-): Promise<Record<string, number>> {
+): Promise<OpenByPerson> {
   const items = await readCountedItems(reader, personId, side);
-  const counts: Record<string, number> = {};
+  const counts: OpenByPerson = {};
   if (items.length === COUNT_LIMIT) return counts;
 
   const othersOf =
@@ -81,8 +83,9 @@ export async function countOpenByPerson(
   const people = await reader.getMany("person", items.flatMap(othersOf));
   for (const item of items) {
     const others = othersOf(item).flatMap((id) => people.get(id) ?? []);
-    for (const identity of new Set(others.map(identityOf))) {
-      counts[identity] = (counts[identity] ?? 0) + 1;
+    for (const person of distinctPeople(others)) {
+      const identity = identityOf(person);
+      counts[identity] = { person, count: (counts[identity]?.count ?? 0) + 1 };
     }
   }
   return counts;

@@ -5,7 +5,10 @@ import {
   isFormerMember,
 } from "@minutewell/domain/people/identity";
 import { readInvitedIds } from "@minutewell/domain/people/invitedIds";
-import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
+import {
+  type Guests,
+  readKnownPeople,
+} from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
 
@@ -47,10 +50,11 @@ export async function readPossibleOwners(
   reader: RecordReader,
   meetingId: string,
   personId: string,
+  guests?: Guests,
 ): Promise<Person[]> {
   const [involved, everyone] = await Promise.all([
     readInvolved(reader, meetingId, personId),
-    readKnownPeople(reader),
+    readKnownPeople(reader, guests),
   ]);
   const left = new Set(everyone.filter(isFormerMember).map(identityOf));
   return distinctPeople([...involved, ...everyone]).filter(

@@ -12,7 +12,7 @@ export async function readTeam(
   const company = await reader.get("company", companyId);
   if (!company) return null;
   const memberIds = new Set(company.memberIds);
-  const members = (await readKnownPeople(reader)).flatMap(
+  const members = (await readKnownPeople(reader, "some")).flatMap(
     ({ userId: id, name, email }) =>
       id && email && memberIds.has(id) ? { id, name, email } : [],
   );

@@ -1,5 +1,8 @@
 import { mayOwn } from "@minutewell/domain/actionItem/mayOwn";
-import { matchPeople } from "@minutewell/domain/people/knownPeople";
+import {
+  type Guests,
+  matchPeople,
+} from "@minutewell/domain/people/knownPeople";
 import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
 import { findOrCreatePerson } from "@minutewell/domain/people/personCommands";
 import type { Person } from "@minutewell/domain/people/personSchema";
@@ -39,8 +42,11 @@ export function OwnerDialog({
   const run = useCommand();
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
-  const owners = useRecords(["possibleOwners", meetingId], (reader) =>
-    readPossibleOwners(reader, meetingId, personId),
+  const [guests, setGuests] = useState<Guests>("some");
+  const owners = useRecords(
+    ["possibleOwners", meetingId, guests],
+    (reader) => readPossibleOwners(reader, meetingId, personId, guests),
+    { keepPrevious: true },
   );
 
   const hidden = useHiddenGuests();
@@ -77,6 +83,7 @@ export function OwnerDialog({
         error={error}
         autoCapitalize="words"
         autoCorrect={false}
+        onFocus={() => setGuests("all")}
         onChangeText={(typed) => {
           setText(typed);
           setError(undefined);

@@ -51,7 +51,7 @@ export function PersonChoices({
       ))}
       {people.length > MOST_ROWS && (
         <Text variant="caption" tone="muted" className="px-3.5 py-2">
-          {t("people.more", { count: people.length - MOST_ROWS })}
+          {t("people.more")}
         </Text>
       )}
     </>

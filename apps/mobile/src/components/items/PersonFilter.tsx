@@ -1,5 +1,8 @@
-import { identityOf } from "@minutewell/domain/people/identity";
-import { matchPeople } from "@minutewell/domain/people/knownPeople";
+import { distinctPeople, identityOf } from "@minutewell/domain/people/identity";
+import {
+  type Guests,
+  matchPeople,
+} from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
@@ -26,7 +29,8 @@ export function PersonFilter({ filter, refine }: ItemsView): ReactNode {
   const [text, setText] = useState("");
   const isMe = useIsMe();
   const current = usePerson(filter.otherId ?? null);
-  const known = useKnownPeople();
+  const [guests, setGuests] = useState<Guests>("some");
+  const known = useKnownPeople(guests);
   const hidden = useHiddenGuests();
 
   const { personId } = useWorkspace();
@@ -37,8 +41,10 @@ export function PersonFilter({ filter, refine }: ItemsView): ReactNode {
   );
   if (!counts) return null;
 
-  const countOf = (person: Person): number => counts[identityOf(person)] ?? 0;
-  const others = known
+  const countOf = (person: Person): number =>
+    counts[identityOf(person)]?.count ?? 0;
+  const counted = Object.values(counts).map(({ person }) => person);
+  const others = distinctPeople([...known, ...counted])
     .filter(({ id }) => !isMe(id))
     .filter((person) => !hidden.has(person) || countOf(person) > 0)
     .sort((a, b) => countOf(b) - countOf(a));
@@ -52,6 +58,7 @@ export function PersonFilter({ filter, refine }: ItemsView): ReactNode {
           className="pt-1.5"
           value={text}
           autoCorrect={false}
+          onFocus={() => setGuests("all")}
           onChangeText={setText}
         />
       )}

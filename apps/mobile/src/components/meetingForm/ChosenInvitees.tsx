@@ -22,7 +22,7 @@ import { Text } from "../common/Text";
 import { GuestDialog } from "../people/GuestDialog";
 import { nameOf, PersonRow } from "../people/PersonRow";
 import { useIsMe } from "../people/useIsMe";
-import { useKnownPeople } from "../people/useKnownPeople";
+import { usePeople } from "../people/usePerson";
 import type { MeetingControl } from "./useMeetingForm";
 
 const LATEST_SHOWN = 30;
@@ -40,7 +40,7 @@ export const ChosenInvitees = memo(function ChosenInvitees({
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? field.value : field.value.slice(-LATEST_SHOWN);
   const isMe = useIsMe();
-  const people = new Map(useKnownPeople().map((person) => [person.id, person]));
+  const people = usePeople(shown.map(({ id }) => id));
   const isCreator = !saved || isMe(saved.meeting.creatorId);
 
   function replace(old: PersonChoice, ...next: PersonChoice[]): void {
@@ -51,7 +51,7 @@ export const ChosenInvitees = memo(function ChosenInvitees({
   }
 
   function actionsFor(choice: PersonChoice): ReactNode {
-    const person = people.get(choice.id ?? "");
+    const person = people.find(({ id }) => id === choice.id);
     const name = nameOf(choice);
     return (
       <View className="-mr-2.5 flex-row">

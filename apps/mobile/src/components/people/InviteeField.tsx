@@ -55,6 +55,7 @@ export function InviteeField({ entry, label, autoFocus }: Props): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         autoFocus={autoFocus}
+        onFocus={entry.prepare}
         onChangeText={(text) => {
           setArrowedId(undefined);
           entry.change(text);

@@ -1,16 +1,23 @@
-import { isFormerMember } from "@minutewell/domain/people/identity";
-import { matchPeople } from "@minutewell/domain/people/knownPeople";
+import {
+  distinctPeople,
+  isFormerMember,
+} from "@minutewell/domain/people/identity";
+import {
+  type Guests,
+  matchPeople,
+} from "@minutewell/domain/people/knownPeople";
 import { parseAddressList } from "@minutewell/domain/people/parseAddressList";
 import { recognise } from "@minutewell/domain/people/personChoices";
 import type { PersonChoice } from "@minutewell/domain/people/personCommands";
 import type { Person } from "@minutewell/domain/people/personSchema";
-import { type RefObject, useRef, useState } from "react";
+import { type RefObject, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { useHiddenGuests } from "./useHiddenGuests";
 import { useKnownPeople } from "./useKnownPeople";
+import { usePeople } from "./usePerson";
 
 const MOST_SUGGESTIONS = 4;
 
@@ -21,6 +28,8 @@ export type InviteeEntry = {
   /** Whom the text names as it stands. */
   typed: PersonChoice[];
   suggestions: Person[];
+  /** Reads all guests, so that they are at hand by the first letter. */
+  prepare(): void;
   change(text: string): void;
   pick(person: Person): Promise<unknown>;
   /** False if something stays in the field to be corrected. */
@@ -34,8 +43,16 @@ export function useInviteeEntry(
 ): InviteeEntry {
   const { t } = useTranslation("people");
   const { personId } = useWorkspace();
-  const known = useKnownPeople().filter(
-    (person) => person.id === personId || !isFormerMember(person),
+  const [guests, setGuests] = useState<Guests>("some");
+  const everyone = useKnownPeople(guests);
+  const invited = usePeople(invitedIds);
+  // Someone who is several people goes by the one that is invited.
+  const known = useMemo(
+    () =>
+      distinctPeople([...invited, ...everyone]).filter(
+        (person) => person.id === personId || !isFormerMember(person),
+      ),
+    [invited, everyone, personId],
   );
   const hidden = useHiddenGuests();
   const inputRef = useRef<TextInput>(null);
@@ -85,6 +102,7 @@ export function useInviteeEntry(
       .filter(({ id }) => !invitedIds.includes(id))
       .filter((person) => !hidden.has(person) || typed.includes(person))
       .slice(0, MOST_SUGGESTIONS),
+    prepare: () => setGuests("all"),
     change(next) {
       const isPastedList =
         text === "" && parseAddressList(next).entries.length > 1;

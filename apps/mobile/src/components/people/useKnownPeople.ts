@@ -1,8 +1,16 @@
-import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
+import {
+  type Guests,
+  readKnownPeople,
+} from "@minutewell/domain/people/knownPeople";
 import type { Person } from "@minutewell/domain/people/personSchema";
 
 import { useRecords } from "../../hooks/useRecords";
 
-export function useKnownPeople(): readonly Person[] {
-  return useRecords(["knownPeople"], readKnownPeople).data ?? [];
+export function useKnownPeople(guests: Guests): readonly Person[] {
+  const { data = [] } = useRecords(
+    ["knownPeople", guests],
+    (reader) => readKnownPeople(reader, guests),
+    { keepPrevious: true },
+  );
+  return data;
 }

@@ -9,3 +9,14 @@ export function usePerson(id: string | null): Person | null {
   );
   return data;
 }
+
+/** While other ids are being read, it still gives the people of the last ones. */
+export function usePeople(ids: readonly (string | undefined)[]): Person[] {
+  const stored = ids.filter((id) => id !== undefined);
+  const { data = [] } = useRecords(
+    ["people", stored],
+    async (reader) => [...(await reader.getMany("person", stored)).values()],
+    { keepPrevious: true },
+  );
+  return data;
+}
