@@ -43,7 +43,7 @@ function mockRecorder(name) {
     record: () => output.write("sound"),
     addListener: () => ({ remove() {} }),
     async stop() {},
-    release() {},
+    release: jest.fn(),
   }));
   return folder;
 }
@@ -76,6 +76,23 @@ test("what a killed app had recorded is kept, in a format that needs no index", 
   await relaunched.record("store/c.d.aac", jest.fn());
   await relaunched.recover();
   expect(folder.list().map(({ name }) => name)).toEqual(["running"]);
+});
+
+test("a start that fails on a full disk leaves no recorder running", async () => {
+  mockRecorder("unmarked");
+  AudioModule.AudioRecorder.mockClear();
+  const write = jest.spyOn(File.prototype, "write");
+  write.mockImplementation((content) => {
+    if (content !== "sound") throw new Error("The disk is full");
+  });
+  const starting = createAudio().record("store/e.f.aac", jest.fn());
+  await expect(starting.finally(() => write.mockRestore())).rejects.toThrow();
+
+  const recorders = AudioModule.AudioRecorder.mock.results;
+  const releases = recorders.map(
+    ({ value }) => value.release.mock.calls.length,
+  );
+  expect(new Set(releases)).toEqual(new Set([1]));
 });
 
 test("Android plays bare AAC through a playlist of its whole frames, so that it can seek", () => {

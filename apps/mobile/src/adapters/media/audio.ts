@@ -31,7 +31,15 @@ function setMode(recording: boolean, inBackground = false): Promise<void> {
   });
 }
 
-async function startRecorder(inBackground: boolean): Promise<AudioRecorder> {
+// By names, because iOS moves the app's folder with every update.
+function markForRecovery({ parentDirectory, name }: File, path: string): void {
+  marker().write(JSON.stringify({ folder: parentDirectory.name, name, path }));
+}
+
+async function startRecorder(
+  path: string,
+  inBackground: boolean,
+): Promise<AudioRecorder> {
   await setMode(true, inBackground);
   const { sampleRate, ios, android } = RecordingPresets.HIGH_QUALITY;
   const recorder = new AudioModule.AudioRecorder({
@@ -45,6 +53,7 @@ async function startRecorder(inBackground: boolean): Promise<AudioRecorder> {
   try {
     await recorder.prepareToRecordAsync();
     recorder.record();
+    if (recorder.uri) markForRecovery(new File(recorder.uri), path);
     return recorder;
   } catch (error) {
     recorder.release();
@@ -70,11 +79,6 @@ function seekableSource(uri: string): string {
   return playlist.uri;
 }
 
-// By names, because iOS moves the app's folder with every update.
-function markForRecovery({ parentDirectory, name }: File, path: string): void {
-  marker().write(JSON.stringify({ folder: parentDirectory.name, name, path }));
-}
-
 export function createAudio(): DeviceAudio {
   const files = createDeviceFiles();
   let recording = false;
@@ -89,12 +93,11 @@ export function createAudio(): DeviceAudio {
     async record(path, onCutOff) {
       if (!(await requestRecordingPermissionsAsync()).granted) return null;
       // Android records in the background only if it may show a notification.
-      const recorder = await startRecorder(true).catch(() =>
-        startRecorder(false),
+      const recorder = await startRecorder(path, true).catch(() =>
+        startRecorder(path, false),
       );
       recording = true;
       const { uri } = recorder;
-      if (uri) markForRecovery(new File(uri), path);
       const ending = recorder.addListener("recordingStatusUpdate", (status) => {
         if (status.isFinished || status.hasError) onCutOff();
       });

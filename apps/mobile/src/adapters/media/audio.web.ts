@@ -18,6 +18,10 @@ async function openMicrophone(): Promise<MediaStream | null> {
   }
 }
 
+function closeMicrophone(stream: MediaStream): void {
+  for (const track of stream.getTracks()) track.stop();
+}
+
 function startRecording(
   recorder: MediaRecorder,
   path: string,
@@ -45,7 +49,7 @@ function startRecording(
       recorder.onstop = null;
       recorder.stop();
       await stopped;
-      for (const track of recorder.stream.getTracks()) track.stop();
+      closeMicrophone(recorder.stream);
       removeEventListener("beforeunload", askBeforeLeaving);
       await stored;
     },
@@ -68,11 +72,16 @@ export function createAudio(): DeviceAudio {
     async record(path, onCutOff) {
       const stream = await openMicrophone();
       if (!stream) return null;
-      const recorder = new MediaRecorder(stream, {
-        mimeType: recordingTypes[format],
-        audioBitsPerSecond: 48_000,
-      });
-      return startRecording(recorder, path, onCutOff);
+      try {
+        const recorder = new MediaRecorder(stream, {
+          mimeType: recordingTypes[format],
+          audioBitsPerSecond: 48_000,
+        });
+        return startRecording(recorder, path, onCutOff);
+      } catch (error) {
+        closeMicrophone(stream);
+        throw error;
+      }
     },
 
     // Each part is stored at its path as it is recorded.
