@@ -1,5 +1,5 @@
 import { createMemoryNotifier } from "@minutewell/dev/memory/memoryNotifier";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { renderApp } from "../../testing/renderApp";
 
@@ -41,4 +41,13 @@ test("a local user's item is scheduled, its tap launches the app into I owe, and
   await press("Delete everything");
   await screen.findByText("Use without account");
   expect(notifier.scheduled.size).toBe(0);
+});
+
+test("a reminder that is tapped during a meeting opens I owe at once", async () => {
+  const { notifier } = renderApp();
+  await press("Use without account");
+  await press("Start huddle");
+  await screen.findByRole("button", { name: "End meeting" });
+  await act(async () => notifier.tap());
+  expect(await screen.findByRole("tab", { name: "I owe" })).toBeSelected();
 });

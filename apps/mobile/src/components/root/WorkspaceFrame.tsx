@@ -15,6 +15,7 @@ import { TaskListRefresher } from "../connections/TaskListRefresher";
 import { OpenItemsKeeper } from "../items/OpenItemsKeeper";
 import { MeetingsPane } from "../meetings/MeetingsPane";
 import { ReminderBar } from "../reminders/ReminderBar";
+import { ReminderTaps } from "../reminders/ReminderTaps";
 import { SearchKeeper } from "../search/SearchKeeper";
 import { SeriesKeeper } from "../series/SeriesKeeper";
 import { SyncBars } from "../sync/SyncBars";
@@ -48,6 +49,7 @@ export function WorkspaceFrame({ routes, children }: Props): ReactNode {
       <RecordingBar />
       {hasReturnBar && <ReturnBar />}
       <TimerCues />
+      <ReminderTaps />
       <PhotoRecovery />
       <SeriesKeeper />
       {account && <TaskListRefresher />}
