@@ -1,4 +1,10 @@
-import { createContext, type ReactNode, useCallback, useState } from "react";
+import {
+  createContext,
+  type ReactNode,
+  useCallback,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRequiredContext } from "../../contexts/useRequiredContext";
@@ -33,6 +39,7 @@ export function ConfirmProvider({
 }): ReactNode {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Asked>();
+  const cancelLast = useRef<() => void>(null);
   const choose = useCallback<Choose>(
     (question, choices) =>
       new Promise((resolve) => {
@@ -40,6 +47,9 @@ export function ConfirmProvider({
           setAsked(undefined);
           resolve(value);
         };
+        // Whatever waits for a question that is replaced must get its answer.
+        cancelLast.current?.();
+        cancelLast.current = () => resolve(null);
         setAsked({
           ...question,
           buttons: choices.map(({ value, label }) => ({
