@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { usePorts } from "../contexts/PortsContext";
 import { useWorkspace } from "../session/WorkspaceContext";
 import { showError } from "../toast/toast";
+import { useSingleFlight } from "./useSingleFlight";
 
 type WriteFile = (reader: RecordReader) => Promise<ExportedFile>;
 
@@ -14,12 +15,13 @@ export function useExportFile(): (write: WriteFile) => Promise<void> {
   const { replica } = useWorkspace();
   const { t } = useTranslation();
 
-  return async (write) => {
+  // On a phone, a second export would delete the file that the first is sharing.
+  return useSingleFlight(async (write: WriteFile) => {
     try {
       await fileExporter.offer(await write(replica.reader));
     } catch (error) {
       console.error(error);
       showError(t("failure.export"));
     }
-  };
+  }).run;
 }

@@ -1,16 +1,18 @@
 import { useRef, useState } from "react";
 
 /** Ignores calls made while the action's promise is pending, so a double tap acts once. */
-export function useSingleFlight(action: () => unknown): {
-  run(): Promise<void>;
+export function useSingleFlight<Input extends unknown[]>(
+  action: (...input: Input) => unknown,
+): {
+  run(...input: Input): Promise<void>;
   pending: boolean;
 } {
   const running = useRef(false);
   const [pending, setPending] = useState(false);
 
-  async function run(): Promise<void> {
+  async function run(...input: Input): Promise<void> {
     if (running.current) return;
-    const outcome = action();
+    const outcome = action(...input);
     if (!(outcome instanceof Promise)) return;
     running.current = true;
     // Most actions end at once, and should not flash a spinner.

@@ -2,7 +2,7 @@ import { ApiError } from "@minutewell/protocol/apiError";
 import type { Path, UseFormReturn } from "react-hook-form";
 
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useSubmit } from "../../hooks/useSubmit";
 
 /** Submits a form that the current password must confirm. Other faults become its root error. */
 export function usePasswordAction<Values extends { password: string }>(
@@ -20,7 +20,5 @@ export function usePasswordAction<Values extends { password: string }>(
     );
   }
 
-  return useSingleFlight(
-    form.handleSubmit((values) => action(values).catch(showInForm)),
-  ).run;
+  return useSubmit(form, (values) => action(values).catch(showInForm));
 }

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
+import { useSubmit } from "../../hooks/useSubmit";
 import { FormDialog } from "./FormDialog";
 import { FormField } from "./FormField";
 
@@ -30,7 +31,7 @@ export function NameDialog({
   const describe = useDescribeFailure();
   const form = useForm({ resolver, defaultValues: { name } });
 
-  const save = form.handleSubmit((fields) =>
+  const save = useSubmit(form, (fields) =>
     onSave(fields).then(onClose, (error) =>
       form.setError("name", { message: describe(error) }),
     ),

@@ -83,9 +83,9 @@ export function useComposer(
     const { command } = check(entryOf(draft));
     setRefusedKind(command ? null : draft.kind);
     if (!command || !(await run(command))) return;
-    // A fast typist has already begun the next note.
-    const { text } = store.getState();
-    store.setState(blankDraft);
+    // A fast typist has already begun the next entry.
+    const { kind, text } = store.getState();
+    store.setState(kind === draft.kind ? blankDraft : { ...blankDraft, kind });
     type(text.startsWith(draft.text) ? text.slice(draft.text.length) : text);
     setAdded(draft.text);
     onAdded?.();

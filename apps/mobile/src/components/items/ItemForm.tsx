@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useSubmit } from "../../hooks/useSubmit";
 import { FormDialog } from "../common/FormDialog";
 import { FormField } from "../common/FormField";
 import { DueChips } from "./DueChips";
@@ -40,8 +41,8 @@ export function ItemForm({
 }: Props): ReactNode {
   const { t } = useTranslation("items");
   const form = useForm<ItemInput>({ resolver, defaultValues: initial });
-  const { isDirty, isSubmitting } = form.formState;
-  const save = form.handleSubmit(async (input) => {
+  const { isDirty } = form.formState;
+  const save = useSubmit(form, async (input) => {
     if (await onSave(input)) onClose();
   });
 
@@ -52,7 +53,7 @@ export function ItemForm({
         name="title"
         label={t("form.title")}
         multiline
-        onSubmit={() => isSubmitting || save()}
+        onSubmit={save}
       />
       {choices.slice(ownerLocked ? 1 : 0).map(([name, Chips]) => (
         <Controller

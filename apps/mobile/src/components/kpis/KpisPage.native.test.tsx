@@ -35,6 +35,8 @@ test("a value typed in Live is saved when its panel closes, charted and exported
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: 330 } } });
   expect(chart.findAllByType(Circle)).toHaveLength(1);
 
+  // The share sheet stays open, and a second export would delete its file.
+  fileExporter.offer.mockReturnValue(new Promise(() => {}));
   await press("Options for Margin");
   await press("Export CSV");
   await waitFor(() =>
@@ -44,4 +46,7 @@ test("a value typed in Live is saved when its panel closes, charted and exported
       content: expect.stringContaining('"2027-02-08",-4.5,,"Yellow",-5,5'),
     }),
   );
+  await press("Options for Margin");
+  await press("Export CSV");
+  expect(fileExporter.offer).toHaveBeenCalledTimes(1);
 });

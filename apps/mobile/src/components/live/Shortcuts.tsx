@@ -46,7 +46,7 @@ export function Shortcuts({ position, composer, onEnd }: Props): ReactNode {
   const onKey = useEffectEvent((pressed: string) => {
     const action = shortcuts.find(({ key }) => key === pressed)?.action;
     if (!action || (!enabled && action !== "help")) return false;
-    void actions[action]();
+    actions[action]();
     return true;
   });
 

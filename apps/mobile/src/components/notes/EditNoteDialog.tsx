@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { useCommand } from "../../hooks/useCommand";
+import { useSubmit } from "../../hooks/useSubmit";
 import { FormDialog } from "../common/FormDialog";
 import { FormField } from "../common/FormField";
 
@@ -26,7 +27,7 @@ export function EditNoteDialog({ note, onClose }: Props): ReactNode {
   const run = useCommand();
   const form = useForm({ resolver, defaultValues: { body: note.body } });
 
-  const save = form.handleSubmit(async ({ body }) => {
+  const save = useSubmit(form, async ({ body }) => {
     const saved =
       body === note.body ||
       (await run((editor) =>
@@ -49,7 +50,6 @@ export function EditNoteDialog({ note, onClose }: Props): ReactNode {
         labelInside
         multiline
         autoFocus
-        textAlignVertical="top"
         style={{ minHeight: 120, maxHeight: 280 }}
         onSubmit={save}
       />

@@ -9,6 +9,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
+import { useSubmit } from "../../hooks/useSubmit";
 import { FormDialog } from "../common/FormDialog";
 import { FormField } from "../common/FormField";
 import { nameOf } from "./PersonRow";
@@ -26,12 +27,13 @@ export function GuestDialog({ guest, onCorrected, onClose }: Props): ReactNode {
   const { t } = useTranslation("people");
   const run = useCommand();
   const { id } = guest;
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver,
     defaultValues: { name: nameOf(guest), email: guest.email ?? "" },
   });
+  const { control, formState } = form;
 
-  const save = handleSubmit(async (details) => {
+  const save = useSubmit(form, async (details) => {
     if (id && !(await run((editor) => correctGuest(editor, id, details))))
       return;
     onCorrected?.({ ...guest, ...details });

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useDescribeFailure } from "../../hooks/useDescribeFailure";
-import { useSingleFlight } from "../../hooks/useSingleFlight";
+import { useSubmit } from "../../hooks/useSubmit";
 import { useAccount } from "../../session/WorkspaceContext";
 import { showNotice } from "../../toast/toast";
 import { CodeField } from "../account/CodeField";
@@ -29,8 +29,8 @@ export function DeletionCodeDialog({
   function showInField(error: unknown): void {
     form.setError("code", { message: describe(error) }, { shouldFocus: true });
   }
-  const { run: submit } = useSingleFlight(
-    form.handleSubmit(({ code }) => confirm(code).catch(showInField)),
+  const submit = useSubmit(form, ({ code }) =>
+    confirm(code).catch(showInField),
   );
 
   return (

@@ -8,7 +8,7 @@ import { type UseFormReturn, useForm } from "react-hook-form";
 import { useFormats } from "../../../contexts/FormatsContext";
 import { useCommand } from "../../../hooks/useCommand";
 import { useGoBack } from "../../../hooks/useGoBack";
-import { useSingleFlight } from "../../../hooks/useSingleFlight";
+import { useSubmit } from "../../../hooks/useSubmit";
 import { useLeaveGuard } from "../../common/useLeaveGuard";
 
 export type KpiFormOptions = {
@@ -41,13 +41,11 @@ export function useKpiForm({ initial, save }: KpiFormOptions): {
   const { isDirty, isSubmitted } = form.formState;
   const allowLeaving = useLeaveGuard(isDirty);
 
-  const { run: submit } = useSingleFlight(
-    form.handleSubmit(async (kpi) => {
-      if (!(await run((editor) => save(editor, kpi)))) return;
-      allowLeaving();
-      goBack();
-    }),
-  );
+  const submit = useSubmit(form, async (kpi) => {
+    if (!(await run((editor) => save(editor, kpi)))) return;
+    allowLeaving();
+    goBack();
+  });
 
   return {
     form,
