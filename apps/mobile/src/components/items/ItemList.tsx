@@ -23,8 +23,6 @@ import { useItemLineKit } from "./useItemLineKit";
 
 const PAGE_SIZE = 30;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
-// Otherwise an item that comes back to the top lands out of sight.
-const UNANCHORED = { disabled: true };
 
 export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
   const kit = useItemLineKit();
@@ -77,8 +75,6 @@ export function ItemList({ filter }: { filter: ItemFilter }): ReactNode {
           data={rows}
           keyExtractor={({ item }) => item.id}
           contentContainerStyle={PADDING}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={UNANCHORED}
           onEndReachedThreshold={1}
           onEndReached={() => rows.length === limit && setLimit(limit * 2)}
           renderItem={({ item: row, index }) => {

@@ -107,8 +107,6 @@ function AllSeries({ all }: { all: ListedSeries[] }): ReactNode {
           />
         ) : null
       }
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
     />
   );

@@ -71,8 +71,6 @@ export function MeetingList({ period }: { period: Period }): ReactNode {
             }
             onEndReached={loadMore}
             onEndReachedThreshold={1}
-            // Otherwise a new first meeting would appear above the visible rows.
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: 16 }}
           />
         )

@@ -44,6 +44,7 @@ export function EndSummary({ minutes, warnings, onClose }: Props): ReactNode {
         renderItem={({ item }: ListRenderItemInfo<MinutesSection>) => (
           <PreviewSection section={item} />
         )}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
         ListHeaderComponent={
           <View>

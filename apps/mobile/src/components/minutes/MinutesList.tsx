@@ -77,7 +77,7 @@ export function MinutesList({ minutes }: { minutes: Minutes }): ReactNode {
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        keyboardShouldPersistTaps="handled"
+        anchored
         contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
         ListFooterComponent={<FilesSection meeting={minutes.meeting} />}
         ListHeaderComponent={

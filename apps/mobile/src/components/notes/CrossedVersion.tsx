@@ -13,18 +13,18 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useCommand } from "../../hooks/useCommand";
-import { useWorkspace } from "../../session/WorkspaceContext";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
+import { useIsMe } from "../people/useIsMe";
 
 type Props = { note: NoteBlock; version: NoteVersion };
 
 /** The text that lost when two people edited a note at once. */
 export function CrossedVersion({ note, version }: Props): ReactNode {
   const { t } = useTranslation("live");
-  const { personId } = useWorkspace();
+  const isMe = useIsMe();
   const run = useCommand();
-  const isOwn = version.editorId === personId;
+  const isOwn = version.editorId !== null && isMe(version.editorId);
 
   function restore(): Promise<unknown> {
     return run((editor) => restoreVersion(editor, note, version), {

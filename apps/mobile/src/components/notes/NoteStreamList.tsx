@@ -66,7 +66,7 @@ export function NoteStreamList({ position, entries }: Props): ReactNode {
         renderItem={renderRow}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
-        keyboardShouldPersistTaps="handled"
+        anchored
         contentContainerStyle={{ paddingHorizontal: 16 }}
       />
     </View>

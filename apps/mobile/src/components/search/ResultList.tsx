@@ -58,10 +58,8 @@ export function ResultList({ answer, onEnd }: Props): ReactNode {
       }
       onEndReached={onEnd}
       onEndReachedThreshold={0.5}
-      keyboardShouldPersistTaps="handled"
       // In a browser any scroll would count as a drag, and take the focus from the field.
       keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 24 }}
     />
   );

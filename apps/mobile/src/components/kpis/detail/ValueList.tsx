@@ -20,7 +20,6 @@ import { ValueDialog } from "../logging/ValueDialog";
 
 const FIRST_PAGE = 30;
 const PADDING = { paddingHorizontal: 16, paddingBottom: 24 };
-const UNANCHORED = { disabled: true };
 
 /** `children` scroll with the list, above it. */
 type Props = { kpi: Kpi; children: ReactNode };
@@ -44,7 +43,6 @@ export function ValueList({ kpi, children }: Props): ReactNode {
         data={entries}
         keyExtractor={({ meetingId }) => meetingId}
         contentContainerStyle={PADDING}
-        maintainVisibleContentPosition={UNANCHORED}
         onEndReached={() => entries.length === limit && setLimit(limit * 2)}
         ListHeaderComponent={
           <>
