@@ -1,3 +1,5 @@
-export function joinFacts(...facts: (string | false | undefined)[]): string {
+type Absent = false | 0 | null | undefined;
+
+export function joinFacts(...facts: (string | Absent)[]): string {
   return facts.filter(Boolean).join(" · ");
 }

@@ -1,9 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
+import { useElapsed } from "../../hooks/useElapsed";
 import { useTheme } from "../../theme/ThemeProvider";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
@@ -37,11 +38,7 @@ export function Spinner(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // Most reads end before a spinner could be more than a flicker.
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timeout = setTimeout(() => setSlow(true), 300);
-    return () => clearTimeout(timeout);
-  }, []);
+  const slow = useElapsed(300);
   return (
     <View className="min-h-12 grow items-center justify-center">
       {slow && (

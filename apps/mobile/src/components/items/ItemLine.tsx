@@ -1,6 +1,7 @@
 import type { ActionItem } from "@minutewell/domain/actionItem/actionItemSchema";
 import { mayReassign } from "@minutewell/domain/actionItem/mayReassign";
 import type { Person } from "@minutewell/domain/people/personSchema";
+import { joinFacts } from "@minutewell/i18n/joinFacts";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -86,7 +87,7 @@ export function ItemLine({
             {title}
           </Text>
           <Text variant="caption" tone="muted">
-            {[ownerCaption(), caption].filter(Boolean).join(" · ") || " "}
+            {joinFacts(ownerCaption(), caption) || " "}
           </Text>
         </Touchable>
         <View className="max-w-full flex-row items-center">

@@ -1,5 +1,6 @@
 import { scheduledMinutes } from "@minutewell/domain/agenda/agenda";
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import { joinFacts } from "@minutewell/i18n/joinFacts";
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -63,7 +64,7 @@ export const MeetingRow = memo(function MeetingRow({
           {meeting.title}
         </Text>
         <Text variant="caption" tone="muted">
-          {facts.filter(Boolean).join(" · ")}
+          {joinFacts(...facts)}
         </Text>
         {summary?.undelivered && (
           <Text variant="caption" tone="red">

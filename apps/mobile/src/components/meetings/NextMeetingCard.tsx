@@ -1,5 +1,6 @@
 import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
 import { MINUTE } from "@minutewell/domain/time/duration";
+import { joinFacts } from "@minutewell/i18n/joinFacts";
 import Play from "lucide-react-native/icons/play";
 import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
@@ -66,7 +67,7 @@ export function NextMeetingCard({ meeting, isOpen }: Props): ReactNode {
           {title}
         </Text>
         <Text variant="caption" tone="muted" className="pt-0.5">
-          {facts.filter(Boolean).join(" · ")}
+          {joinFacts(...facts)}
         </Text>
       </Touchable>
       <View className="flex-row flex-wrap items-center justify-between gap-2 px-3.5 pb-3.5">

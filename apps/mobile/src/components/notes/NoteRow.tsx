@@ -1,5 +1,6 @@
 import type { AuthoredNote } from "@minutewell/domain/note/readNotes";
 import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
+import { joinFacts } from "@minutewell/i18n/joinFacts";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Gavel from "lucide-react-native/icons/gavel";
 import Lock from "lucide-react-native/icons/lock";
@@ -31,9 +32,11 @@ export const NoteRow = memo(({ note, caption, unbadged }: Props): ReactNode => {
   const formats = useFormats();
   const open = useOpenNote();
   const isDecision = note.kind === "decision";
-  const byline = [caption, note.authorName, formats.time(note.createdAt)]
-    .filter(Boolean)
-    .join(" · ");
+  const byline = joinFacts(
+    caption,
+    note.authorName,
+    formats.time(note.createdAt),
+  );
 
   if (note.body === UNREADABLE_BODY) {
     return (

@@ -1,3 +1,4 @@
+import { joinFacts } from "@minutewell/i18n/joinFacts";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
@@ -40,8 +41,7 @@ export function RootNavigator(): ReactNode {
             colors: { ...DefaultTheme.colors, background },
           }}
           documentTitle={{
-            formatter: (options) =>
-              [options?.title, t("appName")].filter(Boolean).join(" · "),
+            formatter: (options) => joinFacts(options?.title, t("appName")),
           }}
         >
           {workspace ? (

@@ -3,12 +3,9 @@ import Trash from "lucide-react-native/icons/trash";
 import UserX from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
-import { useSingleFlight } from "../../hooks/useSingleFlight";
-import { useTheme } from "../../theme/ThemeProvider";
+import { ActionRow } from "../common/ActionRow";
 import { ListCard } from "../common/Card";
-import { ListRow, type ListRowProps } from "../common/ListRow";
 import { DeletionCodeDialog } from "./DeletionCodeDialog";
 import { useLeaveActions } from "./useLeaveActions";
 
@@ -35,22 +32,5 @@ export function LeaveAccountCard(): ReactNode {
       </ListCard>
       {deletion && <DeletionCodeDialog {...deletion} />}
     </>
-  );
-}
-
-function ActionRow({
-  action,
-  ...row
-}: ListRowProps & { action(): Promise<void> }): ReactNode {
-  const { colors } = useTheme();
-  const { run, pending } = useSingleFlight(action);
-  const spinner = <ActivityIndicator aria-hidden color={colors.muted} />;
-  return (
-    <ListRow
-      {...row}
-      aria-busy={pending}
-      trailing={pending && spinner}
-      onPress={run}
-    />
   );
 }

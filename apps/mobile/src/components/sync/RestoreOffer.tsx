@@ -6,8 +6,8 @@ import { useShowFailure } from "../../hooks/useShowFailure";
 import { useSyncStatus } from "../../session/useSyncStatus";
 import { useAccount } from "../../session/WorkspaceContext";
 import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
 import { Dialog } from "../common/Dialog";
+import { DialogButtons } from "../common/DialogButtons";
 import { Text } from "../common/Text";
 
 /** After the server was restored from a backup: upload this user's newer work, or let it go. */
@@ -34,19 +34,13 @@ export function RestoreOffer(): ReactNode {
           title={t("restore.title")}
           onClose={() => setOpen(false)}
           footer={
-            <>
-              <Button
-                variant="secondary"
-                className="grow"
-                label={t("restore.discard")}
-                onPress={() => answer(false)}
-              />
-              <Button
-                className="grow"
-                label={t("upload.confirm")}
-                onPress={() => answer(true)}
-              />
-            </>
+            <DialogButtons
+              dismiss={{
+                label: t("restore.discard"),
+                onPress: () => answer(false),
+              }}
+              main={{ label: t("upload.confirm"), onPress: () => answer(true) }}
+            />
           }
         >
           <Text tone="muted">{t("restore.body", { count })}</Text>

@@ -12,8 +12,8 @@ import { Badge } from "../common/Badge";
 import { useConfirm } from "../common/ConfirmProvider";
 import { ListRow } from "../common/ListRow";
 import { MenuButton } from "../common/Menu";
-import { useRemoveMember } from "../sync/useRemoveMember";
 import { ShortListCard } from "./ShortListCard";
+import { useRemoveMember } from "./useRemoveMember";
 
 export function MemberList({ company, members }: SyncedTeam): ReactNode {
   const { t } = useTranslation("account");
