@@ -9,6 +9,7 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useCommand } from "../../hooks/useCommand";
+import { useSubmit } from "../../hooks/useSubmit";
 import { Card } from "../common/Card";
 import { FormDialog } from "../common/FormDialog";
 import { FormField } from "../common/FormField";
@@ -23,19 +24,20 @@ type Props = { topic: AgendaTopic; onClose(): void };
 export function TopicDialog({ topic, onClose }: Props): ReactNode {
   const { t } = useTranslation("agenda");
   const run = useCommand();
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver,
     defaultValues: {
       title: topic.title,
       plannedMinutes: String(topic.plannedMinutes),
     },
   });
+  const { control, formState, setValue } = form;
   const { data: view } = useSeriesView(topic.meetingId);
   const [switched, setSwitched] = useState(false);
   const repeats = topicRepeats(topic, view) !== switched;
   const minutes = useWatch({ control, name: "plannedMinutes" });
 
-  const save = handleSubmit(async (values) => {
+  const save = useSubmit(form, async (values) => {
     const changes = changedFields(topic, values) ?? {};
     const stored = await run(async (editor) => {
       await editTopic(editor, topic.id, changes);
