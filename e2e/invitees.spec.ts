@@ -13,6 +13,7 @@ import { test } from "./support/fixtures";
 import { openPanel, startMeeting } from "./support/live";
 import {
   chooseFromMenu,
+  createMeeting,
   fillMeetingForm,
   meetingRows,
 } from "./support/meetings";
@@ -118,4 +119,19 @@ test("a list past the limit is refused, and stays in the form to be shortened", 
   await page.getByLabel("Remove guest0@example.com").click();
   await text(page, "Save").click();
   await expect(text(page, "+496")).toBeVisible();
+});
+
+test("a guest from long ago is still suggested among hundreds", async ({
+  page,
+}) => {
+  const guests = Array.from({ length: 220 }, (_, n) => `guest${n}@example.com`);
+  await startWithoutAccount(page);
+  for (const invitees of ["Marta Kowalski", guests.join("\n")]) {
+    await createMeeting(page, { title: "Briefing", invitees });
+    await page.goto("/");
+  }
+
+  await button(page, "+ Meeting").click();
+  await field(page, "Invitees").fill("kowal");
+  await expect(button(page, "Marta Kowalski")).toBeVisible();
 });
