@@ -178,6 +178,27 @@ test("changing and deleting ask which meetings are meant", async ({ page }) => {
   await expect(rows).toHaveCount(0);
 });
 
+test("a prepared meeting whose day leaves the series stays, and says why it is cancelled", async ({
+  page,
+}) => {
+  await createMeeting(page, { title, repeat: "Weekly" });
+  await openUpcoming(page, 1);
+  await repeatSwitch(page).click();
+  await addTopic(page, "Offsite");
+
+  await openUpcoming(page, 0);
+  await chooseFromMenu(page, title, "Edit meeting");
+  await radio(page, "Every 2 weeks").click();
+  await button(page, "Save").click();
+  await expect(heading(page, "Agenda")).toBeVisible();
+  await button(page, "Back").click();
+
+  await meetingRows(page, title).filter({ hasText: "Cancelled" }).click();
+  await expect(text(page, /^The series no longer meets/)).toBeVisible();
+  await expect(topic(page, "Offsite")).toBeVisible();
+  await checkScreen(page, "cancelled-occurrence");
+});
+
 test("the form says a rule in words, and checks its end", async ({ page }) => {
   await fillMeetingForm(page, { title, repeat: "Monthly" });
   await radio(page, "The first Monday").click();

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { useWorkspace } from "../../session/WorkspaceContext";
 import { Banner } from "../common/Banner";
 
-/** Says that a meeting's event is gone, or what the first edit of an untouched one will do. */
+/** Says why a meeting is cancelled, or what the first edit of an untouched one will do. */
 export function CalendarNotice({ meeting }: { meeting: Meeting }): ReactNode {
   const { t } = useTranslation("calendars");
   const { account } = useWorkspace();
@@ -20,7 +20,9 @@ export function CalendarNotice({ meeting }: { meeting: Meeting }): ReactNode {
         icon={CalendarX}
         tone="amber"
         className="mt-2"
-        message={t("notice.cancelled")}
+        message={t(
+          meeting.externalEventId ? "notice.cancelled" : "notice.leftSeries",
+        )}
       />
     );
   }
