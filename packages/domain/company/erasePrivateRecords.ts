@@ -1,5 +1,6 @@
 import type { CompanyState } from "../access/companyState";
 import type { Delivery } from "../meeting/mailingSchema";
+import { withMailing } from "../minutes/mailing";
 import type { Person } from "../people/personSchema";
 import { type EntityName, entityNames } from "../record/entityDefinition";
 import { type AnyFields, definitionOf } from "../record/entityRegistry";
@@ -41,7 +42,7 @@ async function release(
   return named;
 }
 
-// Each delivery stays, since the minutes count as sent by them.
+// A delivery that was made stays, since the minutes count as sent by it. No other is owed any more.
 async function blankDeliveries(
   { records, referrers }: CompanyState,
   people: Person[],
@@ -59,13 +60,16 @@ async function blankDeliveries(
   for (const meeting of meetings.values()) {
     const { mailing } = meeting;
     if (!mailing?.deliveries.some(isTheirs)) continue;
-    const deliveries = mailing.deliveries.map((delivery) =>
-      isTheirs(delivery) ? { ...delivery, email: BLANK } : delivery,
-    );
-    await records.put("meeting", {
-      ...meeting,
-      mailing: { ...mailing, deliveries },
+    const deliveries = mailing.deliveries.flatMap((delivery) => {
+      if (!isTheirs(delivery)) return delivery;
+      return delivery.status === "sent" ? { ...delivery, email: BLANK } : [];
     });
+    await records.put(
+      "meeting",
+      deliveries.length > 0
+        ? withMailing(meeting, { ...mailing, deliveries })
+        : { ...meeting, mailing: null },
+    );
   }
 }
 

@@ -29,7 +29,8 @@ export async function handOver(
   }
 
   for (const person of people) {
-    await records.put("person", { ...person, userId: null });
+    const editTimes = { ...person.editTimes, userId: now };
+    await records.put("person", { ...person, userId: null, editTimes });
   }
   for (const entity of ["series", "meeting"] as const) {
     for (const room of await naming(entity, "creatorId")) {

@@ -71,6 +71,17 @@ test("a guest corrected to a known address is listed once", async () => {
   );
 });
 
+test("two guests who come to have one name stay two people", async () => {
+  const { run, reader, meetingId } = await planMeeting();
+  const [, second] = await run(
+    invitePeople,
+    meetingId,
+    typed("Sam; Sam <old@example.com>"),
+  );
+  await run(correctGuest, second, { name: "Sam", email: null });
+  expect(await namesIn(reader, meetingId)).toEqual(["Ana Ruiz", "Sam", "Sam"]);
+});
+
 test("completion ignores case and accents, and a name that two people share picks neither", () => {
   const known = [
     { id: "1", name: "Chloé Roux", email: "c.roux@example.com" },

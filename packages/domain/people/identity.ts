@@ -2,12 +2,17 @@ import { groupBy } from "../groupBy";
 import type { RecordReader } from "../record/recordReader";
 import type { Person } from "./personSchema";
 
-/**
- * Equal for two people records that stand for the same human. Without an address, as
- * after an account's deletion, that takes the same name, given by the same person.
- */
-export function identityOf({ userId, email, creatorId, name }: Person): string {
-  return userId ?? email ?? `${creatorId} ${name}`;
+/** Equal for two people records that stand for the same human. */
+export function identityOf({
+  id,
+  userId,
+  email,
+  name,
+  editTimes,
+}: Person): string {
+  // A deleted account's people have no address, but lost their user at the same instant.
+  const leftAt = editTimes.userId;
+  return userId ?? email ?? (leftAt ? `${leftAt} ${name}` : id);
 }
 
 /** Someone's own person that has lost its user. A local user's looks the same. */
