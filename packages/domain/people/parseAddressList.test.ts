@@ -31,6 +31,12 @@ test.each([
   ["ana@example.com and ben@example.com", nameless],
   ["To: ana@example.com\nCc: ben@example.com", nameless],
   ["Ana Ruiz, ben@example.com", [addressless[0], nameless[1]]],
+  ["Ana Ruiz <ana@example.com> and Ben Okafor", [ana, addressless[1]]],
+  [
+    "Ana Ruiz, diana@example.com",
+    [addressless[0], { name: null, email: "diana@example.com" }],
+  ],
+  ["Ana Ruiz, aruiz@example.com", [{ ...ana, email: "aruiz@example.com" }]],
   ["ana@example.com, Ben Okafor", [nameless[0], addressless[1]]],
   ["\u200bAna@Example.com\u00a0，ben＠example.com", nameless],
   ["'ana@example.com' <ana@example.com>;<ben@example.com>", nameless],

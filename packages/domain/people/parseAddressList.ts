@@ -27,11 +27,16 @@ function nameIn(words: string[]): string {
   return unquote(words.join(" ").replace(NO_PART_OF_NAME, ""));
 }
 
+/** Whether a part of the mailbox begins with one of the words, perhaps after the initial. */
 function resembles(address: string, words: string[]): boolean {
   const [mailbox = ""] = address.toLowerCase().split("@");
-  return foldText(words.join(" "))
-    .split(/[ ,]+/)
-    .some((word) => word && mailbox.includes(word));
+  const name = foldText(words.join(" "));
+  const starts = name
+    .split(/[ ,-]+/)
+    .flatMap((word) => (word ? [word, name[0] + word] : []));
+  return mailbox
+    .split(/[._-]/)
+    .some((part) => starts.some((start) => part.startsWith(start)));
 }
 
 /** "Ruiz, Ana" is Ana Ruiz. */
@@ -93,6 +98,7 @@ export function parseAddressList(text: string): AddressList {
       finish(word);
       lastAddress = word;
     } else {
+      if (word === "and" && runs.flat().length === 0) lastAddress = undefined;
       runs.at(-1)?.push(word);
     }
   }
