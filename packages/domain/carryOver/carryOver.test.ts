@@ -159,3 +159,17 @@ test("moving the next meeting behind another hands its items to that one, and to
   expect(await series.carried(weeks[2])).toEqual(["Quote", "Offices"]);
   expect(await series.carried(weeks[1])).toEqual([]);
 });
+
+test("items on a day that leaves the rule go to the new rule's first day, also an earlier one", async () => {
+  const series = await openTestSeries(
+    repeatEvery("monthly"),
+    "2027-03-09T10:00",
+  );
+  const first = await series.on("03-09");
+  await series.addItem(first, "Quote");
+  await series.hold(first);
+
+  await series.changeFollowing(first, [], repeatEvery("weekly"));
+
+  expect(await series.carried(await series.on("03-16"))).toEqual(["Quote"]);
+});

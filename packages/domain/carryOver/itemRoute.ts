@@ -1,7 +1,7 @@
 import type { ActionItem } from "../actionItem/actionItemSchema";
 import { isCalledOff, type Meeting } from "../meeting/meetingSchema";
 import type { RecordReader } from "../record/recordReader";
-import { isLater, isWaiting } from "../series/occurrence";
+import { isLater } from "../series/occurrence";
 
 /** Whether it takes no more items. */
 export function isClosed(meeting: Meeting): boolean {
@@ -32,15 +32,20 @@ export function createItemRouter(
   async function nextStop(
     place: Meeting,
     history: Meeting[],
+    originId: string,
   ): Promise<Meeting | undefined> {
-    if (isClosed(place)) return nextOpen(place);
-    if (!isWaiting(place)) return undefined;
+    // A cancelled day that an item was only carried to counts as if it had never been.
+    const passesOn = (meeting: Meeting): boolean =>
+      isClosed(meeting) && (!isCalledOff(meeting) || meeting.id === originId);
+    if (passesOn(place)) return nextOpen(place);
+    if (place.status === "live") return undefined;
     // A move or a new occurrence can put another meeting first after the one that the item left.
     const [left] = history
-      .filter(isClosed)
+      .filter(passesOn)
       .sort((a, b) => (isLater(a, b) ? -1 : 1));
     const first = left && (await nextOpen(left));
     if (first && isLater(place, first)) return first;
+    if (isCalledOff(place)) return nextOpen(place);
     return started.find((meeting) => isLater(meeting, place));
   }
 
@@ -48,7 +53,9 @@ export function createItemRouter(
     const history = await reader.getMany("meeting", item.meetingIds);
     // An owner who was not invited has the item without its meeting.
     const place = history.get(item.meetingId);
-    const next = place && (await nextStop(place, [...history.values()]));
+    const next =
+      place &&
+      (await nextStop(place, [...history.values()], item.originMeetingId));
     if (!next) return item;
     // Sent ahead too far, it has no business in that meeting's minutes.
     const overshot = isLater(place, next) && place.id !== item.originMeetingId;
