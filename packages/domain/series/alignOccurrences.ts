@@ -66,16 +66,20 @@ export async function alignFollowing(
 
 /** Corrects what a device generated before it knew of a change to the series. */
 export async function alignGenerated(records: WorkingSet): Promise<void> {
-  const created = new Set(createdIn(records, "meeting").map(({ id }) => id));
+  const created = createdIn(records, "meeting");
   const people = groupBy(createdIn(records, "participant"), meetingIdOf);
   const copies = groupBy(
     createdIn(records, "agendaTopic").filter((topic) => topic.seriesTopicId),
     meetingIdOf,
   );
-  const ids = [...created, ...people.keys(), ...copies.keys()];
+  const ids = [
+    ...created.map(({ id }) => id),
+    ...people.keys(),
+    ...copies.keys(),
+  ];
 
   for (const [id, meeting] of await records.getMany("meeting", ids)) {
-    const { seriesId, slot } = meeting;
+    const { seriesId } = meeting;
     const series =
       seriesId && isUnbegun(meeting) && (await records.get("series", seriesId));
     if (!series) continue;
@@ -97,9 +101,15 @@ export async function alignGenerated(records: WorkingSet): Promise<void> {
       },
       [meeting],
     );
-    // An upload brings its meetings bare, and in line already.
-    const isGenerated = created.has(id) && people.has(id);
-    if (isGenerated && slot) await alignSchedule(records, series, slot);
+  }
+
+  const bySeries = groupBy(created.filter(isUnbegun), (one) => one.seriesId);
+  for (const [seriesId, meetings] of bySeries) {
+    const series = seriesId && (await records.get("series", seriesId));
+    const slots = meetings.flatMap(({ slot }) => slot ?? []).sort();
+    if (series && slots.length > 0) {
+      await alignSchedule(records, series, slots[0], slots.at(-1));
+    }
   }
 }
 

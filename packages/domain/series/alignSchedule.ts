@@ -15,11 +15,14 @@ export async function alignSchedule(
   records: WorkingSet,
   series: Series,
   fromSlot = "",
+  throughSlot?: string,
 ): Promise<void> {
-  if (!hasRule(series) || !series.scheduleFrom) return;
   const { id: key, scheduleFrom, editTimes } = series;
+  if (!scheduleFrom || !editTimes.scheduleFrom || !hasRule(series)) return;
   const from = fromSlot > scheduleFrom ? fromSlot : scheduleFrom;
-  const meetings = await records.list("slotsOfSeries", { key, from });
+  const before = throughSlot && addDays(throughSlot, 1);
+  if (before && before <= from) return;
+  const meetings = await records.list("slotsOfSeries", { key, from, before });
   const claimed = new Set<string>();
 
   for (const meeting of meetings.sort((a, b) => claimOf(b) - claimOf(a))) {
