@@ -6,6 +6,7 @@ import { createActor, type Member } from "./actor";
 import { amend } from "./amend";
 import { checkCoherence } from "./coherence";
 import type { CompanyState } from "./companyState";
+import { keepGuestAsSeen } from "./guestAsSeen";
 import { checkPermissions } from "./permissions";
 import { createQuotaCounter } from "./quotas";
 
@@ -23,6 +24,13 @@ export function createGate(state: CompanyState, member: Member): Gate {
     await checkPermissions(state, actor, change.writes);
     draft.discard();
     const outcome = await applyChange(draft, change, actor.personId);
+    for (const write of change.writes) {
+      if (write.guestAddress === undefined) continue;
+      await keepGuestAsSeen(state, draft, write, {
+        editedAt: change.editedAt,
+        personId: actor.personId,
+      });
+    }
     await amend(draft, member);
 
     const written = new Set(change.writes.map(({ id }) => id));

@@ -15,6 +15,8 @@ export type Write = {
   from?: string | null;
   /** The invitees for whom the id of a calendar event's new meeting or series is kept. */
   eventAddresses?: string[];
+  /** The address that the writer saw on the guest whom this invitation or item names. */
+  guestAddress?: string | null;
 };
 
 /** One user action, applied all or nothing. */

@@ -2,6 +2,7 @@ import { limits } from "@minutewell/domain/limits";
 import { entityNames } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import {
+  emailSchema,
   idSchema,
   instantSchema,
 } from "@minutewell/domain/record/fieldSchemas";
@@ -46,6 +47,7 @@ export const writeSchema = z.object({
     .array(z.string())
     .max(limits.participantsPerMeeting)
     .optional(),
+  guestAddress: emailSchema.nullish(),
 });
 
 export const pushEndpoint = defineEndpoint({

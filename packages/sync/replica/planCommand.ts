@@ -1,4 +1,5 @@
 import { roomOf } from "@minutewell/domain/access/audience";
+import { noteGuestAddresses } from "@minutewell/domain/access/guestAsSeen";
 import { importWindow } from "@minutewell/domain/calendar/calendarEvent";
 import { type Change, writesIn } from "@minutewell/domain/change/change";
 import {
@@ -70,6 +71,7 @@ async function plan<Result>(
   const { result, changes } = await performCommand(records, author, command);
   await markDeviceOnly(records, changes, deviceOnly);
   const sent = await adoptTouched(records, source, changes, author.newId);
+  await noteGuestAddresses(records, writesIn(sent));
   await settle(records);
   return { result, changes: sent, edits: records.edits() };
 }
