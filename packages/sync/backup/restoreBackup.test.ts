@@ -2,86 +2,28 @@ import {
   sample,
   sampleOfEverything,
 } from "@minutewell/dev/testing/sampleWrites";
-import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { openTestDevice } from "@minutewell/dev/testing/testDevice";
-import { openTestEngine } from "@minutewell/dev/testing/testEngine";
-import { createTestNetwork } from "@minutewell/dev/testing/testNetwork";
 import { driveMeetings } from "@minutewell/domain/calendar/testing/driveCalendar";
 import { update } from "@minutewell/domain/change/change";
 import { editNote } from "@minutewell/domain/note/noteCommands";
-import { readNotes } from "@minutewell/domain/note/readNotes";
 import { editFollowing } from "@minutewell/domain/series/editFollowing";
 import { repeatEvery } from "@minutewell/domain/series/repeat";
-import { repeatMeeting } from "@minutewell/domain/series/repeatMeeting";
 import { DAY } from "@minutewell/domain/time/duration";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { startMeeting } from "@minutewell/domain/timer/startMeeting";
-import { readTimerPosition } from "@minutewell/domain/timer/timerPosition";
-import { strFromU8, strToU8, unzipSync } from "fflate";
+import { strFromU8, unzipSync } from "fflate";
 import { expect, test, vi } from "vitest";
 
 import { attachmentPath } from "../files/filePaths";
-import { openCalendarTeam } from "../testing/calendarScene";
+import { openScene, planMeeting } from "../testing/syncScene";
 import {
-  closing,
-  meetingHelpers,
-  openScene,
-  planMeeting,
-} from "../testing/syncScene";
-import { backedUpEntities } from "./backupFormat";
-import { openBackup } from "./openBackup";
-import { restoreBackup } from "./restoreBackup";
-import { firstVersion, idOf } from "./testing/firstVersion";
-import { writeBackup } from "./writeBackup";
-import { sourceOf } from "./zipReader";
-
-async function exportFrom(replica, bytesOfFiles = null) {
-  const parts = [];
-  const { personId } = replica;
-  const left = await writeBackup(
-    { replica, personId, now: 1, readFile: async () => bytesOfFiles },
-    (part) => parts.push(part),
-  );
-  return { left, file: new Uint8Array(Buffer.concat(parts)) };
-}
-
-async function restore(device, file) {
-  const profile = { storeName: "local", personId: device.personId };
-  await restoreBackup(device, profile, await openBackup(sourceOf(file)));
-}
-
-async function readAll(device) {
-  const all = [];
-  await device.walk(
-    backedUpEntities,
-    async (_, some) => void all.push(...some),
-  );
-  return JSON.parse(JSON.stringify(all).replaceAll(device.personId, "me"));
-}
-
-const change = (device, ...writes) =>
-  device.edit((editor) => editor.change(writes));
-
-/** Uploads the device's records, to a new company unless given one, and reads them on a second device. */
-async function signUp(device, { backend = openMemoryBackend(), logins } = {}) {
-  if (!logins) await closing(backend);
-  const [login] = logins ?? (await backend.createTeam(["Ingrid"]));
-  const ports = { ...device, network: createTestNetwork(backend.fetch) };
-  const phone = await closing(
-    openTestEngine(backend, login, { ports, personId: device.personId }),
-  );
-  await phone.syncNow();
-  const tablet = await closing(openTestEngine(backend, login));
-  await tablet.syncNow();
-  expect(await phone.readRefusals(3)).toEqual([]);
-  return { phone, tablet };
-}
-
-const repeatWeekly = (device, meetingId) =>
-  device.edit(async (editor) => {
-    await editor.change([sample.topic({ id: meetingId })]);
-    return repeatMeeting(editor, meetingId, repeatEvery("weekly"), "UTC");
-  });
+  change,
+  exportFrom,
+  readAll,
+  repeatWeekly,
+  restore,
+} from "./testing/backupScene";
+import { firstVersion } from "./testing/firstVersion";
 
 test("records and files reach another device; recordings and untouched events do not", async () => {
   const [phone, tablet] = [await openTestDevice(), await openTestDevice()];
@@ -153,20 +95,6 @@ test("restoring beside other work loses nothing of either", async () => {
   expect(await goneThere.notes(tablet)).toEqual(["Deleted on the phone"]);
 });
 
-test("restored records are the user's own, and a server takes them all", async () => {
-  const device = await openTestDevice();
-  await restore(device, firstVersion);
-  const { personId, reader, files } = device;
-  expect((await reader.require("person", personId)).name).toBe("Ingrid");
-  expect(await reader.list("openItemsOfOwner", { key: personId })).toHaveLength(
-    1,
-  );
-  expect(await files.read(`local/${idOf(11)}.bin`)).toEqual(strToU8("plan"));
-
-  const { tablet } = await signUp(device);
-  expect(await readAll(tablet)).toHaveLength(13);
-});
-
 test("an account's backup, made after the trial, restores with teammates as guests", async () => {
   const { ana, ben, backend, write, notes } = await openScene();
   await write(ben, "Ben's note");
@@ -183,62 +111,6 @@ test("an account's backup, made after the trial, restores with teammates as gues
     userId: null,
     creatorId: device.personId,
   });
-});
-
-test("a series restored on another device reaches an account, with its running timer", async () => {
-  const [old, device] = [await openTestDevice(), await openTestDevice()];
-  await repeatWeekly(old, (await planMeeting(old)).meetingId);
-  const { id } = await driveMeetings(old).find("02-15");
-  await old.edit((editor) => startMeeting(editor, id));
-  await restore(device, (await exportFrom(old)).file);
-
-  const { phone, tablet } = await signUp(device);
-  for (const synced of [phone, tablet]) {
-    const { rows, find } = driveMeetings(synced);
-    expect(await rows()).toEqual(await driveMeetings(old).rows());
-    const position = await readTimerPosition(
-      synced.reader,
-      await find("02-15"),
-    );
-    expect(position.topic.title).toBe("Budget");
-  }
-});
-
-test("an account's backup reaches another company whole, as the user's own", async () => {
-  const backend = await closing(openMemoryBackend());
-  const { ana, ben, tuesdays, syncAll } = await openCalendarTeam(backend);
-  await ben.cloud(
-    tuesdays(ana, ben, { name: "Priya", email: "p@example.com" }),
-  );
-  await syncAll();
-  await meetingHelpers((await ben.find("02-09")).id).write(ben, "Ben's note");
-  await syncAll();
-  const device = await openTestDevice();
-  await restore(device, (await exportFrom(ana)).file);
-
-  const { tablet } = await signUp(device);
-  const { rows, find, people } = driveMeetings(tablet);
-  expect(await rows()).toEqual(await ana.rows());
-  expect(await people("02-09")).toEqual(["Ben", "Ingrid", "Priya"]);
-  expect(
-    await readNotes(tablet.reader, (await find("02-09")).id),
-  ).toMatchObject([{ body: "Ben's note", authorName: "Ingrid" }]);
-});
-
-test("an account's backup doubles nothing in that same account", async () => {
-  const scene = await openScene();
-  const { ana, ben } = scene;
-  const { meetingId } = await planMeeting(ben, [ana.personId]);
-  await repeatWeekly(ben, meetingId);
-  await repeatWeekly(ana, scene.meetingId);
-  for (const member of [ben, ana]) await member.syncNow();
-  const device = await openTestDevice();
-  await restore(device, (await exportFrom(ana)).file);
-
-  const { phone, tablet } = await signUp(device, scene);
-  for (const synced of [phone, tablet]) {
-    expect(await driveMeetings(synced).rows()).toHaveLength(10);
-  }
 });
 
 test("a later backup brings a series' new days, and the way that its items went", async () => {

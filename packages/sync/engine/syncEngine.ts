@@ -14,7 +14,7 @@ import {
   type Refusal,
   readRefusals,
 } from "../ledger/refusals";
-import { maySend } from "../ledger/syncState";
+import { maySend, unsentLeftovers } from "../ledger/syncState";
 import { planMirror } from "../replica/planCommand";
 import { createReplica, type Replica } from "../replica/replica";
 import { createNoteSeal } from "../server/noteSeal";
@@ -162,6 +162,7 @@ function whenSent({ state }: Ledger): Promise<void> {
     function check(): void {
       const current = state.getState();
       if (current.answered < queued || !maySend(current)) return;
+      if (unsentLeftovers(current) > 0) return;
       unsubscribe();
       resolve();
     }

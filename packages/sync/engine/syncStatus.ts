@@ -1,6 +1,10 @@
 import { ApiError } from "@minutewell/protocol/apiError";
 
-import type { SyncState, SyncStep } from "../ledger/syncState";
+import {
+  type SyncState,
+  type SyncStep,
+  unsentLeftovers,
+} from "../ledger/syncState";
 
 export type SyncProblem =
   | "offline"
@@ -25,7 +29,7 @@ export const UNTRIED: Connection = {
 
 export type SyncStatus = {
   problem: SyncProblem | null;
-  /** Changes that the server has not answered. */
+  /** Changes that the server has not answered, and records that must go up once more. */
   unsent: number;
   /** Null once the store is whole. */
   step: SyncStep | null;
@@ -70,11 +74,11 @@ export function statusOf(
   const { done, total } = step === "download" ? state.download : state.upload;
   return {
     problem: isFinal(sending) ? sending : (receiving ?? sending),
-    unsent: state.queued - state.answered,
+    unsent: state.queued - state.answered + unsentLeftovers(state),
     step,
     done,
     total,
-    bringing: steps.includes("upload") && steps.includes("claim"),
+    bringing: steps.includes("upload") && steps.at(-1) === "claim",
     readOnly:
       sending === "trialExpired" ||
       (trialEndsAt !== null && trialEndsAt <= now),

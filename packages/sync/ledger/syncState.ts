@@ -37,6 +37,8 @@ export type SyncState = {
   steps: SyncStep[];
   download: Progress;
   upload: Progress & { last?: { entity: EntityName; id: string } };
+  /** Records that an upload could not place, and that go up once more after the claim. */
+  leftovers: number;
   refused: number;
 };
 
@@ -46,6 +48,7 @@ const FROM_THE_START = {
   cursor: { since: 0 },
   download: NO_PROGRESS,
   upload: NO_PROGRESS,
+  leftovers: 0,
 };
 
 // The server brings a user's records to their new company, so the device only reads them anew.
@@ -87,6 +90,10 @@ export function restoredState(state: SyncState, epoch: string): SyncState {
     epoch,
     steps: ["unstamp", "download", "review"],
   };
+}
+
+export function unsentLeftovers({ steps, leftovers }: SyncState): number {
+  return steps.includes("claim") || steps.includes("upload") ? leftovers : 0;
 }
 
 const HOLDING_STEPS: SyncStep[] = ["upload", "review", "offer"];

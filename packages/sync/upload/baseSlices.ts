@@ -78,6 +78,11 @@ export async function reviseBaseRecords(
         { entity, id: after.id, before: undefined, after },
       ];
     });
+    // A record may move onto another.
+    const moved = edits.filter(({ before }) => !before);
+    const ids = moved.map(({ id }) => id);
+    const replaced = await store.source.getMany(entity, ids);
+    for (const [place, edit] of moved.entries()) edit.before = replaced[place];
     await store.commit({
       edits: edits.filter(({ id }) => !keptIds.has(id)),
       puts: edits

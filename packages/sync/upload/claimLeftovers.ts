@@ -12,19 +12,20 @@ import { isMissing, SIGNATURES } from "./ownWork";
 
 /**
  * What a backup brought may be signed by a former teammate, or have an id that
- * is kept for someone else. If the company lacks it after the upload, it
- * becomes the user's own and goes up once more.
+ * is kept for someone else, and a calendar meeting's people may no longer give
+ * its id. If the company lacks it after the upload, it becomes the user's own
+ * and goes up once more.
  */
 export async function claimLeftovers(ledger: Ledger): Promise<void> {
-  const { store, personId } = ledger;
+  const { store, personId, userId } = ledger;
   const people = await store.source.list("people", {});
   const guestIds = new Set<unknown>(
     people.flatMap(({ id, creatorId }) => (creatorId ? id : [])),
   );
   const claimedIds = new Set<string>();
-  // Derived, so that a pass which was cut short can be run again.
+  // Derived, so that a second pass makes no twins, here or on another device.
   const freeId = (id: string): string =>
-    isReserved(id) ? derivedId("claimed", personId, id) : id;
+    isReserved(id) ? derivedId("claimed", userId, id) : id;
 
   function claim(entity: EntityName, record: AnyRecord): AnyRecord {
     const own = relink(entity, { ...record, id: freeId(record.id) }, (id) =>
@@ -43,8 +44,13 @@ export async function claimLeftovers(ledger: Ledger): Promise<void> {
   await reviseBaseRecords(ledger, (entity, record) =>
     isMissing(record) ? claim(entity, record) : record,
   );
+  if (claimedIds.size === 0) return finishStep(ledger, "claim");
+  const later = ledger.state.getState().steps.slice(1);
   await finishStep(ledger, "claim", {
-    steps: claimedIds.size > 0 ? ["upload", "download"] : [],
+    steps: ["upload", "download", "resend", ...later],
     upload: { done: 0, total: claimedIds.size },
+    // What the server had under those ids already must be read again.
+    cursor: { since: 0 },
+    download: { done: 0, total: 0 },
   });
 }

@@ -27,7 +27,9 @@ export async function reviewMissingWork(ledger: Ledger): Promise<void> {
 
 export function answerOffer(ledger: Ledger, upload: boolean): Promise<void> {
   return finishStep(ledger, "offer", {
-    steps: upload ? ["upload", "resend", "download", "sweep"] : ["sweep"],
+    steps: upload
+      ? ["upload", "resend", "download", "claim", "sweep"]
+      : ["sweep"],
   });
 }
 

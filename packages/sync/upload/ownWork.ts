@@ -2,6 +2,7 @@ import { UNREADABLE_BODY } from "@minutewell/domain/note/unreadableBody";
 import { readOwnPersonIds } from "@minutewell/domain/people/identity";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { createRecordReader } from "@minutewell/domain/record/recordReader";
+import { isReservedFor } from "@minutewell/domain/record/reservedId";
 
 import type { Ledger } from "../ledger/ledger";
 import { type LostEdit, readLostEdits } from "../ledger/lostEdits";
@@ -24,13 +25,23 @@ export function isSelf(record: AnyRecord, ownIds: OwnIds): boolean {
   return ownIds.has(record.id) && record.creatorId === null;
 }
 
+/** It bears the name of the series' creator, whichever standing invitee generated it. */
+function isGeneratedDay({ id, seriesId }: AnyRecord): boolean {
+  return (
+    typeof seriesId === "string" && isReservedFor({ roomId: seriesId }, id)
+  );
+}
+
 /** Whether the server lacks it, and it is this user's to send: nobody writes in another's name. */
 export function isOwnMissingWork(record: AnyRecord, ownIds: OwnIds): boolean {
   if (record.body === UNREADABLE_BODY) return false;
   const isForeign = SIGNATURES.some(
     (field) => field in record && !ownIds.has(record[field]),
   );
-  return isMissing(record) && (!isForeign || isSelf(record, ownIds));
+  return (
+    isMissing(record) &&
+    (!isForeign || isSelf(record, ownIds) || isGeneratedDay(record))
+  );
 }
 
 export async function readOwnLostEdits(

@@ -1,5 +1,3 @@
-import { calendarSources } from "@minutewell/domain/calendar/calendarEvent";
-import { readEventAddresses } from "@minutewell/domain/calendar/eventIds";
 import { createRecordReader } from "@minutewell/domain/record/recordReader";
 
 import { finishStep } from "../ledger/finishStep";
@@ -13,6 +11,7 @@ import {
   readOwnIds,
 } from "./ownWork";
 import type { Exchange } from "./pushChanges";
+import { recreate } from "./recreate";
 import { sendWrites } from "./sendWrites";
 
 /**
@@ -33,18 +32,8 @@ export async function uploadSlice(exchange: Exchange): Promise<void> {
   const records = slice.records.filter(
     (record) => isOwnMissingWork(record, ownIds) && !isSelf(record, ownIds),
   );
-  const work = records.map((record) => creationOf(entity, record));
-  if (entity === "meeting" || entity === "series") {
-    const reader = createRecordReader(store.source);
-    for (const { write } of work) {
-      if (!calendarSources.some((source) => source === write.fields.source))
-        continue;
-      write.eventAddresses = await readEventAddresses(reader, {
-        entity,
-        id: write.id,
-      });
-    }
-  }
+  const reader = createRecordReader(store.source);
+  const work = await recreate(reader, entity, records, ownIds);
   await sendWrites(exchange, work, (count) => {
     const id = count < records.length && records[count - 1]?.id;
     return id ? { entity, id } : slice.last;
