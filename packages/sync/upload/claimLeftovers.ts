@@ -3,7 +3,10 @@ import { derivedId } from "@minutewell/domain/record/derivedId";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { relink } from "@minutewell/domain/record/relink";
-import { isReserved } from "@minutewell/domain/record/reservedId";
+import {
+  isReserved,
+  isReservedFor,
+} from "@minutewell/domain/record/reservedId";
 
 import { finishStep } from "../ledger/finishStep";
 import type { Ledger } from "../ledger/ledger";
@@ -26,17 +29,21 @@ export async function claimLeftovers(ledger: Ledger): Promise<void> {
   // Derived, so that a second pass makes no twins, here or on another device.
   const freeId = (id: string): string =>
     isReserved(id) ? derivedId("claimed", userId, id) : id;
+  // One that is kept for its meeting or series stays, as a teammate may send the same record.
+  const idIn = (roomId: unknown, id: string): string =>
+    isReservedFor({ roomId: String(roomId) }, id) ? id : freeId(id);
 
   function claim(entity: EntityName, record: AnyRecord): AnyRecord {
-    const own = relink(entity, { ...record, id: freeId(record.id) }, (id) =>
+    const own = relink(entity, record, (id) =>
       claimedIds.has(freeId(id)) ? freeId(id) : id,
     );
+    own.id = idIn(own.meetingId ?? own.seriesId, own.id);
     for (const field of SIGNATURES) {
       if (guestIds.has(record[field])) own[field] = personId;
     }
     const timer = record.timer as Timer | null | undefined;
     if (timer?.topicId)
-      own.timer = { ...timer, topicId: freeId(timer.topicId) };
+      own.timer = { ...timer, topicId: idIn(own.id, timer.topicId) };
     claimedIds.add(own.id);
     return own;
   }
