@@ -1,6 +1,7 @@
 import { openMinutesScene } from "@minutewell/dev/testing/minutesScene";
 import { sample } from "@minutewell/dev/testing/sampleWrites";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
+import { openTestDevice } from "@minutewell/dev/testing/testDevice";
 import { createSyncClient } from "@minutewell/dev/testing/testSyncClient";
 import { readKnownPeople } from "@minutewell/domain/people/knownPeople";
 import { expect, onTestFinished, test } from "vitest";
@@ -42,4 +43,30 @@ test("a teammate who was also a guest is still one person after deleting their a
     const listed = await readListedItems(reader, personId, filter, 30);
     expect(listed.map(({ item }) => item.title)).toEqual(["Quote", "Roles"]);
   }
+});
+
+test("an item that waits on a cancelled meeting leads to the one it came from", async () => {
+  const device = await openTestDevice();
+  const held = sample.meeting(device, { title: "Held" });
+  const off = sample.meeting(device, { title: "Off", cancelled: true });
+  const carried = sample.item(held, device, {
+    title: "Carried",
+    meetingId: off.id,
+    meetingIds: [held.id, off.id],
+  });
+  const raised = sample.item(off, device, { title: "Raised" });
+  await device.edit((editor) => editor.change([held, off, carried, raised]));
+
+  const filter = { side: "iOwe", status: "open" };
+  const listed = await readListedItems(
+    device.reader,
+    device.personId,
+    filter,
+    30,
+  );
+  expect(
+    Object.fromEntries(
+      listed.map(({ item, meeting }) => [item.title, meeting.title]),
+    ),
+  ).toEqual({ Carried: "Held", Raised: "Off" });
 });

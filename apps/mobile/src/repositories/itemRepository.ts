@@ -5,7 +5,10 @@ import {
   type ItemSide,
   readItemList,
 } from "@minutewell/domain/actionItem/readItemList";
-import type { Meeting } from "@minutewell/domain/meeting/meetingSchema";
+import {
+  isCalledOff,
+  type Meeting,
+} from "@minutewell/domain/meeting/meetingSchema";
 import { distinctPeople, identityOf } from "@minutewell/domain/people/identity";
 import type { Person } from "@minutewell/domain/people/personSchema";
 import type { RecordReader } from "@minutewell/domain/record/recordReader";
@@ -48,9 +51,13 @@ export async function readItemDetails(
     items.map(async (item) => {
       const owner = owners.get(item.ownerId);
       const place = places.get(item.meetingId);
-      if (place && !place.deleted) return { item, owner, meeting: place };
+      // No list shows a cancelled meeting for what was only carried into it.
+      const isShown = (meeting: Meeting): boolean =>
+        !meeting.deleted &&
+        (!isCalledOff(meeting) || meeting.id === item.originMeetingId);
+      if (place && isShown(place)) return { item, owner, meeting: place };
       const earlier = await reader.getMany("meeting", item.meetingIds);
-      const remaining = [...earlier.values()].filter(({ deleted }) => !deleted);
+      const remaining = [...earlier.values()].filter(isShown);
       return { item, owner, meeting: remaining.at(-1) };
     }),
   );
