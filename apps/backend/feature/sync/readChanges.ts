@@ -1,6 +1,7 @@
 import type { Write } from "@minutewell/domain/change/change";
 import { parseWrite } from "@minutewell/domain/change/writeSchemas";
 import { limits } from "@minutewell/domain/limits";
+import { definitionOf } from "@minutewell/domain/record/entityRegistry";
 import { type RuleCode, RuleError } from "@minutewell/domain/ruleError";
 import type { EndpointRequest } from "@minutewell/protocol/endpoint";
 import { parseSealedNote } from "@minutewell/protocol/sync/sealedNote";
@@ -15,6 +16,7 @@ const LONGEST_SEALED_NOTE =
   4 * Math.ceil((4 * limits.noteLength + NONCE_AND_TAG_BYTES) / 3);
 
 const compiledWriteSchema = z.compile(writeSchema);
+const compiledFieldSchemas = new Map<z.ZodType, z.ZodType>();
 
 export type SentChanges = EndpointRequest<
   typeof pushEndpoint
@@ -47,12 +49,27 @@ function readNoteWrite(write: Write): Write {
   return parsed;
 }
 
+/**
+ * `parseWrite` would make an error of each bad entry in a list, and a push has
+ * room for millions. A compiled check stops at the first.
+ */
+function checkNestedFields({ entity, fields }: Write): void {
+  const { shape } = definitionOf(entity).fields;
+  for (const [field, schema] of Object.entries<z.ZodType>(shape)) {
+    const value = fields[field];
+    if (!value || typeof value !== "object") continue;
+    const compiled = compiledFieldSchemas.get(schema) ?? z.compile(schema);
+    compiledFieldSchemas.set(schema, compiled);
+    if (!z.validate(compiled, value)) throw new RuleError("invalidValue");
+  }
+}
+
 function readWrite(sent: unknown): Write {
   const write = compiledWriteSchema.safeParse(sent).data;
   if (!write) throw new RuleError("invalidValue");
-  return write.entity === "noteBlock"
-    ? readNoteWrite(write)
-    : parseWrite(write);
+  if (write.entity === "noteBlock") return readNoteWrite(write);
+  checkNestedFields(write);
+  return parseWrite(write);
 }
 
 export function readChanges(sent: SentChanges): IncomingChange[] {
