@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer, request } from "node:http";
+import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 
 import { sample } from "@minutewell/dev/testing/sampleWrites";
@@ -50,6 +51,24 @@ test("a stream reaches the app's origin, and ends with its token", async () => {
   expect(await text(stream)).toContain(note.id);
   expect((await openStream()).statusCode).toBe(401);
 });
+
+test.each(["1.0", "1.1"])(
+  "a proxy that would keep its HTTP/%s connection is told that the body ends with it",
+  async (version) => {
+    const { address, port } = server.address();
+    const socket = connect(port, address);
+    socket.write(
+      `GET ${STREAM_PATH} HTTP/${version}\r\nHost: ${address}\r\nConnection: keep-alive\r\nAuthorization: Bearer ${ana.credentials.token}\r\n\r\n`,
+    );
+    await once(socket, "readable");
+    await backend.close();
+
+    const [head, body] = (await text(socket)).split("\r\n\r\n");
+    expect(head).toMatch(/^connection: close$/im);
+    expect(head).not.toMatch(/transfer-encoding|content-length|keep-alive/i);
+    expect(body).toMatch(/^event: records\ndata: {.*}\n\n$/);
+  },
+);
 
 test("HEAD opens no stream", async () => {
   const listen = vi.spyOn(backend.ports.database, "listen");
