@@ -25,12 +25,12 @@ export type PushUsecase = (
   sent: SentChanges,
 ) => Promise<string>;
 
-function nextPart(caller: Caller, waiting: SentChanges): Push {
-  const changes = readChanges(waiting.splice(0, CHANGES_PER_ROUND));
-  if (waiting.length === 0) return { caller, changes };
+function inParts(caller: Caller, waiting: SentChanges): Push {
+  const changes = readChanges(waiting.slice(0, CHANGES_PER_ROUND));
+  if (changes.length === waiting.length) return { caller, changes };
   let following: Push | undefined;
   function next(): Push {
-    following ??= nextPart(caller, waiting);
+    following ??= inParts(caller, waiting.slice(changes.length));
     return following;
   }
   return { caller, changes, next };
@@ -79,7 +79,7 @@ export function createPushUsecase(
   return async (caller, sent) => {
     const waiting = sent.toSorted((a, b) => a.sequence - b.sequence);
     const answers: Answer[] = [];
-    let part: Push | undefined = nextPart(caller, waiting);
+    let part: Push | undefined = inParts(caller, waiting);
     for (; part; part = part.next?.()) {
       const answer = await submit(caller.companyId, part);
       if (answer instanceof ApiError) throw answer;

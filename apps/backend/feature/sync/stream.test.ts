@@ -1,25 +1,12 @@
-import { fetchInProcess } from "@minutewell/dev/testing/fetchInProcess";
 import { keyOf, sample } from "@minutewell/dev/testing/sampleWrites";
 import { testBackends } from "@minutewell/dev/testing/testBackend";
-import {
-  createSyncClient,
-  createSyncTeam,
-  recordsIn,
-} from "@minutewell/dev/testing/testSyncClient";
+import { recordsIn } from "@minutewell/dev/testing/testSyncClient";
 import { update } from "@minutewell/domain/change/change";
 import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndpoints";
 import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
-import { createApiClient } from "@minutewell/sync/api/apiClient";
-import {
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-} from "vitest";
+import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
-import { createBackend } from "../../backend";
+import { meet, onAnotherProcess } from "./testing/meetingScene";
 
 describe.each(testBackends)("on $name", ({ open }) => {
   let backend;
@@ -32,27 +19,8 @@ describe.each(testBackends)("on $name", ({ open }) => {
     return backend.close;
   });
   beforeEach(async () => {
-    [ana, ben] = await createSyncTeam(backend, ["Ana", "Ben"]);
-    meeting = sample.meeting(ana);
-    invitation = sample.participant(meeting, ben);
-    await ana.write(meeting, invitation);
+    ({ ana, ben, meeting, invitation } = await meet(backend));
   });
-
-  function onAnotherProcess(
-    { credentials },
-    database = backend.ports.database,
-  ) {
-    const { app, close } = createBackend(
-      { ...backend.ports, database },
-      backend.config,
-    );
-    onTestFinished(close);
-    const fetch = fetchInProcess(app);
-    const transport = { adapter: "fetch", env: { fetch } };
-    const client = (token) =>
-      createApiClient({ ...backend.connection, transport, token });
-    return createSyncClient({ ...backend, fetch, client }, credentials);
-  }
 
   /** Reads events, which must leave no gap, until all the writes have come. */
   async function receive(stream, writes) {
@@ -90,7 +58,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
   });
 
   test("neither a stream nor a pull misses a write while two processes race", async () => {
-    const elsewhere = onAnotherProcess(ben);
+    const elsewhere = onAnotherProcess(backend, ben);
     const streams = [await ana.listen(), await elsewhere.listen()];
     const notes = [];
     await Promise.all(
@@ -111,7 +79,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
 
   test("a process honours a removal that another made", async () => {
     await ben.write(sample.note(meeting, ben));
-    await onAnotherProcess(ana).write(
+    await onAnotherProcess(backend, ana).write(
       update("participant", invitation.id, { removed: true }),
     );
     expect(await ben.attempt([sample.note(meeting, ben)])).toBe("recordGone");
@@ -121,7 +89,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
     "a lost signal is made up for by %s",
     async (cure) => {
       const reconnections = [];
-      const deaf = onAnotherProcess(ben, {
+      const deaf = onAnotherProcess(backend, ben, {
         ...backend.ports.database,
         async listen(_channel, _onSignal, onListening) {
           reconnections.push(onListening);
@@ -140,7 +108,10 @@ describe.each(testBackends)("on $name", ({ open }) => {
   );
 
   test("a large step is announced as a gap, to be pulled", async () => {
-    const streams = [await ben.listen(), await onAnotherProcess(ben).listen()];
+    const streams = [
+      await ben.listen(),
+      await onAnotherProcess(backend, ben).listen(),
+    ];
     const body = "x".repeat(60_000);
     await ana.write(
       ...Array.from({ length: 30 }, () => sample.note(meeting, ana, { body })),
@@ -154,7 +125,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
 
   test("closes on every process once its token is revoked", async () => {
     const anaStream = await ana.listen();
-    const benStream = await onAnotherProcess(ben).listen();
+    const benStream = await onAnotherProcess(backend, ben).listen();
     await ana.api.call(removeMemberEndpoint, { params: ben });
     await ana.write(sample.note(meeting, ana));
     for (let event = benStream.first; event; event = await benStream.next()) {
