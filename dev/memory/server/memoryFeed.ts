@@ -1,4 +1,7 @@
-import type { FeedPage } from "@minutewell/backend/feature/record/feedPage";
+import type {
+  FeedNews,
+  FeedPage,
+} from "@minutewell/backend/feature/record/feedPage";
 import type {
   FeedOwner,
   FeedRepository,
@@ -46,6 +49,16 @@ export function createMemoryFeed(store: MemoryStore): FeedRepository {
   function holdersOf(companyId: string, { entity, id }: Named): string[] {
     const users = table(companyId).get(recordKey(entity, id))?.users ?? {};
     return Object.keys(users).filter((userId) => !users[userId]?.removed);
+  }
+
+  function changedAmong(
+    companyId: string,
+    userIds: string[],
+    since: number,
+  ): string[] {
+    return userIds.filter((userId) =>
+      entriesOf({ companyId, userId }).some(({ stamp }) => stamp > since),
+    );
   }
 
   const readPage: FeedRepository["page"] = async (owner, cursor, size) => {
@@ -101,14 +114,22 @@ export function createMemoryFeed(store: MemoryStore): FeedRepository {
         )
         .map(({ entity, id }) => ({ entity, id })),
     page: (...request) => store.statement(() => readPage(...request)),
+    news: (companyId, userIds, since, size) =>
+      store.statement(async () => {
+        const clock = clockTable(store).get(companyId);
+        const pages: FeedNews["pages"] = [];
+        for (const userId of changedAmong(companyId, userIds, since)) {
+          const page = await readPage({ companyId, userId }, { since }, size);
+          if (page) pages.push({ ...page, userIds: [userId] });
+        }
+        return clock && { stamp: clock.stamp, epoch: clock.epoch, pages };
+      }),
     count: async (owner) =>
       entriesOf(owner).filter((row) => !row.removed).length,
     changedSince: (companyId, asked, since) =>
       store.statement(async () => {
         const clock = clockTable(store).get(companyId);
-        const userIds = asked.filter((userId) =>
-          entriesOf({ companyId, userId }).some(({ stamp }) => stamp > since),
-        );
+        const userIds = changedAmong(companyId, asked, since);
         return clock && { stamp: clock.stamp, epoch: clock.epoch, userIds };
       }),
     async clear({ companyId, userId }) {

@@ -6,7 +6,13 @@ import { tableLayouts } from "@minutewell/drizzle/recordTables";
 import type { Cursor } from "@minutewell/protocol/sync/syncMessages";
 
 import type { ClockReading } from "./clockRepository";
-import { type FeedPage, type PageSize, readFeedPage } from "./feedPage";
+import {
+  type FeedNews,
+  type FeedPage,
+  type PageSize,
+  readFeedNews,
+  readFeedPage,
+} from "./feedPage";
 import { holds } from "./recordStatements";
 
 export type FeedOwner = { companyId: string; userId: string };
@@ -30,6 +36,13 @@ export type FeedRepository = {
     cursor: Cursor,
     size: PageSize,
   ): Promise<FeedPage | undefined>;
+  /** Likewise, the first pages of those users whose feeds have changed since a stamp. */
+  news(
+    companyId: string,
+    userIds: string[],
+    since: number,
+    size: PageSize,
+  ): Promise<FeedNews | undefined>;
   count(owner: FeedOwner): Promise<number>;
   /** The clock, and those of the users whose feeds have changed since a stamp. */
   changedSince(
@@ -83,6 +96,9 @@ export function createFeedRepository(run: RunStatement): FeedRepository {
 
     page: ({ companyId, userId }, cursor, size) =>
       readFeedPage(run, [companyId, userId], cursor, size),
+
+    news: (companyId, userIds, since, size) =>
+      readFeedNews(run, [companyId, userIds], since, size),
 
     async count({ companyId, userId }) {
       const [row] = await run<{ count: number }>(

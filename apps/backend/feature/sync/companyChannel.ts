@@ -58,50 +58,42 @@ export function createCompanyChannel(
     return encodeEvent(RECORDS_EVENT, json);
   }
 
-  function tell(follower: Follower, stamp: number, event: Uint8Array): void {
-    if (stamp <= follower.told) return;
-    follower.told = stamp;
-    for (const stream of follower.streams) stream.send(event);
-  }
-
-  function tellAll(stamp: number, parcels: Map<string, Parcel>): void {
-    let last: { parcel: Parcel; told: number; event: Uint8Array } | undefined;
+  /** Without a parcel, a user is only told that there is something to pull. */
+  function tellAll(
+    { stamp, epoch }: ClockReading,
+    parcels: Map<string, Parcel | undefined>,
+  ): void {
+    head = { stamp, epoch };
+    let last: { parcel?: Parcel; told: number; event: Uint8Array } | undefined;
     for (const [userId, parcel] of parcels) {
       const follower = followers.get(userId);
       if (!follower) continue;
       const { told } = follower;
-      if (last?.parcel !== parcel || last.told !== told) {
+      if (last?.told !== told || last.parcel !== parcel) {
         last = { parcel, told, event: eventOf(told, stamp, parcel) };
       }
-      tell(follower, stamp, last.event);
+      follower.told = stamp;
+      for (const stream of follower.streams) stream.send(last.event);
     }
-  }
-
-  async function sendFromFeed(userId: string): Promise<void> {
-    const follower = followers.get(userId);
-    if (!follower) return;
-    const page = await database.feed.page(
-      { companyId, userId },
-      { since: follower.told },
-      LARGEST_EVENT,
-    );
-    if (!page) return;
-    const { recordsJson: records, removals } = page;
-    const sent = page.next ? undefined : { records, removals };
-    tell(follower, page.stamp, eventOf(follower.told, page.stamp, sent));
   }
 
   async function readFeeds(): Promise<void> {
     if (streams.size === 0) return;
-    const userIds = [...followers.keys()];
-    const now = await database.feed.changedSince(
+    const news = await database.feed.news(
       companyId,
-      userIds,
+      [...followers.keys()],
       head.stamp,
+      LARGEST_EVENT,
     );
-    if (!now || (head.epoch && now.epoch !== head.epoch)) return dropStreams();
-    head = now;
-    await Promise.all(now.userIds.map(sendFromFeed));
+    if (!news || (head.epoch && news.epoch !== head.epoch)) {
+      return dropStreams();
+    }
+    const parcels = new Map<string, Parcel | undefined>();
+    for (const { userIds, recordsJson, removals, next } of news.pages) {
+      const parcel = next ? undefined : { records: recordsJson, removals };
+      for (const userId of userIds) parcels.set(userId, parcel);
+    }
+    tellAll(news, parcels);
   }
 
   function follow(stream: LiveStream): void {
@@ -140,8 +132,7 @@ export function createCompanyChannel(
         if (tick.previous !== head.stamp || tick.epoch !== head.epoch) {
           return readFeeds();
         }
-        head = tick;
-        tellAll(tick.stamp, parcels);
+        tellAll(tick, parcels);
       });
     },
 

@@ -14,7 +14,7 @@ import {
 } from "vitest";
 
 import { createPushUsecase } from "./pushUsecase";
-import { meet, onAnotherProcess } from "./testing/meetingScene";
+import { meet, startAnotherProcess } from "./testing/meetingScene";
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -132,7 +132,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
   test("someone removed through another process between two parts gets neither", async () => {
     const { ana, ben, invitation } = scene;
     const removal = update("participant", invitation.id, { removed: true });
-    afterFirstPart(() => onAnotherProcess(backend, ana).write(removal));
+    afterFirstPart(() => startAnotherProcess(backend)(ana).write(removal));
     await ana.push(...queueOf(ana, 300));
 
     expect(await notesOf(ana)).toHaveLength(300);

@@ -6,12 +6,13 @@ import { removeMemberEndpoint } from "@minutewell/protocol/account/departureEndp
 import { signOutEndpoint } from "@minutewell/protocol/account/signInEndpoints";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
-import { meet, onAnotherProcess } from "./testing/meetingScene";
+import { meet, startAnotherProcess } from "./testing/meetingScene";
 
 describe.each(testBackends)("on $name", ({ open }) => {
   let backend;
   let ana;
   let ben;
+  let cleo;
   let meeting;
   let invitation;
   beforeAll(async () => {
@@ -19,7 +20,16 @@ describe.each(testBackends)("on $name", ({ open }) => {
     return backend.close;
   });
   beforeEach(async () => {
-    ({ ana, ben, meeting, invitation } = await meet(backend));
+    ({ ana, ben, cleo, meeting, invitation } = await meet(backend));
+  });
+
+  /** A database that passes on no signal. Each of `reconnections` says that it listens again. */
+  const deafened = (reconnections) => ({
+    ...backend.ports.database,
+    async listen(_channel, _onSignal, onListening) {
+      reconnections.push(onListening);
+      return { unlisten() {} };
+    },
   });
 
   /** Reads events, which must leave no gap, until all the writes have come. */
@@ -58,7 +68,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
   });
 
   test("neither a stream nor a pull misses a write while two processes race", async () => {
-    const elsewhere = onAnotherProcess(backend, ben);
+    const elsewhere = startAnotherProcess(backend)(ben);
     const streams = [await ana.listen(), await elsewhere.listen()];
     const notes = [];
     await Promise.all(
@@ -77,9 +87,30 @@ describe.each(testBackends)("on $name", ({ open }) => {
     );
   });
 
+  test("of what another process stored, each stream gets only its user's share", async () => {
+    const reconnections = [];
+    const elsewhere = startAnotherProcess(backend, deafened(reconnections));
+    const users = [ana, ben, cleo];
+    const streams = [];
+    for (const user of users) streams.push(await elsewhere(user).listen());
+    const [shared, own] = [sample.note(meeting, ana), sample.meeting(ben)];
+    const last = sample.meeting(cleo);
+    const heard = async (stream) => [...recordsIn(await stream.next()).keys()];
+
+    await ana.write(shared);
+    await ben.write(own);
+    for (const reconnect of reconnections) reconnect();
+    expect(await heard(streams[0])).toEqual([keyOf(shared)]);
+    expect((await heard(streams[1])).sort()).toEqual([own, shared].map(keyOf));
+
+    await cleo.write(last);
+    for (const reconnect of reconnections) reconnect();
+    expect(await heard(streams[2])).toEqual([keyOf(last)]);
+  });
+
   test("a process honours a removal that another made", async () => {
     await ben.write(sample.note(meeting, ben));
-    await onAnotherProcess(backend, ana).write(
+    await startAnotherProcess(backend)(ana).write(
       update("participant", invitation.id, { removed: true }),
     );
     expect(await ben.attempt([sample.note(meeting, ben)])).toBe("recordGone");
@@ -89,13 +120,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
     "a lost signal is made up for by %s",
     async (cure) => {
       const reconnections = [];
-      const deaf = onAnotherProcess(backend, ben, {
-        ...backend.ports.database,
-        async listen(_channel, _onSignal, onListening) {
-          reconnections.push(onListening);
-          return { unlisten() {} };
-        },
-      });
+      const deaf = startAnotherProcess(backend, deafened(reconnections))(ben);
       const stream = await deaf.listen();
       const missed = sample.note(meeting, ana);
       await ana.write(missed);
@@ -110,7 +135,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
   test("a large step is announced as a gap, to be pulled", async () => {
     const streams = [
       await ben.listen(),
-      await onAnotherProcess(backend, ben).listen(),
+      await startAnotherProcess(backend)(ben).listen(),
     ];
     const body = "x".repeat(60_000);
     await ana.write(
@@ -125,7 +150,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
 
   test("closes on every process once its token is revoked", async () => {
     const anaStream = await ana.listen();
-    const benStream = await onAnotherProcess(backend, ben).listen();
+    const benStream = await startAnotherProcess(backend)(ben).listen();
     await ana.api.call(removeMemberEndpoint, { params: ben });
     await ana.write(sample.note(meeting, ana));
     for (let event = benStream.first; event; event = await benStream.next()) {

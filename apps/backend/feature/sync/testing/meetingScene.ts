@@ -22,10 +22,9 @@ export async function meet(backend) {
   return { ana, ben, cleo, meeting, invitation };
 }
 
-/** The same user, reaching a second backend on the same database. */
-export function onAnotherProcess(
+/** A second backend on the same database. Returns what gives a user a client for it. */
+export function startAnotherProcess(
   backend,
-  { credentials },
   database = backend.ports.database,
 ) {
   const { app, close } = createBackend(
@@ -37,5 +36,6 @@ export function onAnotherProcess(
   const transport = { adapter: "fetch", env: { fetch } };
   const client = (token) =>
     createApiClient({ ...backend.connection, transport, token });
-  return createSyncClient({ ...backend, fetch, client }, credentials);
+  return ({ credentials }) =>
+    createSyncClient({ ...backend, fetch, client }, credentials);
 }
