@@ -1,6 +1,6 @@
 import {
   type ClockRepository,
-  type Tick,
+  type HeldTick,
   tickAfter,
 } from "@minutewell/backend/feature/record/clockRepository";
 import type {
@@ -27,7 +27,7 @@ export function recordTable(
 
 export function clockTable(
   store: MemoryStore,
-): MemoryTable<Tick & { companyId: string }> {
+): MemoryTable<HeldTick & { companyId: string }> {
   return store.table("clocks");
 }
 
@@ -54,8 +54,12 @@ export function createMemoryClocks(store: MemoryStore): ClockRepository {
   return {
     async advance(companyId, now) {
       if (!store.table("companies").get(companyId)) return;
-      const last = clocks.get(companyId) ?? { stamp: 0, epoch: v4() };
-      const tick = tickAfter(last, now);
+      const { nonNoteStamp, ...last } = clocks.get(companyId) ?? {
+        stamp: 0,
+        nonNoteStamp: 0,
+        epoch: v4(),
+      };
+      const tick = { ...tickAfter(last, now), nonNoteStamp };
       clocks.set(companyId, { ...tick, companyId });
       return tick;
     },

@@ -1,6 +1,12 @@
 import assert from "node:assert/strict";
 
-import { type Step, weightOf } from "@minutewell/backend/feature/record/step";
+import type { Tick } from "@minutewell/backend/feature/record/clockRepository";
+import {
+  editsOnlyNotes,
+  onlyAddsNotes,
+  type Step,
+  weightOf,
+} from "@minutewell/backend/feature/record/step";
 import type { StepRepository } from "@minutewell/backend/feature/record/stepRepository";
 import { recordKey } from "@minutewell/domain/record/entityRegistry";
 
@@ -15,6 +21,10 @@ function write(store: MemoryStore, step: Step): void {
     assert.ok(before || !table.get(id), "The record is not new");
     if (after) table.set(id, after);
     else table.delete(id);
+  }
+
+  if (!editsOnlyNotes(step)) {
+    clockTable(store).update(companyId, { nonNoteStamp: tick.stamp });
   }
 
   const feed = feedTable(store, companyId);
@@ -39,14 +49,18 @@ function write(store: MemoryStore, step: Step): void {
   }
 }
 
-function writeIfNext(store: MemoryStore, step: Step): boolean {
-  const { companyId, tick } = step;
-  const clock = clockTable(store).get(companyId);
-  if (clock?.stamp !== tick.previous || clock.epoch !== tick.epoch)
-    return false;
-  clockTable(store).update(companyId, tick);
+function writeIfNext(store: MemoryStore, step: Step): Tick | undefined {
+  const { previous, stamp, epoch } = step.tick;
+  const clock = clockTable(store).get(step.companyId);
+  if (clock?.epoch !== epoch) return;
+  if (clock.stamp < previous || clock.stamp >= stamp) return;
+  if (previous < (onlyAddsNotes(step) ? clock.nonNoteStamp : clock.stamp))
+    return;
+
+  const tick = { previous: clock.stamp, stamp, epoch };
+  clockTable(store).update(step.companyId, tick);
   write(store, step);
-  return true;
+  return tick;
 }
 
 export function createMemorySteps(store: MemoryStore): StepRepository {

@@ -20,6 +20,8 @@ export const companyClocks = pgTable("company_clocks", {
     .references(() => companies.id, { onDelete: "cascade" }),
   stamp: instant().notNull(),
   previous: instant().notNull(),
+  /** When a record other than a note was last written. What a process has cached since then still holds. */
+  nonNoteStamp: instant().notNull().default(0),
   /** A new one makes devices start afresh, as they must after a restore. */
   epoch: uuid().notNull().defaultRandom(),
 });

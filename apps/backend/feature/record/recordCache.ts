@@ -16,14 +16,15 @@ import {
 } from "@minutewell/domain/record/recordIndexes";
 import type { RecordSource } from "@minutewell/domain/record/recordReader";
 
-/** What has been read of one company. It holds until anyone else moves the company's clock. */
+/** What has been read of one company. It holds until anyone else writes more than notes. */
 export type RecordCache = {
   rooms: View["rooms"];
   over(source: RecordSource): RecordSource;
   remember(entity: EntityName, records: AnyRecord[]): void;
-  /** Until the next `absorb`, which forgets all notes. */
   assumeNewNote(id: string): void;
-  /** Takes in what a transaction committed. */
+  /** None is kept past its round: they are large, seldom written twice, and change unnoticed. */
+  forgetNotes(): void;
+  /** Takes in what a transaction committed, and forgets the notes. */
   absorb(edits: RecordEdit[]): void;
   copy(): RecordCache;
   size(): number;
@@ -45,6 +46,10 @@ export function createRecordCache(
   function remember(entity: EntityName, records: AnyRecord[]): void {
     const known = knownOf(entity);
     for (const record of records) known.set(record.id, record);
+  }
+
+  function forgetNotes(): void {
+    entities.delete("noteBlock");
   }
 
   // Nothing stored can refer to a record that is only now being created.
@@ -86,6 +91,7 @@ export function createRecordCache(
     }),
 
     remember,
+    forgetNotes,
     assumeNewNote: (id) => void knownOf("noteBlock").set(id, undefined),
 
     absorb(edits) {
@@ -99,8 +105,7 @@ export function createRecordCache(
           }
         }
       }
-      // Notes are large, and seldom written twice.
-      entities.delete("noteBlock");
+      forgetNotes();
     },
 
     copy: () =>

@@ -17,6 +17,15 @@ export type Step = {
   jsonOf?: typeof toWireJson;
 };
 
+export function editsOnlyNotes({ edits = [] }: Step): boolean {
+  return edits.every(({ entity }) => entity === "noteBlock");
+}
+
+/** No other note bears on a new one, so such a step may follow notes that it has not seen. */
+export function onlyAddsNotes({ edits = [] }: Step): boolean {
+  return edits.every(({ entity, before }) => entity === "noteBlock" && !before);
+}
+
 export function weightOf({ entity, record }: Delivery): number {
   if (entity !== "noteBlock" || !record) return 0;
   const { body, replaced } = record as NoteBlock;

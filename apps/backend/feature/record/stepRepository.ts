@@ -2,9 +2,11 @@ import { groupBy } from "@minutewell/domain/groupBy";
 import type { RunStatement } from "@minutewell/drizzle/preparedStatements";
 import { toWireJson } from "@minutewell/protocol/sync/wireRecords";
 
-import { type Step, weightOf } from "./step";
+import type { Tick } from "./clockRepository";
+import { editsOnlyNotes, onlyAddsNotes, type Step, weightOf } from "./step";
 import {
   insertReceipts,
+  MARK_NON_NOTE,
   recordWrites,
   type StepWrite,
   stepStatement,
@@ -18,8 +20,12 @@ import {
 export type StepRepository = {
   /** In the transaction that has advanced the clock. */
   save(step: Step): Promise<void>;
-  /** One statement for several companies, which stores each step whose clock is free and still at its `previous`. */
-  commitIfNext(steps: Step[]): Promise<boolean[]>;
+  /**
+   * One statement for several companies. It stores each step whose clock is free and
+   * still at its `previous`, or, if it `onlyAddsNotes`, was moved by notes alone and
+   * is short of its stamp. Gives the tick that each stored step really was.
+   */
+  commitIfNext(steps: Step[]): Promise<(Tick | undefined)[]>;
 };
 
 type AddRow = (write: StepWrite, json: string) => void;
@@ -83,24 +89,32 @@ export function createStepRepository(run: RunStatement): StepRepository {
   return {
     // A statement for each write, or every mix of entities would be prepared anew.
     async save(step) {
-      await Promise.all(
-        [...rowsByWrite([step])].map(([write, rows]) =>
+      await Promise.all([
+        ...[...rowsByWrite([step])].map(([write, rows]) =>
           run(stepStatement(TICKED_ALREADY, [write]), [step.companyId, rows]),
         ),
-      );
+        editsOnlyNotes(step) ? undefined : run(MARK_NON_NOTE, [step.companyId]),
+      ]);
     },
     async commitIfNext(steps) {
       const rows = rowsByWrite(steps);
-      const ticks = steps.map(({ companyId, tick }) => ({
-        companyId,
-        ...tick,
+      const ticks = steps.map((step) => ({
+        companyId: step.companyId,
+        editsOnlyNotes: editsOnlyNotes(step),
+        onlyAddsNotes: onlyAddsNotes(step),
+        ...step.tick,
       }));
-      const stored = await run<{ company_id: string }>(
+      const stored = await run<{ company_id: string; previous: number }>(
         stepStatement(TICK_IF_NEXT, [...rows.keys()]),
         [JSON.stringify(ticks), ...rows.values()],
       );
-      const companyIds = new Set(stored.map((row) => row.company_id));
-      return steps.map(({ companyId }) => companyIds.has(companyId));
+      const followed = new Map(
+        stored.map((row) => [row.company_id, row.previous]),
+      );
+      return steps.map(({ companyId, tick: { stamp, epoch } }) => {
+        const previous = followed.get(companyId);
+        return previous === undefined ? undefined : { previous, stamp, epoch };
+      });
     },
   };
 }

@@ -19,19 +19,26 @@ function tickedRowsIn(json: string, shape: string): string {
 /** For a transaction that holds the clock. $1 is the company. */
 export const TICKED_ALREADY = "select $1::uuid as company_id";
 
+/** Likewise. */
+export const MARK_NON_NOTE =
+  "update company_clocks set non_note_stamp = stamp where company_id = $1";
+
 /**
  * $1 is the ticks. It never waits for a clock, so one company cannot hold up
  * the others. Unlike an update, an upsert always goes by the index.
  */
-export const TICK_IF_NEXT = `insert into company_clocks (company_id, previous, stamp)
-  select "companyId", previous, stamp
-  from ${rowsIn("$1", "previous bigint, stamp bigint, epoch uuid")}, lateral (
-    select from company_clocks clock
-    where company_id = "companyId" and clock.stamp = r.previous and clock.epoch = r.epoch
+export const TICK_IF_NEXT = `insert into company_clocks (company_id, previous, stamp, non_note_stamp)
+  select "companyId", free.stamp, r.stamp, case when "editsOnlyNotes" then non_note_stamp else r.stamp end
+  from ${rowsIn("$1", 'previous bigint, stamp bigint, epoch uuid, "editsOnlyNotes" bool, "onlyAddsNotes" bool')}, lateral (
+    select clock.stamp, non_note_stamp from company_clocks clock
+    where company_id = "companyId" and clock.epoch = r.epoch
+      and clock.stamp >= r.previous and clock.stamp < r.stamp
+      and r.previous >= case when "onlyAddsNotes" then non_note_stamp else clock.stamp end
     for no key update skip locked
   ) free
-  on conflict (company_id) do update set previous = excluded.previous, stamp = excluded.stamp
-  returning company_id`;
+  on conflict (company_id) do update
+  set previous = excluded.previous, stamp = excluded.stamp, non_note_stamp = excluded.non_note_stamp
+  returning company_id, previous::float8`;
 
 export const writeFeed: StepWrite = (json) =>
   `insert into feed (company_id, user_id, record_id, stamp, entity, weight, removed)
@@ -87,5 +94,5 @@ export function stepStatement(ticked: string, writes: StepWrite[]): string {
   const parts = writes.map(
     (write, place) => `, write${place} as (${write(`$${place + 2}`)})`,
   );
-  return `with ticked as (${ticked})${parts.join("")} select company_id from ticked`;
+  return `with ticked as (${ticked})${parts.join("")} select * from ticked`;
 }

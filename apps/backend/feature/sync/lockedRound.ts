@@ -2,6 +2,7 @@ import { recordKey } from "@minutewell/domain/record/entityRegistry";
 import { ApiError } from "@minutewell/protocol/apiError";
 
 import type { BackendPorts } from "../../port/backendPorts";
+import type { HeldTick } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
 import { saveStep } from "../record/plannedStep";
 import { createRecordCache } from "../record/recordCache";
@@ -34,6 +35,12 @@ function editorsIn(round: PlayedRound): Map<string, string> {
   return editors;
 }
 
+function holdsAt(now: HeldTick, { tick: { stamp, epoch } }: Known): boolean {
+  return (
+    epoch === now.epoch && stamp >= now.nonNoteStamp && stamp <= now.previous
+  );
+}
+
 /** Stores any round, in a transaction that holds the company's clock throughout. */
 export function createLockedRound(
   { clock, database }: BackendPorts,
@@ -55,8 +62,7 @@ export function createLockedRound(
       ]);
       if (!tick) throw new ApiError("conflict");
 
-      const { stamp = tick.previous, epoch = tick.epoch } = known?.tick ?? {};
-      if (stamp !== tick.previous || epoch !== tick.epoch) {
+      if (known && !holdsAt(tick, known)) {
         cache = createRecordCache();
         state = openCompanyState(tx, companyId, cache);
         await preload(state.records, pushes);

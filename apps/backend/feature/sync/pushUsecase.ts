@@ -57,8 +57,16 @@ export function createPushUsecase(
     if (!known || !pushes.every(isLikelyQuick)) {
       return lockedRound(companyId, pushes, known);
     }
-    const round = await quickRound(companyId, pushes, known);
-    return round ?? lockedRound(companyId, pushes);
+    let round: StoredRound | undefined;
+    try {
+      round = await quickRound(companyId, pushes, known);
+    } catch (err) {
+      ports.logger.debug({ err }, "quick round given up");
+      return lockedRound(companyId, pushes);
+    }
+    if (round) return round;
+    known.cache.forgetNotes();
+    return lockedRound(companyId, pushes, known);
   }
 
   const submit = createBatcher<Push, Answer | ApiError>({

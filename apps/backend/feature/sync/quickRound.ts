@@ -6,7 +6,7 @@ import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 
 import { createBatcher } from "../../lib/batcher";
 import type { BackendPorts } from "../../port/backendPorts";
-import { tickAfter } from "../record/clockRepository";
+import { type Tick, tickAfter } from "../record/clockRepository";
 import type { CompanyRecords } from "../record/companyRecords";
 import { openCompanyState, type StateReads } from "../record/recordSources";
 import type { Step } from "../record/step";
@@ -46,15 +46,16 @@ export function isLikelyQuick({ changes }: Push): boolean {
 
 /**
  * Decides a round from what is known, without the clock, and stores it in one
- * statement that also checks what was assumed: that the clock has not moved,
- * and that its changes and new notes are new. Gives nothing if that cannot be done.
+ * statement that also checks what was assumed: that nothing it rests on has been
+ * written since, and that its changes and new notes are new. Gives nothing if that
+ * cannot be done. After an error, what was known must not be used again.
  */
 export function createQuickRound(
-  { clock, database, logger }: BackendPorts,
+  { clock, database }: BackendPorts,
   records: CompanyRecords,
 ): QuickRound {
   // Under load, many companies share the statement and its wait for the disk.
-  const commit = createBatcher<Step, boolean>({
+  const commit = createBatcher<Step, Tick | undefined>({
     lanes: 2,
     sizeOf: ({ edits = [] }) => edits.length + 1,
     fullSize: 200,
@@ -106,27 +107,21 @@ export function createQuickRound(
     if (!isLikelyQuick(push)) return;
     const known = { tick: step.tick, cache: earlier.copy() };
     known.cache.absorb(step.edits);
-    const round = await decide(NO_READS, step.companyId, [push], known).catch(
-      () => undefined,
-    );
+    const round = await decide(NO_READS, step.companyId, [push], known);
     return round && { push, round };
   }
 
   return async (companyId, pushes, known) => {
     const only = pushes.length === 1 ? pushes[0] : undefined;
-    try {
-      const round =
-        only && only === known.ahead?.push
-          ? known.ahead.round
-          : await decide(database, companyId, pushes, known);
-      if (!round) return;
-      const [stored, ahead] = await Promise.all([
-        commit("", round.step),
-        only?.next && decideAhead(round, only.next),
-      ]);
-      return stored ? { ahead, ...round } : undefined;
-    } catch (err) {
-      logger.debug({ err }, "quick round given up");
-    }
+    const round =
+      only && only === known.ahead?.push
+        ? known.ahead.round
+        : await decide(database, companyId, pushes, known);
+    if (!round) return;
+    const [tick, ahead] = await Promise.all([
+      commit("", round.step),
+      only?.next && decideAhead(round, only.next).catch(() => undefined),
+    ]);
+    return tick && { ahead, ...round, step: { ...round.step, tick } };
   };
 }

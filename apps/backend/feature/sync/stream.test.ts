@@ -76,6 +76,7 @@ describe.each(testBackends)("on $name", ({ open }) => {
         for (let count = 0; count < 25; count++) {
           const note = sample.note(meeting, writer);
           notes.push(note);
+          backend.clock.advance(count % 4);
           await writer.write(note);
           if (place === 0) await ben.pull();
         }

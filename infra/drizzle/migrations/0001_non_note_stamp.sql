@@ -1,0 +1,1 @@
+ALTER TABLE "company_clocks" ADD COLUMN "non_note_stamp" bigint DEFAULT 0 NOT NULL;
