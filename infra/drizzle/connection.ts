@@ -15,6 +15,8 @@ export function connect(
   const client = postgres(databaseUrl, {
     max: poolSize,
     connect_timeout: 10,
+    // Every statement follows an index. Compiling one on a high estimate would take seconds.
+    connection: { jit: "off" },
     onnotice: () => {},
   });
   return drizzle(client, { casing: "snake_case" });

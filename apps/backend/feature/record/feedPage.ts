@@ -34,11 +34,13 @@ function recordsColumn(entity: EntityName): string {
   ) r where page.entity = '${entity}' and not page.removed) as "${entity}"`;
 }
 
-// $1 is the company, $3 to $5 the cursor, and $6 and $7 the size.
+// $1 is the company, $3 to $5 the cursor, and $6 and $7 the size. A value that the
+// planner could see would make it plan each call, which takes longer than a poll does.
 function rowsAhead(user: string): string {
   return `select stamp, entity, record_id, weight, removed from feed
-    where user_id = ${user} and company_id = $1 and (stamp, entity, record_id) > ($3, $4, $5)
-    order by stamp, entity, record_id limit $6 + 1`;
+    where user_id = (select ${user}::uuid) and company_id = (select $1::uuid)
+      and (stamp, entity, record_id) > ((select $3::bigint), $4, $5)
+    order by stamp, entity, record_id limit (select $6::int + 1)`;
 }
 
 function selectPage(user: string): string {
@@ -65,7 +67,7 @@ const PAGE = `${selectPage("$2")}, stamp::float8, epoch
 
 const NEWS = `select stamp::float8, epoch, to_json(users) as "userIds", content.*
   from company_clocks left join ((
-    select array_agg(asked) as users from unnest($2::uuid[]) as asked, lateral (
+    select array_agg(asked) as users from unnest((select $2::uuid[])) as asked, lateral (
       select string_agg(f::text, '') as news from (${rowsAhead("asked")}) f
     ) found where news is not null group by news
   ) alike cross join lateral (${selectPage("users[1]")}) content) on true
