@@ -30,6 +30,13 @@ test.each([
   ).rejects.toMatchObject({ isPermanent });
 });
 
+test("a refusal of this server's own account is not permanent", async () => {
+  inbox.refusals.set("suspended@example.com", 550);
+  await expect(
+    createSmtpMailer(inbox.smtpUrl, "suspended@example.com").send(mail),
+  ).rejects.toMatchObject({ isPermanent: false });
+});
+
 test("a server that offers no TLS is not given the password", async () => {
   const url = inbox.smtpUrl.replace("//", "//minutewell:secret@");
   await expect(

@@ -3,6 +3,8 @@ import { createTransport } from "nodemailer";
 
 import { MailError, type Mailer } from "../port/mailer";
 
+type SmtpFailure = Error & { command?: string; responseCode?: number };
+
 export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
   // No pool: it would retry by itself, and only the job queue may.
   const transport = createTransport({
@@ -25,8 +27,10 @@ export function createSmtpMailer(smtpUrl: string, sender: string): Mailer {
           messageId: id && `<${id}@${senderDomain}>`,
           headers: { "Auto-Submitted": "auto-generated" },
         })
-        .catch((error: Error & { responseCode?: number }) => {
-          throw new MailError(error.message, (error.responseCode ?? 0) >= 500);
+        .catch(({ message, command, responseCode = 0 }: SmtpFailure) => {
+          // Any other refusal, as of a password or for a spent quota, is the operator's to mend.
+          const isPermanent = command === "RCPT TO" && responseCode >= 500;
+          throw new MailError(message, isPermanent);
         });
     },
   };

@@ -15,7 +15,7 @@ export type Mailer = {
 };
 
 export class MailError extends Error {
-  /** The mail server refused for good, so trying again is pointless. */
+  /** The mail server refused the recipient for good, so trying again is pointless. */
   readonly isPermanent: boolean;
 
   constructor(reason: string, isPermanent: boolean) {

@@ -29,18 +29,17 @@ export type SmtpInbox = {
 export async function startSmtpInbox(): Promise<SmtpInbox> {
   const mails: ReceivedMail[] = [];
   const refusals = new Map<string, number>();
+  const checkAddress: SMTPServer["onRcptTo"] = ({ address }, _, done) => {
+    const responseCode = refusals.get(address);
+    if (!responseCode) return done();
+    done(Object.assign(new Error("Refused"), { responseCode }));
+  };
   const server = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo({ address }, _session, done) {
-      const responseCode = refusals.get(address);
-      done(
-        responseCode
-          ? Object.assign(new Error("Refused"), { responseCode })
-          : null,
-      );
-    },
+    onMailFrom: checkAddress,
+    onRcptTo: checkAddress,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(
         async ({ subject = "", text = "", html, replyTo, messageId }) => {
