@@ -32,6 +32,15 @@ const tokensSchema = z
 // Any other refusal, such as of an expired client secret, is not the user's to mend.
 const CONSENT_ENDED = /^(invalid_grant|(interaction|consent)_required)$/;
 
+/** The provider's signing keys did not arrive, which says nothing of the token. */
+function isKeyOutage(error: unknown): boolean {
+  // A failed fetch is a TypeError, and an error page jose's generic error.
+  if (!(error instanceof errors.JOSEError)) return error instanceof TypeError;
+  return [errors.JOSEError, errors.JWKSInvalid, errors.JWKSTimeout].some(
+    ({ code }) => code === error.code,
+  );
+}
+
 function createOpenIdProvider(
   name: ProviderName,
   client: OAuthClient,
@@ -80,11 +89,8 @@ function createOpenIdProvider(
         redirect_uri: redirectUri,
       });
       return verify(tokens, nonce).catch((cause) => {
-        // A failed fetch of the keys is a TypeError.
-        const hasNoKeys =
-          cause instanceof TypeError || cause instanceof errors.JWKSTimeout;
         throw new ApiError(
-          hasNoKeys ? "providerUnavailable" : "providerRefused",
+          isKeyOutage(cause) ? "providerUnavailable" : "providerRefused",
           { cause },
         );
       });
