@@ -18,23 +18,26 @@ export async function superviseJobs(
   handlers: JobHandler[],
   logger: Logger,
 ): Promise<{ stop(): Promise<void> }> {
-  const sql = connect(databaseUrl, 1).$client;
-  const stopping = new AbortController();
-  const { signal } = stopping;
+  // Pruning can take minutes, and heartbeats must not wait behind it.
+  const sql = connect(databaseUrl, 2).$client;
+  const checks = new AbortController();
+  const { signal } = checks;
   const running = new Set<Job>();
-  let runner: Runner | undefined;
+  let runner: Promise<Runner> | undefined;
+  let isStopping = false;
 
   async function check(): Promise<void> {
     const busyIds = [...running].flatMap((job) => job.locked_by ?? []);
     await rescueJobs(sql, [...new Set(busyIds)]);
-    if (runner) return;
+    if (runner || isStopping) return;
     const all = [...handlers, handlePruning(sql)];
-    runner = await startJobWorker(databaseUrl, all, logger, running);
+    runner = startJobWorker(databaseUrl, all, logger, running);
     // It stops by itself when it cannot store a job's result.
     const forget = (): void => {
       runner = undefined;
     };
-    runner.promise.then(forget, forget);
+    runner.then(({ promise }) => promise).then(forget, forget);
+    await runner;
   }
 
   async function keepChecking(): Promise<void> {
@@ -49,9 +52,13 @@ export async function superviseJobs(
   const checking = keepChecking();
   return {
     async stop() {
-      stopping.abort();
+      isStopping = true;
+      // Heartbeats go on meanwhile, or another process would run these jobs too.
+      await runner
+        ?.then((worker) => worker.stop())
+        .catch((err) => logger.warn({ err }));
+      checks.abort();
       await checking;
-      await runner?.stop().catch((err) => logger.warn({ err }));
       await sql.end();
     },
   };
