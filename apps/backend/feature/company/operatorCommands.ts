@@ -31,8 +31,6 @@ async function listCompanies({
   const lines = [["id", "trial ends", "state", "members", "admin", "name"]];
   for (const company of await database.companies.list()) {
     const members = await database.users.listOfCompany(company.id);
-    // Its only member joined another company, and it is about to be deleted.
-    if (members.length === 0) continue;
     lines.push([
       company.id,
       formatInstant(company.trialEndsAt),
