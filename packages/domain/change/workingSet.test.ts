@@ -24,32 +24,57 @@ const query = fc.record(
 
 it("lists stored records and unsaved edits as one", async () => {
   await fc.assert(
-    fc.asyncProperty(topics, topics, query, async (stored, edits, bounds) => {
-      const store = await createMemoryRecordStores().open("test");
-      await store.write(stored.map((each) => rowOf("agendaTopic", each)));
-      const records = createWorkingSet(createStoreSource(store));
-      const all = new Map(stored.map((each) => [each.id, each]));
-      for (const edit of edits) {
-        if (edit.erased) {
-          await records.erase("agendaTopic", edit.id);
-          all.delete(edit.id);
-        } else {
-          await records.put("agendaTopic", edit);
-          all.set(edit.id, edit);
+    fc.asyncProperty(
+      topics,
+      fc.array(topic),
+      query,
+      async (stored, edits, bounds) => {
+        const store = await createMemoryRecordStores().open("test");
+        await store.write(stored.map((each) => rowOf("agendaTopic", each)));
+        const records = createWorkingSet(createStoreSource(store));
+        const all = new Map(stored.map((each) => [each.id, each]));
+        for (const edit of edits) {
+          // A read between edits must leave nothing stale behind.
+          await records.list("topicsOfMeeting", { key: edit.meetingId });
+          if (edit.erased) {
+            await records.erase("agendaTopic", edit.id);
+            all.delete(edit.id);
+          } else {
+            await records.put("agendaTopic", edit);
+            all.set(edit.id, edit);
+          }
         }
-      }
 
-      const { from = 0, before = Infinity, descending, limit } = bounds;
-      const expected = [...all.values()]
-        .filter(
-          ({ meetingId, order }) =>
-            meetingId === "m" && order >= from && order < before,
-        )
-        .sort((a, b) => a.order - b.order || a.id.localeCompare(b.id));
-      if (descending) expected.reverse();
-      expect(
-        await records.list("topicsOfMeeting", { key: "m", ...bounds }),
-      ).toEqual(expected.slice(0, limit));
-    }),
+        const { from = 0, before = Infinity, descending, limit } = bounds;
+        const expected = [...all.values()]
+          .filter(
+            ({ meetingId, order }) =>
+              meetingId === "m" && order >= from && order < before,
+          )
+          .sort((a, b) => a.order - b.order || a.id.localeCompare(b.id));
+        if (descending) expected.reverse();
+        expect(
+          await records.list("topicsOfMeeting", { key: "m", ...bounds }),
+        ).toEqual(expected.slice(0, limit));
+      },
+    ),
   );
+});
+
+it("lists one group without looking at the edits of all others", async () => {
+  const store = await createMemoryRecordStores().open("test");
+  const records = createWorkingSet(createStoreSource(store));
+  const keys = Array.from({ length: 300 }, (_, place) => `m${place}`);
+  let looks = 0;
+  for (const key of keys) {
+    await records.put("agendaTopic", {
+      id: key,
+      get meetingId() {
+        looks++;
+        return key;
+      },
+    });
+    expect(await records.list("topicsOfMeeting", { key })).toHaveLength(1);
+  }
+  expect(looks).toBeLessThan(5 * keys.length);
 });

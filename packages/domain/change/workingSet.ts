@@ -1,12 +1,13 @@
 import type { EntityName } from "../record/entityDefinition";
 import type { AnyRecord, RecordOf } from "../record/entityRegistry";
 import { selectByIndex } from "../record/indexKeys";
-import { recordIndexes } from "../record/recordIndexes";
+import { type AnyIndex, recordIndexes } from "../record/recordIndexes";
 import {
   createRecordReader,
   type RecordReader,
   type RecordSource,
 } from "../record/recordReader";
+import { createEditGroups, type EditGroups } from "./editGroups";
 
 /** `before` is missing for a new record, `after` for an erased one. */
 export type RecordEdit<Edited = AnyRecord> = {
@@ -38,6 +39,7 @@ export type WorkingSet = RecordReader & {
 type Shelf = {
   stored: Map<string, AnyRecord | undefined>;
   edits: Map<string, RecordEdit>;
+  groups?: EditGroups;
 };
 
 function latest({ stored, edits }: Shelf, id: string): AnyRecord | undefined {
@@ -71,7 +73,8 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
     id: string,
     after: AnyRecord | undefined,
   ): void {
-    const { stored, edits } = shelfOf(entity);
+    const { stored, edits, groups } = shelfOf(entity);
+    if (after) groups?.add(after);
     const before = stored.get(id);
     if (before === after) edits.delete(id);
     else edits.set(id, { entity, id, before, after });
@@ -105,6 +108,7 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
 
   function discard(): void {
     for (const { entity, id } of edits()) shelfOf(entity).edits.delete(id);
+    for (const shelf of shelves.values()) shelf.groups = undefined;
   }
 
   const withEdits: RecordSource = {
@@ -116,15 +120,21 @@ export function createWorkingSet(source: RecordSource): WorkingSet {
       return ids.map((id) => latest(shelf, id));
     },
     async list(index, query) {
-      const { entity } = recordIndexes[index];
-      const { stored, edits } = shelfOf(entity);
+      const { entity, by }: AnyIndex = recordIndexes[index];
+      const shelf = shelfOf(entity);
+      const { stored, edits } = shelf;
       // Each edit may take one stored record off the page.
       const limit = query.limit && query.limit + edits.size;
       const records = await source.list(index, { ...query, limit });
       for (const record of records) stored.set(record.id, record);
       if (edits.size === 0) return records;
       const current = records.filter(({ id }) => !edits.has(id));
-      for (const { after } of edits.values()) if (after) current.push(after);
+      shelf.groups ??= createEditGroups(edits);
+      const ids = by ? shelf.groups.idsWith(by, query.key ?? "") : edits.keys();
+      for (const id of ids) {
+        const after = edits.get(id)?.after;
+        if (after) current.push(after);
+      }
       return selectByIndex(index, query, current);
     },
   };
