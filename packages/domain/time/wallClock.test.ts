@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, it } from "vitest";
+import { expect, it, onTestFinished, vi } from "vitest";
 
 import { addDays, daysBetween, weekdayOf } from "./calendarDate";
 import { instantAt, isTimeZone, wallClockAt } from "./wallClock";
@@ -41,4 +41,12 @@ it("counts days across a change of the clocks", () => {
 
 it("tells time zones from other words", () => {
   expect(["Asia/Tokyo", "Mars/Olympus"].map(isTimeZone)).toEqual([true, false]);
+});
+
+it("keeps one format for all spellings of a zone", () => {
+  isTimeZone("Asia/Tokyo");
+  const made = vi.spyOn(Intl, "DateTimeFormat");
+  onTestFinished(() => made.mockRestore());
+  expect(["asia/tokyo", "ASIA/Tokyo"].map(isTimeZone)).toEqual([true, true]);
+  expect(made).not.toHaveBeenCalled();
 });

@@ -6,8 +6,10 @@ import { DAY, MINUTE } from "./duration";
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 function formatIn(timeZone: string): Intl.DateTimeFormat {
+  // Intl takes a name in any case, and each spelling would keep a format of its own.
+  const key = timeZone.toLowerCase();
   const format =
-    formats.get(timeZone) ??
+    formats.get(key) ??
     new Intl.DateTimeFormat("en-GB", {
       timeZone,
       year: "numeric",
@@ -17,7 +19,7 @@ function formatIn(timeZone: string): Intl.DateTimeFormat {
       minute: "2-digit",
       hourCycle: "h23",
     });
-  formats.set(timeZone, format);
+  formats.set(key, format);
   return format;
 }
 
