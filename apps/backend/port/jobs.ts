@@ -16,6 +16,8 @@ export type JobOptions = {
   runAt?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
+  /** The replaced job's time stays, so that one which is often replaced still gets its turn. */
+  keepsTime?: boolean;
   /** Jobs of one queue run one at a time. */
   queue?: string;
 };

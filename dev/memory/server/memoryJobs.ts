@@ -14,7 +14,9 @@ type Job = {
 export function createMemoryJobs(store: MemoryStore): JobQueue {
   const jobs = store.table<Job>("jobs");
   return {
-    async enqueue(type, payload, { key = v7(), runAt = 0 } = {}) {
+    async enqueue(type, payload, { key = v7(), ...options } = {}) {
+      const kept = options.keepsTime ? jobs.get(key) : undefined;
+      const runAt = kept?.runAt ?? options.runAt ?? 0;
       const attemptsLeft = type.maxAttempts ?? 25;
       jobs.set(key, { key, name: type.name, payload, runAt, attemptsLeft });
     },

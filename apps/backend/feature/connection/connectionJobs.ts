@@ -46,7 +46,8 @@ export function handlePolling({ clock, database }: BackendPorts): JobHandler {
     for (const id of await database.connections.listLiveIds()) {
       const random = Number.parseInt(id.slice(-8), 16);
       const runAt = now + (random % (POLL_MINUTES * MINUTE));
-      await database.jobs.enqueue(job, { id }, { runAt });
+      const key = `poll/${id}`;
+      await database.jobs.enqueue(job, { id }, { runAt, key, keepsTime: true });
     }
   });
 }

@@ -34,6 +34,18 @@ describe.each(testBackends)("$name", ({ open }) => {
   });
   afterAll(() => backend.close());
 
+  test("a job that is enqueued again while it waits runs once, at its first time", async () => {
+    const job = { name: "poll", payload: z.object({}) };
+    const run = vi.fn(async () => {});
+    backend.jobs.push(handleJob(job, run));
+    for (const runAt of [0, Date.UTC(2200, 0)]) {
+      const options = { key: "poll", keepsTime: true, runAt };
+      await backend.ports.database.jobs.enqueue(job, {}, options);
+    }
+    await backend.runJobs();
+    expect(run).toHaveBeenCalledOnce();
+  });
+
   test("jobs and signals exist only if their transaction commits", async () => {
     const { database } = backend.ports;
     const job = { name: "count", payload: z.object({ word: z.string() }) };
