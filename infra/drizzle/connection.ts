@@ -15,8 +15,14 @@ export function connect(
   const client = postgres(databaseUrl, {
     max: poolSize,
     connect_timeout: 10,
-    // Every statement follows an index. Compiling one on a high estimate would take seconds.
-    connection: { jit: "off" },
+    connection: {
+      // Every statement follows an index. Compiling one on a high estimate would take seconds.
+      jit: "off",
+      // By default, a machine that vanishes would hold its companies' clocks for two hours.
+      tcp_keepalives_idle: 30,
+      tcp_keepalives_interval: 10,
+      tcp_keepalives_count: 3,
+    },
     onnotice: () => {},
   });
   return drizzle(client, { casing: "snake_case" });
