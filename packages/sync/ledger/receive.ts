@@ -9,7 +9,7 @@ import type { Ledger } from "./ledger";
 import { findLostEdit, lostEditKey } from "./lostEdits";
 import { rebase, type ServerCopies } from "./rebase";
 import { type Refusal, refusalRow } from "./refusals";
-import { restoredState, type SyncState } from "./syncState";
+import { collectsLostEdits, restoredState, type SyncState } from "./syncState";
 
 /** What a reply means besides its records. */
 type Reading = { next: SyncState; refusals?: Refusal[] };
@@ -41,7 +41,7 @@ export function receive(
       unanswered: await queue.read(next.answered, next.queued),
       personId,
       onUnstamped(entity, ours, theirs) {
-        if (!["review", "resend"].includes(state.steps[1] ?? "")) return;
+        if (!collectsLostEdits(state)) return;
         const value = findLostEdit(entity, ours, theirs);
         if (value) rows.push({ key: lostEditKey(value), value, indexKeys: [] });
       },

@@ -96,6 +96,11 @@ export function unsentLeftovers({ steps, leftovers }: SyncState): number {
   return steps.includes("claim") || steps.includes("upload") ? leftovers : 0;
 }
 
+/** Whether a later step needs the edits that the server's copies turn out to lack. */
+export function collectsLostEdits({ steps }: SyncState): boolean {
+  return steps.includes("review", 1) || steps.includes("resend", 1);
+}
+
 const HOLDING_STEPS: SyncStep[] = ["upload", "review", "offer"];
 
 /** Queued changes wait while the server may lack the records that they edit. */

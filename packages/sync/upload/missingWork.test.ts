@@ -1,13 +1,15 @@
 import { createMemoryDatabase } from "@minutewell/dev/memory/server/memoryDatabase";
 import { createMemoryTables } from "@minutewell/dev/memory/server/memoryTables";
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
+import { update } from "@minutewell/domain/change/change";
 import { invitePeople } from "@minutewell/domain/meeting/invitees";
 import { editNote } from "@minutewell/domain/note/noteCommands";
 import { correctGuest } from "@minutewell/domain/people/personCommands";
+import { editFollowing } from "@minutewell/domain/series/editFollowing";
 import { generateOccurrences } from "@minutewell/domain/series/generateOccurrences";
 import { repeatEvery } from "@minutewell/domain/series/repeat";
 import { repeatMeeting } from "@minutewell/domain/series/repeatMeeting";
-import { DAY } from "@minutewell/domain/time/duration";
+import { DAY, HOUR } from "@minutewell/domain/time/duration";
 import { endMeeting } from "@minutewell/domain/timer/endMeeting";
 import { startMeeting } from "@minutewell/domain/timer/startMeeting";
 import { expect, test } from "vitest";
@@ -142,4 +144,31 @@ test("a lost day of a teammate's series goes back with the user's notes", async 
 
   await restore();
   expect(await onServer.list("notesOfMeeting", { key })).toHaveLength(1);
+});
+
+test("a lost day goes back with its own time and title, not its series'", async () => {
+  const { ana, backend, syncAll, backUp, onServer } =
+    await openRestorableTeam();
+  const { meetingId } = await planMeeting(ana);
+  const seriesId = await ana.edit((editor) =>
+    repeatMeeting(editor, meetingId, repeatEvery("weekly"), "UTC"),
+  );
+  async function postpone(editor, id, title) {
+    const { startAt, endAt } = await editor.require("meeting", id);
+    const fields = { title, startAt: startAt + HOUR, endAt: endAt + HOUR };
+    await editor.change([update("meeting", id, fields)]);
+    return fields;
+  }
+  await ana.edit((editor) =>
+    editFollowing(editor, meetingId, () => postpone(editor, meetingId, "Sync")),
+  );
+  await syncAll();
+  const restore = backUp();
+  for (const { clock } of [backend, ana.ports]) clock.advance(6 * DAY);
+  await ana.edit((editor) => generateOccurrences(editor, seriesId));
+  const { id } = await ana.find("03-15");
+  const own = await ana.edit((editor) => postpone(editor, id, "Review"));
+
+  await restore();
+  expect(await onServer.get("meeting", id)).toMatchObject(own);
 });

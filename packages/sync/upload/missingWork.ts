@@ -27,8 +27,9 @@ export async function reviewMissingWork(ledger: Ledger): Promise<void> {
 
 export function answerOffer(ledger: Ledger, upload: boolean): Promise<void> {
   return finishStep(ledger, "offer", {
+    // An uploaded day takes on its series' edits, so the second "resend" gives it back its own.
     steps: upload
-      ? ["upload", "resend", "download", "claim", "sweep"]
+      ? ["upload", "resend", "download", "resend", "claim", "sweep"]
       : ["sweep"],
   });
 }
