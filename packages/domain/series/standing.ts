@@ -64,6 +64,10 @@ export async function requireOwnSeries(
   return editor.require("series", seriesId);
 }
 
+export function topicCopyId(meetingId: string, seriesTopicId: string): string {
+  return reservedId({ roomId: meetingId }, seriesTopicId);
+}
+
 export function standingCopies(
   meetingId: string,
   { invitees, topics }: Standing,
@@ -77,7 +81,7 @@ export function standingCopies(
     ...topics
       .slice(0, limits.topicsPerMeeting)
       .map(({ id, order, title, plannedMinutes }) =>
-        create("agendaTopic", reservedId({ roomId: meetingId }, id), {
+        create("agendaTopic", topicCopyId(meetingId, id), {
           meetingId,
           seriesTopicId: id,
           order,

@@ -1,16 +1,12 @@
 import type { Timer } from "@minutewell/domain/meeting/meetingSchema";
-import { derivedId } from "@minutewell/domain/record/derivedId";
 import type { EntityName } from "@minutewell/domain/record/entityDefinition";
 import type { AnyRecord } from "@minutewell/domain/record/entityRegistry";
 import { relink } from "@minutewell/domain/record/relink";
-import {
-  isReserved,
-  isReservedFor,
-} from "@minutewell/domain/record/reservedId";
 
 import { finishStep } from "../ledger/finishStep";
 import type { Ledger } from "../ledger/ledger";
 import { reviseBaseRecords } from "./baseSlices";
+import { claimedId } from "./claimedId";
 import { isMissing, SIGNATURES } from "./ownWork";
 
 /**
@@ -25,26 +21,17 @@ export async function claimLeftovers(ledger: Ledger): Promise<void> {
   const guestIds = new Set<unknown>(
     people.flatMap(({ id, creatorId }) => (creatorId ? id : [])),
   );
-  const claimedIds = new Set<string>();
-  // Derived, so that a second pass makes no twins, here or on another device.
-  const freeId = (id: string): string =>
-    isReserved(id) ? derivedId("claimed", userId, id) : id;
-  // One that is kept for its meeting or series stays, as a teammate may send the same record.
-  const idIn = (roomId: unknown, id: string): string =>
-    isReservedFor({ roomId: String(roomId) }, id) ? id : freeId(id);
+  const claimedIds = new Map<unknown, string>();
 
   function claim(entity: EntityName, record: AnyRecord): AnyRecord {
-    const own = relink(entity, record, (id) =>
-      claimedIds.has(freeId(id)) ? freeId(id) : id,
-    );
-    own.id = idIn(own.meetingId ?? own.seriesId, own.id);
+    const own = relink(entity, record, (id) => claimedIds.get(id) ?? id);
+    own.id = claimedId(userId, record, own);
+    // Kept until the server's copy comes, so that a claim that was cut short can go on.
+    if (own.id !== record.id) own.formerId = record.id;
+    claimedIds.set(own.formerId ?? own.id, own.id);
     for (const field of SIGNATURES) {
       if (guestIds.has(record[field])) own[field] = personId;
     }
-    const timer = record.timer as Timer | null | undefined;
-    if (timer?.topicId)
-      own.timer = { ...timer, topicId: idIn(own.id, timer.topicId) };
-    claimedIds.add(own.id);
     return own;
   }
 
@@ -52,6 +39,12 @@ export async function claimLeftovers(ledger: Ledger): Promise<void> {
     isMissing(record) ? claim(entity, record) : record,
   );
   if (claimedIds.size === 0) return finishStep(ledger, "claim");
+  // A meeting is claimed before the topic that its timer names.
+  await reviseBaseRecords(ledger, (_, record) => {
+    const timer = record.timer as Timer | null | undefined;
+    const topicId = claimedIds.get(timer?.topicId);
+    return topicId ? { ...record, timer: { ...timer, topicId } } : record;
+  });
   const later = ledger.state.getState().steps.slice(1);
   await finishStep(ledger, "claim", {
     steps: ["upload", "download", "resend", ...later],

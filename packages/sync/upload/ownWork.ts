@@ -26,7 +26,9 @@ export function isSelf(record: AnyRecord, ownIds: OwnIds): boolean {
 }
 
 /** It bears the name of the series' creator, whichever standing invitee generated it. */
-function isGeneratedDay({ id, seriesId }: AnyRecord): boolean {
+function isGeneratedDay({ id, seriesId, formerId }: AnyRecord): boolean {
+  // A claim has moved it, so the server lacks its series too.
+  if (formerId) return false;
   return (
     typeof seriesId === "string" && isReservedFor({ roomId: seriesId }, id)
   );

@@ -1,0 +1,73 @@
+import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
+import { actingOn, openTestDevice } from "@minutewell/dev/testing/testDevice";
+import { driveMeetings } from "@minutewell/domain/calendar/testing/driveCalendar";
+import { update } from "@minutewell/domain/change/change";
+import { editFollowing } from "@minutewell/domain/series/editFollowing";
+import { generateOccurrences } from "@minutewell/domain/series/generateOccurrences";
+import { DAY } from "@minutewell/domain/time/duration";
+import { expect, test } from "vitest";
+
+import {
+  exportFrom,
+  repeatWeekly,
+  restore,
+  signUp,
+} from "../backup/testing/backupScene";
+import { closing, meetingHelpers, planMeeting } from "../testing/syncScene";
+
+/** An empty account, and two local users who have restored one backup of a weekly series. */
+async function restoreTwice() {
+  const backend = await closing(openMemoryBackend());
+  const account = { backend, logins: await backend.createTeam(["Ingrid"]) };
+  const old = await openTestDevice();
+  const seriesId = await repeatWeekly(old, (await planMeeting(old)).meetingId);
+  const { id } = await driveMeetings(old).find("02-22");
+  await meetingHelpers(id).write(old, "Prepared");
+  const { file } = await exportFrom(old);
+  const [first, second] = [await openTestDevice(), await openTestDevice()];
+  for (const device of [first, second]) await restore(device, file);
+  return { account, seriesId, first, second };
+}
+
+async function notesOn(device, day) {
+  const { id } = await driveMeetings(device).find(day);
+  return meetingHelpers(id).notes(device);
+}
+
+test("days that the account and a restored device have both generated are there once", async () => {
+  const { account, seriesId, first, second } = await restoreTwice();
+  const { phone } = await signUp(first, account);
+  for (const { clock } of [account.backend, first, second]) {
+    clock.advance(6 * DAY);
+  }
+  const claimed = await driveMeetings(phone).find("02-15");
+  await actingOn(phone)(generateOccurrences, claimed.seriesId);
+  await phone.syncNow();
+  await actingOn(second)(generateOccurrences, seriesId);
+  const { id } = await driveMeetings(second).find("03-15");
+  await meetingHelpers(id).write(second, "On the second");
+  const days = await driveMeetings(second).rows();
+
+  const { tablet } = await signUp(second, account);
+  const { rows, agenda } = driveMeetings(tablet);
+  expect(await rows()).toEqual(days);
+  expect(await agenda("03-15")).toEqual(["Budget"]);
+  expect(await notesOn(tablet, "03-15")).toEqual(["On the second"]);
+});
+
+test("days that one of the devices has moved stay the same meetings", async () => {
+  const { account, first, second } = await restoreTwice();
+  await signUp(first, account);
+  const { id, startAt, endAt } = await driveMeetings(second).find("02-15");
+  const times = { startAt: startAt + DAY, endAt: endAt + DAY };
+  await second.edit((editor) =>
+    editFollowing(editor, id, () =>
+      editor.change([update("meeting", id, times)]),
+    ),
+  );
+  const days = await driveMeetings(second).rows();
+
+  const { tablet } = await signUp(second, account);
+  expect(await driveMeetings(tablet).rows()).toEqual(days);
+  expect(await notesOn(tablet, "02-23")).toEqual(["Prepared"]);
+});
