@@ -42,14 +42,15 @@ export function startSyncLoop(
   function nextWork(exchange: Exchange): Promise<void> | null {
     const state = ledger.state.getState();
     const [step] = state.steps;
+    const unanswered = state.queued - state.answered;
     if (exchange.signal.aborted) return null;
     if (step === "unstamp") return unstampRecords(ledger);
     if (step === "upload") return uploadSlice(exchange);
     if (step === "resend") return resendLostEdits(exchange);
-    if (step === "claim") return claimLeftovers(ledger);
+    // Queued changes name the ids that a claim replaces.
+    if (step === "claim" && unanswered === 0) return claimLeftovers(ledger);
     if (step === "review") return reviewMissingWork(ledger);
     if (step === "sweep") return sweepMissingWork(ledger);
-    const unanswered = state.queued - state.answered;
     if (unanswered === 0 || !maySend(state)) return null;
     const pushing = pushQueued(exchange);
     if (unanswered >= LONG_QUEUE) longPush = pushing.catch(() => {});

@@ -18,6 +18,8 @@ type Rebase = {
   kept: KeptCopy[];
   incoming: ServerCopies;
   unanswered: Change[];
+  /** Refused changes whose edits stay, without a stamp, to go up with a later upload. */
+  leftOver?: Change[];
   personId: string;
   /** Hears of each record without a stamp that the server's copy replaces. */
   onUnstamped?(entity: EntityName, ours: AnyRecord, theirs: AnyRecord): void;
@@ -40,6 +42,10 @@ export async function rebase(
     [...entities].map((entity) => catchUp(records, entity, plan)),
   );
 
+  if (plan.leftOver) {
+    const edits = await replay(records, { ...plan, unanswered: plan.leftOver });
+    records.absorb(edits.filter(({ before }) => !before?.updatedAt));
+  }
   const replayed = await replay(records, plan);
   records.absorb(replayed);
   const pending = replayed.filter(awaitsServer);

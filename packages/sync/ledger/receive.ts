@@ -1,3 +1,4 @@
+import type { Change } from "@minutewell/domain/change/change";
 import type { StoreRow } from "@minutewell/ports/recordStore";
 import type {
   Cursor,
@@ -12,7 +13,7 @@ import { type Refusal, refusalRow } from "./refusals";
 import { collectsLostEdits, restoredState, type SyncState } from "./syncState";
 
 /** What a reply means besides its records. */
-type Reading = { next: SyncState; refusals?: Refusal[] };
+type Reading = { next: SyncState; refusals?: Refusal[]; leftOver?: Change[] };
 
 /**
  * Stores a reply's records and what `read` makes of it, in one write. False if
@@ -32,13 +33,14 @@ export function receive(
     const reading = read(state);
     if (!reading) return false;
 
-    const { next, refusals = [] } = reading;
+    const { next, refusals = [], leftOver } = reading;
     const incoming = beyond(state.cursor, batch);
     const rows: StoreRow[] = refusals.map(refusalRow);
     const update = await rebase(store, {
       kept: state.queued > state.answered ? await readKeptCopies(store) : [],
       incoming,
       unanswered: await queue.read(next.answered, next.queued),
+      leftOver,
       personId,
       onUnstamped(entity, ours, theirs) {
         if (!collectsLostEdits(state)) return;

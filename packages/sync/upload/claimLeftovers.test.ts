@@ -1,10 +1,14 @@
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
 import { actingOn, openTestDevice } from "@minutewell/dev/testing/testDevice";
+import { openTestEngine } from "@minutewell/dev/testing/testEngine";
+import { createTestNetwork } from "@minutewell/dev/testing/testNetwork";
 import { driveMeetings } from "@minutewell/domain/calendar/testing/driveCalendar";
 import { update } from "@minutewell/domain/change/change";
+import { editNote } from "@minutewell/domain/note/noteCommands";
 import { editFollowing } from "@minutewell/domain/series/editFollowing";
 import { generateOccurrences } from "@minutewell/domain/series/generateOccurrences";
 import { DAY } from "@minutewell/domain/time/duration";
+import { startMeeting } from "@minutewell/domain/timer/startMeeting";
 import { expect, test } from "vitest";
 
 import {
@@ -70,4 +74,33 @@ test("days that one of the devices has moved stay the same meetings", async () =
   const { tablet } = await signUp(second, account);
   expect(await driveMeetings(tablet).rows()).toEqual(days);
   expect(await notesOn(tablet, "02-23")).toEqual(["Prepared"]);
+});
+
+test("what is done during the upload follows its meeting to the new id", async () => {
+  const { account, first } = await restoreTwice();
+  const { backend, logins } = account;
+  const network = createTestNetwork(backend.fetch);
+  network.setOnline(false);
+  const phone = await closing(
+    openTestEngine(backend, logins[0], {
+      ports: { ...first, network },
+      personId: first.personId,
+    }),
+  );
+  const { id } = await driveMeetings(phone).find("02-15");
+  await actingOn(phone)(startMeeting, id);
+  await meetingHelpers(id).write(phone, "Launch");
+  const [note] = await phone.reader.list("notesOfMeeting", { key: id });
+  await actingOn(phone)(editNote, note, { body: "Launch May" });
+  network.setOnline(true);
+  await phone.syncNow();
+  await phone.until(({ step }) => step === null);
+
+  expect(await phone.readRefusals(3)).toEqual([]);
+  const tablet = await closing(openTestEngine(backend, logins[0]));
+  await tablet.syncNow();
+  for (const device of [phone, tablet]) {
+    expect(await notesOn(device, "02-15")).toEqual(["Launch May"]);
+    expect((await driveMeetings(device).find("02-15")).status).toBe("live");
+  }
 });

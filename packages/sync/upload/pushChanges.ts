@@ -12,6 +12,7 @@ import { receive } from "../ledger/receive";
 import { refusalsAmong } from "../ledger/refusals";
 import { maySend } from "../ledger/syncState";
 import type { SyncServer } from "../server/syncServer";
+import { findLeftOverChanges } from "./leftOverChanges";
 
 // A character is at most three bytes, and four once those are sealed.
 const CHARACTERS_PER_PUSH = limits.bytesPerPush / 4;
@@ -74,13 +75,17 @@ export async function pushQueued(exchange: Exchange): Promise<void> {
   const changes = await ledger.queue.read(state.answered, upTo);
   const { sent, reply } = await pushSome(exchange, changes);
 
-  const madeByUser = sent.filter(({ editedAt }) => editedAt > 0);
+  const leftOver = await findLeftOverChanges(ledger, sent, reply.results);
+  const madeByUser = sent.filter(
+    (change) => change.editedAt > 0 && !leftOver?.includes(change),
+  );
   await receive(ledger, reply, (current) => {
     // A restored server may refuse now what it will take after the upload.
     if (!maySend(current)) return null;
     return {
       next: { ...current, answered: sent.at(-1)?.sequence ?? upTo },
       refusals: refusalsAmong(madeByUser, reply.results),
+      leftOver,
     };
   });
 }
