@@ -37,21 +37,24 @@ export async function noteGuestAddresses(
   const people = await reader.getMany("person", named.values());
   for (const [write, personId] of named) {
     const person = people.get(personId);
-    if (person?.creatorId && !person.userId) write.guestAddress = person.email;
+    if (!person?.creatorId || person.userId) continue;
+    write.guestAddress = person.email;
+    write.guestAddressAt = person.editTimes.email;
   }
 }
 
 /**
  * On the server, after a change is applied to `draft`: where a write would bring
- * a new address into something that its giver cannot see, the writer gets a
- * guest of their own with the old one.
+ * a new address into something that its giver cannot see, or rests on a refused
+ * correction, the writer gets a guest of their own with the address that they saw.
  */
 export async function keepGuestAsSeen(
   { companyId, records }: CompanyState,
   draft: WorkingSet,
-  { action, entity, id, fields, guestAddress: email = null }: Write,
+  write: Write,
   { editedAt, personId }: { editedAt: number; personId: string },
 ): Promise<void> {
+  const { action, entity, id, fields, guestAddress: email = null } = write;
   const field = GUEST_FIELDS[entity];
   const after: AnyRecord | undefined = await draft.get(entity, id);
   if (!field || !after) return;
@@ -73,7 +76,9 @@ export async function keepGuestAsSeen(
       after,
     );
     // With their own address on the guest, its creator would be in through this very write.
-    if (userId && userId !== guest.userId && audience.has(userId)) return;
+    const isGiverIn = userId && userId !== guest.userId && audience.has(userId);
+    const isNewer = (guest.editTimes.email ?? 0) >= (write.guestAddressAt ?? 0);
+    if (isGiverIn && isNewer) return;
 
     if (!(await draft.get("person", ownId))) {
       const own = { id: ownId, email, userId: null, creatorId: personId };

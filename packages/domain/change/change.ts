@@ -17,6 +17,8 @@ export type Write = {
   eventAddresses?: string[];
   /** The address that the writer saw on the guest whom this invitation or item names. */
   guestAddress?: string | null;
+  /** When that address replaced an earlier one. */
+  guestAddressAt?: number;
 };
 
 /** One user action, applied all or nothing. */

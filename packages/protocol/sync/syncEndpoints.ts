@@ -48,6 +48,7 @@ export const writeSchema = z.object({
     .max(limits.participantsPerMeeting)
     .optional(),
   guestAddress: emailSchema.nullish(),
+  guestAddressAt: z.number().optional(),
 });
 
 export const pushEndpoint = defineEndpoint({

@@ -1,5 +1,7 @@
 import { openMemoryBackend } from "@minutewell/dev/testing/testBackend";
-import { actingOn } from "@minutewell/dev/testing/testDevice";
+import { actingOn, openTestDevice } from "@minutewell/dev/testing/testDevice";
+import { openTestEngine } from "@minutewell/dev/testing/testEngine";
+import { createTestNetwork } from "@minutewell/dev/testing/testNetwork";
 import { addItem } from "@minutewell/domain/actionItem/itemCommands";
 import { setAttendance } from "@minutewell/domain/attendance/attendance";
 import {
@@ -11,6 +13,7 @@ import { readMinutes } from "@minutewell/domain/minutes/readMinutes";
 import { correctGuest } from "@minutewell/domain/people/personCommands";
 import { repeatEvery } from "@minutewell/domain/series/repeat";
 import { repeatMeeting } from "@minutewell/domain/series/repeatMeeting";
+import { MINUTE } from "@minutewell/domain/time/duration";
 import { expect, test } from "vitest";
 
 import { openCalendarTeam } from "../testing/calendarScene";
@@ -30,7 +33,7 @@ async function openCrossing(email = GIA, takenFrom = "cleo") {
   ben.ports.network.setOnline(false);
   await actingOn(ana)(correctGuest, giaId, {
     name: "Gia",
-    email: team[takenFrom].email,
+    email: team[takenFrom]?.email ?? "gia@example.org",
   });
   await ana.syncNow();
 
@@ -38,10 +41,8 @@ async function openCrossing(email = GIA, takenFrom = "cleo") {
     ben.ports.network.setOnline(true);
     await syncAll();
   }
-  async function addressesIn(id) {
-    return (await readInvitees(ben.reader, id)).map(
-      ({ person }) => person.email,
-    );
+  async function addressesIn(id, { reader } = ben) {
+    return (await readInvitees(reader, id)).map(({ person }) => person.email);
   }
   return { ...team, giaId, act: actingOn(ben), reconnect, addressesIn };
 }
@@ -136,4 +137,46 @@ test("the correction holds in a meeting that its maker is in", async () => {
     cleo.email,
     ana.email,
   ]);
+});
+
+test("an invitation keeps the new address where its maker's correction is refused", async () => {
+  const { ana, ben, giaId, reconnect, addressesIn } = await openCrossing(
+    GIA,
+    null,
+  );
+  await reconnect();
+  await planMeeting(ben, [giaId]);
+  await ben.syncNow();
+
+  ana.ports.network.setOnline(false);
+  ana.ports.clock.advance(MINUTE);
+  const email = "gia@example.net";
+  await actingOn(ana)(correctGuest, giaId, { name: "Gia", email });
+  const { meetingId } = await planMeeting(ana, [giaId]);
+  ana.ports.network.setOnline(true);
+  await ana.syncNow();
+
+  expect(await ana.readRefusals(3)).toMatchObject([{ code: "notAllowed" }]);
+  expect(await addressesIn(meetingId, ana)).toEqual([ana.email, email]);
+});
+
+test("a guest who is corrected during a new account's upload stays one person", async () => {
+  const backend = await closing(openMemoryBackend());
+  const [login] = await backend.createTeam(["Ana"]);
+  const device = await openTestDevice();
+  const { meetingId } = await planMeeting(device);
+  const [id] = await actingOn(device)(invitePeople, meetingId, [
+    { name: "Gia" },
+  ]);
+  const ports = { ...device, network: createTestNetwork(backend.fetch) };
+  ports.network.setOnline(false);
+  const ana = await closing(
+    openTestEngine(backend, login, { ports, personId: device.personId }),
+  );
+  await actingOn(ana)(correctGuest, id, { name: "Gia", email: GIA });
+  ports.network.setOnline(true);
+  await ana.until(({ step }) => step === null);
+
+  const [, guest] = await readInvitees(ana.reader, meetingId);
+  expect(guest.person).toMatchObject({ id, email: GIA });
 });

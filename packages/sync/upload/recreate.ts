@@ -22,6 +22,8 @@ export async function recreate(
     reader,
     work.map(({ write }) => write),
   );
+  // A correction is sent after the upload, so the server has not refused it.
+  for (const { write } of work) write.guestAddressAt = undefined;
   if (entity !== "meeting" && entity !== "series") return work;
 
   for (const piece of work) {
