@@ -7,6 +7,7 @@ import { checkScreen } from "./support/checkScreen";
 import { button, heading, startWithoutAccount, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import { addNote, endWithoutSending, startHuddle } from "./support/live";
+import { openSettings } from "./support/settings";
 
 async function choose(page, name: string, buffer: Buffer) {
   const choosing = page.waitForEvent("filechooser");
@@ -55,7 +56,7 @@ test("a backup moves a local user's work to a fresh install, and a bad file chan
   await expect(button(page, /^Recording 1/)).toBeVisible();
   const minutesUrl = page.url();
 
-  await page.goto("/settings");
+  await openSettings(page, { reload: true });
   const file = await downloadBy(button(page, /^Export a backup/));
   await expect(text(page, /^1 recording is not in it/)).toBeVisible();
   await checkScreen(page, "backup-exported");

@@ -12,6 +12,7 @@ import { button, startWithoutAccount, tab, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import { addActionItem, endWithoutSending, startMeeting } from "./support/live";
 import { addTopic, meetingRows } from "./support/meetings";
+import { openSettings } from "./support/settings";
 
 const giveCalendar = (page, phone) =>
   page.addInitScript((json) => {
@@ -41,7 +42,7 @@ test("acceptance 3: with calendar access denied, Meetings shows a banner and a s
   await expect(banner).toBeHidden();
   await checkScreen(page, "calendar-rows");
 
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await page.getByRole("switch", { name: "Home" }).click();
   await page.getByRole("switch", { name: "Football fixtures" }).click();
   await checkScreen(page, "calendar-chooser");

@@ -2,10 +2,11 @@ import { expect } from "@playwright/test";
 
 import { answerProvider } from "./support/accounts";
 import { checkScreen } from "./support/checkScreen";
-import { button, checkbox, radio, tab, text } from "./support/controls";
+import { button, checkbox, radio, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import { addActionItem, startMeeting } from "./support/live";
 import { chooseFromMenu, meetingRows } from "./support/meetings";
+import { openSettings } from "./support/settings";
 
 const providers = [
   ["google", "Google Workspace", "Google Tasks", "Customer success weekly"],
@@ -27,7 +28,7 @@ for (const [name, calendar, taskList, series] of providers) {
     const [laptop, phone] = [await openDevice(ana), await openDevice(ana)];
     const connected = text(laptop, `Connected ${email}`);
 
-    await tab(laptop, "Settings").click();
+    await openSettings(laptop);
     await answerProvider(laptop, `Connect ${calendar}`, email, "Cancel");
     await answerProvider(laptop, `Connect ${calendar}`, email);
     await answerProvider(laptop, `Connect ${taskList}`, email);

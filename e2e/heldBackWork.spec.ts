@@ -8,6 +8,7 @@ import { checkScreen } from "./support/checkScreen";
 import { button, dialog, field, tab, text } from "./support/controls";
 import { addNote } from "./support/live";
 import { chooseFromMenu } from "./support/meetings";
+import { openSettings } from "./support/settings";
 import { OFFLINE, test } from "./support/sharedMeeting";
 import { storedOn } from "./support/storedOn";
 
@@ -49,7 +50,7 @@ test("a draft is offered back when its meeting is taken away, and goes with one 
     removeInvitee(editor, meeting.id, meeting.ben.user.personId),
   );
   await expect(text(ben, "1 draft has lost its meeting")).toBeVisible();
-  await ben.goto("/settings");
+  await openSettings(ben, { reload: true });
   await button(ben, "Sign out").click();
   await button(dialog(ben, /^1 draft has not been added/), "Cancel").click();
   await button(ben, "Review").click();

@@ -12,6 +12,7 @@ import { checkScreen } from "./support/checkScreen";
 import { button, startWithoutAccount, tab, text } from "./support/controls";
 import { test } from "./support/fixtures";
 import { addActionItem, startHuddle } from "./support/live";
+import { openSettings } from "./support/settings";
 
 const ZONE = "Europe/Berlin";
 const DUE_DATE = addDays(dateAt(Date.now(), ZONE), 1);
@@ -91,7 +92,7 @@ test("without notifications, a local user is reminded inside the app until they 
   await startWithoutAccount(page);
   await startHuddle(page);
   await addActionItem(page, "Send revised quote");
-  await page.goto("/settings");
+  await openSettings(page, { reload: true });
   const toggle = page.getByRole("switch", { name: "Notifications" });
   await expect(toggle).toBeChecked();
 
@@ -104,7 +105,7 @@ test("without notifications, a local user is reminded inside the app until they 
 
   await page.evaluate(() => window.sendTestPush());
   await expect(text(page, "2 action items due today, 1 overdue")).toBeVisible();
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await toggle.click();
   await expect(toggle).not.toBeChecked();
   await page.clock.fastForward(DAY);

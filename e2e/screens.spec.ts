@@ -17,6 +17,7 @@ import {
   startMeeting,
 } from "./support/live";
 import { chooseFromMenu, createMeeting } from "./support/meetings";
+import { openSettings } from "./support/settings";
 
 // The screens, panels and dialogs that no other journey passes through.
 
@@ -94,7 +95,7 @@ test("empty screens and the account's dialogs are accessible and fit", async ({
   await checkScreen(page, "items-empty");
   await tab(page, "KPIs").click();
   await checkScreen(page, "kpis-empty");
-  await tab(page, "Settings").click();
+  await openSettings(page);
   const twoFactor = page.getByRole("switch", { name: /^Two-factor/ });
   if (!(await twoFactor.isChecked())) await twoFactor.click();
   await expect(twoFactor).toBeChecked();

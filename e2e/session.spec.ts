@@ -14,6 +14,7 @@ import {
 } from "./support/controls";
 import { addNote } from "./support/live";
 import { chooseFromMenu, createMeeting } from "./support/meetings";
+import { openSettings } from "./support/settings";
 import { test } from "./support/sharedMeeting";
 import { storedOn } from "./support/storedOn";
 
@@ -30,7 +31,7 @@ test("offline notes outlive a restart and an expired sign-in, and signing out wa
   const { token } = await ben.evaluate(() => JSON.parse(localStorage.signIn));
   await server.client(token).call(signOutEndpoint, {});
 
-  await ben.goto("/settings");
+  await openSettings(ben, { reload: true });
   await button(ben, "Sign out").click();
   await button(dialog(ben, "3 changes have not been sent"), "Cancel").click();
   await ben.context().unroute(SYNC);
@@ -58,7 +59,7 @@ test("a local user's meeting goes into a new account, and on to a company that i
   const email = newAddress("dana");
   await startWithoutAccount(page);
   await createMeeting(page, { title: "Board prep", topics: [["Budget", 10]] });
-  await page.goto("/settings");
+  await openSettings(page, { reload: true });
   await checkScreen(page, "settings-local");
   await button(page, "Create account to sync").click();
   await expect(text(page, /free trial of 14 days/)).toBeVisible();
@@ -80,7 +81,7 @@ test("a local user's meeting goes into a new account, and on to a company that i
     .client(host.token)
     .call(inviteEndpoint, { body: { emails: [email] } });
 
-  await page.goto("/settings");
+  await openSettings(page, { reload: true });
   await expect(text(page, "Up to date")).toBeVisible();
   await button(page, "Accept invitation").click();
   await expect(text(page, "Cleo Lind")).toBeVisible();
@@ -100,7 +101,7 @@ test("removing a member wipes their device, and deleting the account wipes one's
 }) => {
   const ben = await meeting.join(meeting.ben);
   const ana = await openDevice(meeting.ana);
-  await tab(ana, "Settings").click();
+  await openSettings(ana);
   await chooseFromMenu(ana, "Ben Okafor", "Remove member");
   await checkScreen(ana, "remove-member");
   await button(ana, "Remove member").click();

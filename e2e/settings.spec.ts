@@ -10,12 +10,13 @@ import {
   text,
 } from "./support/controls";
 import { test } from "./support/fixtures";
+import { openSettings } from "./support/settings";
 
 test("a local user's name and theme survive a reload, until the data is deleted", async ({
   page,
 }) => {
   await startWithoutAccount(page);
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await checkScreen(page, "settings");
 
   await button(page, /Your name/).click();
@@ -41,6 +42,6 @@ test("a local user's name and theme survive a reload, until the data is deleted"
   await button(page, "Delete everything").click();
   await button(page, "Use without account").click();
   await expect(tab(page, "Meetings")).toHaveAttribute("aria-selected", "true");
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await expect(button(page, "Me Your name")).toBeVisible();
 });

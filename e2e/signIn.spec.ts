@@ -11,11 +11,12 @@ import {
 import { checkScreen } from "./support/checkScreen";
 import { button, field, heading, tab, text } from "./support/controls";
 import { test } from "./support/fixtures";
+import { openSettings } from "./support/settings";
 
 const stored = (page) => page.evaluate(() => Object.keys(localStorage));
 
 async function signOut(page) {
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await button(page, "Sign out").click();
 }
 
@@ -94,7 +95,7 @@ test("someone signs up, forgets their password and resets it", async ({
   ]);
   await checkScreen(page, "sign-up");
   await signUp(page, inbox, { name: "Ana Ruiz", email });
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await expect(text(page, "14 trial days left")).toBeVisible();
   await signOut(page);
 
@@ -119,7 +120,7 @@ test("Google signs up at once; Microsoft opens that account only after a mailed 
   await page.goto("/");
   await answerProvider(page, "Continue with Google", email, "Cancel");
   await answerProvider(page, "Continue with Google", email);
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await button(page, /Company name/).click();
   await field(page, "Company name").fill("Northwind");
   await button(page, "Save").click();
@@ -128,6 +129,6 @@ test("Google signs up at once; Microsoft opens that account only after a mailed 
 
   await answerProvider(page, "Continue with Microsoft", email);
   await enterCode(page, await inbox.nextCode(email));
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await expect(text(page, "Northwind")).toBeVisible();
 });

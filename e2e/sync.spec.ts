@@ -4,6 +4,7 @@ import { expect } from "@playwright/test";
 import { checkScreen } from "./support/checkScreen";
 import { button, field, text } from "./support/controls";
 import { addNote, timer } from "./support/live";
+import { openSettings } from "./support/settings";
 import { OFFLINE, test } from "./support/sharedMeeting";
 import { storedOn } from "./support/storedOn";
 
@@ -158,7 +159,7 @@ test("two tabs share one store and one connection, which passes on when its tab 
   await expect(text(ben, "Alone now")).toBeVisible();
 
   const third = await second.context().newPage();
-  await third.goto("/settings");
+  await openSettings(third, { reload: true });
   await button(third, "Sign out").click();
   await expect(button(second, "Use without account")).toBeVisible();
   await expect.poll(() => storedOn(second)).toEqual([]);

@@ -6,6 +6,7 @@ import { enterCode, newAddress, signIn, signUp } from "./support/accounts";
 import { checkScreen } from "./support/checkScreen";
 import { button, field, tab, text } from "./support/controls";
 import { test } from "./support/fixtures";
+import { openSettings } from "./support/settings";
 
 test("an admin invites a pasted list; one invitee joins and takes over", async ({
   page,
@@ -19,7 +20,7 @@ test("an admin invites a pasted list; one invitee joins and takes over", async (
   ]);
   const [ben, cleo] = [newAddress("ben+work"), newAddress("cleo")];
   const ana = await openDevice(admin);
-  await tab(ana, "Settings").click();
+  await openSettings(ana);
   await field(ana, "Invite by email").fill(
     `Okafor, Ben <${ben}>; "Lindqvist, Cleo" <${cleo}>; ${ben.toUpperCase()}; dev@`,
   );
@@ -46,7 +47,7 @@ test("an admin invites a pasted list; one invitee joins and takes over", async (
   await button(ana, "Make admin").click();
   await button(ana, "Make admin").click();
   await expect(button(ana, /^Options for/)).toHaveCount(0);
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await expect(button(page, "Options for Ana Ruiz")).toBeVisible();
 });
 
@@ -72,7 +73,7 @@ test("someone whose own trial has ended accepts an invitation in Settings", asyn
   await checkScreen(page, "invited");
   await button(page, "Accept invitation").click();
   await expect(text(page, "You joined Northwind")).toBeVisible();
-  await tab(page, "Settings").click();
+  await openSettings(page);
   await expect(text(page, "14 trial days left")).toBeVisible();
   await expect(text(page, "Ana Ruiz")).toBeVisible();
 });
@@ -87,7 +88,7 @@ test("a member changes their name and password, and switches two-factor on and o
   const twoFactor = phone.getByRole("switch", {
     name: "Two-factor authentication",
   });
-  for (const device of [phone, laptop]) await tab(device, "Settings").click();
+  for (const device of [phone, laptop]) await openSettings(device);
   await button(phone, /Your name/).click();
   await field(phone, "Your name").fill("Ana Ruiz Vega");
   await button(phone, "Save").click();
