@@ -135,3 +135,11 @@ test("a guest from long ago is still suggested among hundreds", async ({
   await field(page, "Invitees").fill("kowal");
   await expect(button(page, "Marta Kowalski")).toBeVisible();
 });
+
+test("a guest without a name shows their address once", async ({ page }) => {
+  await startWithoutAccount(page);
+  await createMeeting(page, { title: "Briefing", invitees: "gia@example.com" });
+  await startMeeting(page);
+  await openPanel(page, "People");
+  await expect(checkbox(page, /^gia@/)).toHaveText("gia@example.com");
+});

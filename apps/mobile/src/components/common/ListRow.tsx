@@ -22,7 +22,7 @@ export type ListRowProps = Partial<TouchableProps> & {
 
 export function ListRow({
   title,
-  caption,
+  caption: given,
   icon,
   tone,
   leading,
@@ -30,6 +30,8 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactNode {
+  // A guest without a name goes by their address.
+  const caption = given === title ? undefined : given;
   const captionId = useId();
   const cramped = useIsCramped();
   const row = clsx(

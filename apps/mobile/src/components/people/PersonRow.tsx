@@ -17,7 +17,7 @@ export function PersonRow({ person, ...props }: Props): ReactNode {
   return (
     <ListRow
       title={name}
-      caption={person.email === name ? undefined : (person.email ?? undefined)}
+      caption={person.email ?? undefined}
       leading={!cramped && <Avatar name={name} />}
       {...props}
     />
